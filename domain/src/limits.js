@@ -1,0 +1,25 @@
+export const MEGABYTE = 1024 * 1024;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const MAX_DOCUMENT_BYTES = 50 * MEGABYTE;
+export const MAX_PHOTO_BYTES = 25 * MEGABYTE;
+export const MAX_PHOTO_PIXELS = 100_000_000;
+export const PHOTO_LONGEST_EDGE_PX = 2048;
+export const MAX_VOICE_NOTE_SECONDS = 300;
+export const MAX_BATCH_OPS = 500;
+export const MAX_JSON_BYTES = 5 * MEGABYTE;
+export const MAX_TEMPLATE_ITEMS = 2000;
+export const MAX_SPREADSHEET_BYTES = 10 * MEGABYTE;
+export const MAX_SPREADSHEET_UNZIPPED_BYTES = 100 * MEGABYTE;
+export const MAX_TITLE_LENGTH = 300;
+export const MAX_NOTE_LENGTH = 10_000;
+export const MAX_REPORT_PHOTOS = 2000;
+export const MAX_GPS_ACCURACY_M = 50;
+export const MAX_SYNC_RETRIES = 5;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 256;
+export const OFFLINE_WINDOW_DAYS = 14;
+export const TRIAL_DAYS = 30;
+export const INVITE_EXPIRY_DAYS = 7;

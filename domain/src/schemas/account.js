@@ -1,0 +1,27 @@
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from "../limits.js";
+import { createFieldSchemas } from "./fields.js";
+
+export function createPasswordSchema(z) {
+  return z
+    .string()
+    .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
+    .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer.`);
+}
+
+export function createSignUpSchema(z) {
+  const { createRequiredText, email } = createFieldSchemas(z);
+  return z.object({
+    name: createRequiredText("Enter your name."),
+    email,
+    password: createPasswordSchema(z),
+    organisationName: createRequiredText("Enter your business name.").optional(),
+  });
+}
+
+export function createSignInSchema(z) {
+  const { email } = createFieldSchemas(z);
+  return z.object({
+    email,
+    password: z.string().min(1, "Enter your password.").max(MAX_PASSWORD_LENGTH),
+  });
+}
