@@ -1,0 +1,22 @@
+import { TZDate, tzOffset } from "@date-fns/tz";
+import { getZoneAbbreviation } from "@stringline/domain/timeZones";
+import { format, parseISO } from "date-fns";
+
+/** `pattern` is a date-fns pattern. */
+export function formatInZone(instant, timeZone, pattern) {
+  return format(new TZDate(new Date(instant), timeZone), pattern);
+}
+
+export function formatZone(instant, timeZone) {
+  return getZoneAbbreviation(timeZone, tzOffset(timeZone, new Date(instant)));
+}
+
+/** "12 Jan 2027, 9:15 am AEDT" */
+export function formatDateTime(instant, timeZone) {
+  return `${formatInZone(instant, timeZone, "d MMM yyyy, h:mm aaa")} ${formatZone(instant, timeZone)}`;
+}
+
+/** Formats a calendar date, "2027-03-15", which is the same in every zone. */
+export function formatCalendarDate(date, pattern = "d MMM yyyy") {
+  return format(parseISO(date), pattern);
+}

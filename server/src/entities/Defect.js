@@ -1,0 +1,45 @@
+import { column, defineRecordEntity, nullable } from "../database/columns.js";
+
+export default defineRecordEntity({
+  name: "defect",
+  tableName: "defects",
+  columns: {
+    sequenceNumber: column.integer,
+    projectId: column.uuid,
+    siteId: column.uuid,
+    inspectionId: nullable(column.uuid),
+    itemId: nullable(column.text),
+    instanceId: nullable(column.uuid),
+    title: column.text,
+    description: column.text,
+    severity: column.text,
+    priority: column.text,
+    trade: column.text,
+    discipline: column.text,
+    codeRef: nullable(column.text),
+    locationDescription: nullable(column.text),
+    planPosition: nullable(column.json),
+    contractorMembershipId: nullable(column.uuid),
+    /** Membership ids; the feed tells each of them that the defect is gone. */
+    formerContractorIds: column.json,
+    assignedByUserId: nullable(column.uuid),
+    dueDate: nullable(column.date),
+    status: column.text,
+    /** Append-only. Entry types: created, transition, comment, assignment. */
+    history: column.json,
+  },
+  references: {
+    projectId: "project",
+    siteId: "site",
+    inspectionId: "inspection",
+    contractorMembershipId: "membership",
+  },
+  indices: [
+    { columns: ["orgId", "sequenceNumber"], unique: true },
+    { columns: ["orgId", "createdAt", "id"] },
+    { columns: ["orgId", "projectId"] },
+    { columns: ["orgId", "siteId"] },
+    { columns: ["orgId", "inspectionId"] },
+    { columns: ["orgId", "contractorMembershipId"] },
+  ],
+});

@@ -1,0 +1,4 @@
+/** Returns the calendar providers that have credentials in `environment`, by name. */
+export function readCalendarProviders() {
+  return {};
+}

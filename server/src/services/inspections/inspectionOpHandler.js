@@ -1,0 +1,123 @@
+import { mergeById, pickProperties } from "@stringline/domain/collections";
+import { createInspectionSchema } from "@stringline/domain/schemas/inspection";
+import { z } from "zod";
+import { parseInput } from "../../validation.js";
+import { loadMedia, referenceOwnMedia } from "../media/mediaReferences.js";
+import { listChangedFields, mergeFields } from "../sync/mergeFields.js";
+import { loadTemplates } from "../templates/templateLookup.js";
+import { assertMayRecord, noticeChangedBooking, noticeCompleted } from "./fieldWork.js";
+import { bookInspection, changeBooking } from "./inspectionBooking.js";
+import { changeStatus } from "./inspectionStatus.js";
+
+const inspectionSchema = createInspectionSchema(z);
+const SITE_RECORD_FIELDS = [
+  "gpsLat",
+  "gpsLng",
+  "gpsAccuracyM",
+  "setupValues",
+  "sectionInstances",
+  "declaration",
+];
+const FIELD_GROUPS = { gpsLat: "coordinates", gpsLng: "coordinates", gpsAccuracyM: "coordinates" };
+
+/** Applies the fields that are recorded on site, as opposed to booked. */
+function recordSiteFields(batch, op) {
+  const inspection = batch.get("inspection", op.recordId);
+  const { sectionInstances, setupValues, ...values } = pickProperties(
+    op.payload,
+    SITE_RECORD_FIELDS,
+  );
+  if (!sectionInstances && !setupValues && Object.keys(values).length === 0) return;
+  assertMayRecord(batch, inspection);
+  const mergedValues = {
+    sectionInstances: mergeById(inspection.sectionInstances, sectionInstances ?? []),
+    setupValues: { ...inspection.setupValues, ...setupValues },
+  };
+  if (inspection.status === "completed") {
+    if (listChangedFields(inspection, { ...values, ...mergedValues }).length > 0)
+      noticeCompleted(batch, op, inspection);
+    return;
+  }
+  noticeChangedBooking(batch, op, inspection);
+  if (values.declaration) {
+    referenceOwnMedia(batch, values.declaration.signatureUrl, {
+      entity: "inspection",
+      id: inspection.id,
+    });
+    values.declaration = {
+      ...values.declaration,
+      signedAt: op.correctInstant(values.declaration.signedAt),
+      userId: batch.userId,
+    };
+  }
+  batch.update("inspection", inspection.id, mergedValues);
+  mergeFields(batch, op, { entity: "inspection", values, fieldGroups: FIELD_GROUPS });
+}
+
+async function loadCompletionInputs(batch, ops, allOps) {
+  const ids = ops.filter((op) => op.payload.status === "completed").map((op) => op.recordId);
+  await batch.loadBy("attachment", "parentId", ids);
+  // Defects and follow-ups matter only to a failed result, stored or in this batch.
+  const failedIds = new Set(
+    allOps.filter((op) => op.payload.result === "fail").map((op) => op.recordId),
+  );
+  const idsWithFailure = ids.filter(
+    (id) =>
+      failedIds.has(id) ||
+      batch.get("inspection", id)?.results.some(({ result }) => result === "fail"),
+  );
+  await batch.loadBy("defect", "inspectionId", idsWithFailure);
+  await batch.loadBy("inspection", "parentInspectionId", idsWithFailure);
+}
+
+export default {
+  entity: "inspection",
+  payloadSchema: inspectionSchema.partial(),
+  async load(batch, ops, allOps) {
+    const payloads = ops.map((op) => op.payload);
+    const inspections = await batch.load(
+      "inspection",
+      ops.flatMap((op) => [op.recordId, op.payload.parentInspectionId]),
+    );
+    const mergedInspections = ops.map((op) => ({
+      ...batch.get("inspection", op.recordId),
+      ...op.payload,
+    }));
+    const templateIdsByRecord = new Map(
+      ops.filter((op) => op.payload.templateId).map((op) => [op.recordId, op.payload.templateId]),
+    );
+    const startedVersions = ops.map((op, index) => ({
+      templateId: templateIdsByRecord.get(op.recordId),
+      ...mergedInspections[index],
+    }));
+    await loadTemplates(batch, [...inspections, ...startedVersions]);
+    // A template saved offline may have been superseded since, at a version that only its op knows.
+    await batch.loadBy(
+      "templateVersion",
+      "templateId",
+      startedVersions.filter((start) => start.templateSaveOpId).map((start) => start.templateId),
+    );
+    await batch.load(
+      "site",
+      mergedInspections
+        .filter((inspection, index) => payloads[index].siteId || payloads[index].projectId)
+        .map(({ siteId }) => siteId),
+    );
+    await batch.loadBy(
+      "membership",
+      "userId",
+      payloads.map(({ inspectorId }) => inspectorId),
+    );
+    await loadMedia(
+      batch,
+      payloads.map(({ declaration }) => declaration?.signatureUrl),
+    );
+    await loadCompletionInputs(batch, ops, allOps);
+  },
+  applyUpsert(batch, op, appliedOps) {
+    if (batch.get("inspection", op.recordId)) changeBooking(batch, op);
+    else bookInspection(batch, op.recordId, parseInput(inspectionSchema, op.payload));
+    recordSiteFields(batch, op);
+    changeStatus(batch, op, appliedOps);
+  },
+};

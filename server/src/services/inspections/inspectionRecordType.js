@@ -1,0 +1,33 @@
+import { groupBy } from "@stringline/domain/collections";
+import { createItemOwnerRef } from "@stringline/domain/ownerRef";
+import { loadAttachments } from "../attachments/attachmentRecordType.js";
+
+function serializeInspection(inspection, { photos, voiceNotes }) {
+  const photosByOwner = groupBy(photos, (photo) => photo.ownerRef);
+  const results = inspection.results.map(({ deviceId, ...itemResult }) => {
+    const itemPhotos =
+      photos.length > 0
+        ? photosByOwner.get(createItemOwnerRef(inspection.id, itemResult))
+        : undefined;
+    return { ...itemResult, photoIds: itemPhotos?.map((photo) => photo.id) ?? [] };
+  });
+  return { ...inspection, results, photos, voiceNotes };
+}
+
+export default {
+  entity: "inspection",
+  feedOrder: 40,
+  firstPullCondition:
+    "record.status IN ('scheduled', 'in_progress') OR coalesce(record.completedAt, record.updatedAt) > :cutoff",
+  sortProperty: "scheduledStart",
+  filters: {
+    from: (from) => ({ sql: "record.scheduledStart >= :from", parameters: { from } }),
+    to: (to) => ({ sql: "record.scheduledStart < :to", parameters: { to } }),
+  },
+  async serialize(recordSet, inspections) {
+    const getAttachments = await loadAttachments(recordSet, inspections);
+    return inspections.map((inspection) =>
+      serializeInspection(inspection, getAttachments(inspection.id)),
+    );
+  },
+};

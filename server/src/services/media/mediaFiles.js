@@ -1,0 +1,106 @@
+import { MAX_DOCUMENT_BYTES, MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from "@stringline/domain/limits";
+import { createMediaUrl } from "@stringline/domain/ownerRef";
+import { isContractor } from "@stringline/domain/permissions";
+import { fileTypeFromFile } from "file-type";
+import sharp from "sharp";
+import { ApiError, assertAllowed, createNotFoundError } from "../../errors.js";
+import { RecordSet } from "../records/RecordSet.js";
+import { runWriteBatch } from "../records/runWriteBatch.js";
+import { canReadMedia } from "./mediaReferences.js";
+
+const IMAGE_TYPES = ["image/jpeg", "image/png", "image/webp"];
+const AUDIO_TYPES = [
+  "audio/x-m4a",
+  "audio/mp4",
+  "video/mp4",
+  "audio/aac",
+  "audio/mpeg",
+  "audio/wav",
+  "video/webm",
+  "video/3gpp",
+];
+const IMAGE_RULE = { maxBytes: MAX_PHOTO_BYTES, contentTypes: IMAGE_TYPES };
+
+const RULES_BY_KIND = {
+  photo: IMAGE_RULE,
+  logo: IMAGE_RULE,
+  signature: IMAGE_RULE,
+  audio: { maxBytes: MAX_PHOTO_BYTES, contentTypes: AUDIO_TYPES },
+  document: { maxBytes: MAX_DOCUMENT_BYTES },
+};
+
+async function assertImageDimensions(path) {
+  const { width, height } = await sharp(path, { limitInputPixels: false })
+    .metadata()
+    .catch((error) => {
+      throw new ApiError(
+        "unsupported_media_type",
+        `image header is unreadable: ${error.message.split("\n")[0]}`,
+      );
+    });
+  if (width * height > MAX_PHOTO_PIXELS)
+    throw new ApiError(
+      "too_large",
+      `pixel count ${width * height} exceeds MAX_PHOTO_PIXELS ${MAX_PHOTO_PIXELS}`,
+    );
+}
+
+/** Returns the content type, as read from the file's leading bytes. */
+async function validateFile(kind, { path, sizeBytes }) {
+  const { maxBytes, contentTypes } = RULES_BY_KIND[kind];
+  if (sizeBytes === 0) throw new ApiError("invalid_input", "file size is 0");
+  if (sizeBytes > maxBytes)
+    throw new ApiError("too_large", `file size ${sizeBytes} exceeds the ${kind} limit ${maxBytes}`);
+  const contentType = (await fileTypeFromFile(path))?.mime ?? "application/octet-stream";
+  if (contentTypes && !contentTypes.includes(contentType)) {
+    throw new ApiError(
+      "unsupported_media_type",
+      `content type ${contentType} of a ${kind} is not one of ${contentTypes.join(", ")}`,
+    );
+  }
+  if (contentTypes === IMAGE_TYPES) await assertImageDimensions(path);
+  return contentType;
+}
+
+async function recordUpload(batch, id, properties) {
+  const [media] = await batch.load("media", [id]);
+  if (!media) {
+    batch.create("media", { id, referencedBy: [], ...properties });
+  } else if (
+    media.sha256 ? media.sha256 !== properties.sha256 : media.createdByUserId !== batch.userId
+  ) {
+    throw new ApiError(
+      "media_conflict",
+      `media ${id} has other content or belongs to another user`,
+    );
+  } else if (!media.sha256) {
+    batch.update("media", id, properties);
+  }
+}
+
+/** `file` is a temporary file of the media store. The bytes are durable before the row commits. */
+export async function saveUpload(context, { id, kind, sha256 }, file) {
+  assertAllowed(
+    !isContractor(context.membership) || ["photo", "audio"].includes(kind),
+    `upload media of kind ${kind}`,
+  );
+  if (file.sha256 !== sha256)
+    throw new ApiError(
+      "checksum_mismatch",
+      `sha256 of the received file is ${file.sha256}, not ${sha256}`,
+    );
+  const contentType = await validateFile(kind, file);
+  await context.mediaStore.commitFile(file.path, { orgId: context.organisation.id, id, sha256 });
+  await runWriteBatch(context, (batch) =>
+    recordUpload(batch, id, { kind, sha256, contentType, sizeBytes: file.sizeBytes }),
+  );
+  return { url: createMediaUrl(id) };
+}
+
+export async function findReadableMedia(context, id) {
+  const recordSet = new RecordSet(context);
+  const [media] = await recordSet.load("media", [id]);
+  if (!media?.sha256 || !(await canReadMedia(recordSet, media)))
+    throw createNotFoundError("media", id);
+  return media;
+}

@@ -1,0 +1,4 @@
+export default [
+  { entity: "project", feedOrder: 20 },
+  { entity: "site", feedOrder: 21 },
+];

@@ -1,0 +1,42 @@
+import { createHash, randomUUID } from "node:crypto";
+
+/** Returns the same version 8 UUID for the same `parts`. */
+export function deriveUuid(...parts) {
+  const hex = createHash("sha256").update(parts.join("\n")).digest("hex");
+  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
+}
+
+/**
+ * Finishes `op` with status "conflict" and a notice for the authors of both copies. `replaced`
+ * defaults to the op's payload. Notices with the same `id` replace each other.
+ */
+export function addConflict(
+  batch,
+  op,
+  {
+    id = randomUUID(),
+    kind,
+    entity = op.entity,
+    recordId = op.recordId,
+    kept = null,
+    replaced,
+    otherUserIds = [],
+  },
+) {
+  const replacedCopy = replaced ?? { userId: batch.userId, values: op.payload };
+  op.hasConflict = true;
+  return batch.create("conflict", {
+    id,
+    kind,
+    entity,
+    recordId,
+    kept,
+    replaced: replacedCopy,
+    userIds: [
+      ...new Set(
+        [batch.userId, kept?.userId, replacedCopy.userId, ...otherUserIds].filter(Boolean),
+      ),
+    ],
+    dismissedUserIds: [],
+  });
+}

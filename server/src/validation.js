@@ -1,0 +1,47 @@
+import { createFieldSchemas } from "@stringline/domain/schemas/fields";
+import { z } from "zod";
+import { ApiError } from "./errors.js";
+
+export const fieldSchemas = createFieldSchemas(z);
+
+const MAX_REPORTED_ISSUES = 20;
+
+/** Returns `input` as parsed by `schema`, or throws invalid_input with `details.issues`. */
+export function parseInput(schema, input) {
+  const { data, error } = schema.safeParse(input);
+  if (!error) return data;
+  const issues = error.issues
+    .slice(0, MAX_REPORTED_ISSUES)
+    .map(({ path, message }) => ({ path: path.join("."), message }));
+  const summary = issues.map(({ path, message }) => `${path || "input"}: ${message}`).join("; ");
+  throw new ApiError("invalid_input", summary, { issues });
+}
+
+/** PostgreSQL refuses U+0000 in text and a lone surrogate in jsonb; zod accepts both. */
+export function assertStorableText(value) {
+  if (typeof value === "string") {
+    if (value.includes("\0") || !value.isWellFormed())
+      throw new ApiError("invalid_input", "text contains U+0000 or an unpaired surrogate");
+  } else if (value !== null && typeof value === "object") {
+    for (const key in value) assertStorableText(value[key]);
+  }
+}
+
+export function parseStorableInput(schema, input) {
+  const parsed = parseInput(schema, input);
+  assertStorableText(parsed);
+  return parsed;
+}
+
+/** Opaque cursors are base64url JSON. */
+export function encodeCursor(value) {
+  return Buffer.from(JSON.stringify(value)).toString("base64url");
+}
+
+export function decodeCursor(schema, cursor) {
+  try {
+    return parseStorableInput(schema, JSON.parse(Buffer.from(cursor, "base64url").toString()));
+  } catch {
+    throw new ApiError("invalid_input", "cursor was not issued by this server");
+  }
+}
