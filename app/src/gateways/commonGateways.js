@@ -1,0 +1,12 @@
+import { randomUUID } from "expo-crypto";
+import { getDeviceTimeZone } from "../utils/Date/nativeIntl";
+import { haptics } from "./haptics";
+import { location } from "./location";
+
+/** The gateways whose modules also work in a browser, so the dev entry needs no stand-in for them. */
+export const commonGateways = {
+  clock: { now: () => new Date(), getTimeZone: getDeviceTimeZone },
+  createId: randomUUID,
+  haptics,
+  location,
+};

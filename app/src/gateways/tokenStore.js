@@ -1,0 +1,12 @@
+import * as SecureStore from "expo-secure-store";
+
+const TOKEN_KEY = "sessionToken";
+
+export const tokenStore = {
+  readToken: () => SecureStore.getItemAsync(TOKEN_KEY),
+  saveToken: (token) =>
+    SecureStore.setItemAsync(TOKEN_KEY, token, {
+      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    }),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+};

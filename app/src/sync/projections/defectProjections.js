@@ -1,0 +1,49 @@
+import {
+  appendComment,
+  appendTransition,
+  createInitialHistory,
+} from "@stringline/domain/defectRules";
+import { isRejected } from "../opStates";
+import { createMergeProjection } from "./mergePayload";
+
+function createHistoryEvent(op, { userId, userName }) {
+  return { id: op.id, byUserId: userId, byName: userName, at: op.updatedAt };
+}
+
+function isInHistory(defect, op) {
+  return defect.history.some((entry) => entry.id === op.id);
+}
+
+const projectDefect = createMergeProjection((op, context) => ({
+  sequenceNumber: null,
+  projectId: context.getRecord("site", op.payload.siteId)?.projectId,
+  status: "open",
+  description: "",
+  history: createInitialHistory(createHistoryEvent(op, context)),
+  photos: [],
+  voiceNotes: [],
+  evidencePhotoIds: [],
+}));
+
+function projectTransition(defect, op, context) {
+  if (!defect || isRejected(op) || isInHistory(defect, op) || defect.status !== op.payload.from)
+    return defect;
+  return {
+    ...defect,
+    ...appendTransition(defect, op.payload.to, op.payload.comment, createHistoryEvent(op, context)),
+  };
+}
+
+function projectComment(defect, op, context) {
+  if (!defect || isInHistory(defect, op)) return defect;
+  return {
+    ...defect,
+    ...appendComment(defect, op.payload.comment, createHistoryEvent(op, context)),
+  };
+}
+
+export const defectProjections = {
+  defect: projectDefect,
+  defectTransition: projectTransition,
+  defectComment: projectComment,
+};

@@ -1,0 +1,66 @@
+import { TZDate, tzOffset } from "@date-fns/tz";
+import { MINUTE_MS } from "@stringline/domain/limits";
+import { getZoneAbbreviation } from "@stringline/domain/timeZones";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+
+// An instant is an ISO string or a Date. A calendar date is "2027-03-15", the same in every zone.
+// Without `timeZone`, an instant is shown in the device's zone.
+
+const OFFSET_BUCKET_MS = 15 * MINUTE_MS;
+const offsetsByBucket = new Map();
+
+/** Memoised, because each lookup runs the Intl polyfill. Offsets change only on a quarter hour. */
+function getOffsetMinutes(date, timeZone) {
+  const key = `${timeZone}:${Math.floor(date.getTime() / OFFSET_BUCKET_MS)}`;
+  if (!offsetsByBucket.has(key)) offsetsByBucket.set(key, tzOffset(timeZone, date));
+  return offsetsByBucket.get(key);
+}
+
+function isDeviceOffset(date, timeZone) {
+  return !timeZone || getOffsetMinutes(date, timeZone) === -date.getTimezoneOffset();
+}
+
+/** `pattern` is a date-fns pattern. */
+export function formatInZone(instant, timeZone, pattern) {
+  const date = new Date(instant);
+  return format(isDeviceOffset(date, timeZone) ? date : new TZDate(date, timeZone), pattern);
+}
+
+/** "9:15 am", followed by the zone's abbreviation when the device's offset differs. */
+export function formatTime(instant, timeZone) {
+  const date = new Date(instant);
+  const time = formatInZone(date, timeZone, "h:mm aaa");
+  return isDeviceOffset(date, timeZone)
+    ? time
+    : `${time} ${getZoneAbbreviation(timeZone, getOffsetMinutes(date, timeZone))}`;
+}
+
+/** "12 Jan 2027" */
+export function formatDate(instant, timeZone) {
+  return formatInZone(instant, timeZone, "d MMM yyyy");
+}
+
+/** "12 Jan, 9:15 am" */
+export function formatDateTime(instant, timeZone) {
+  return `${formatInZone(instant, timeZone, "d MMM")}, ${formatTime(instant, timeZone)}`;
+}
+
+export function getCalendarDate(instant, timeZone) {
+  const date = new Date(instant);
+  const offsetMinutes = timeZone ? getOffsetMinutes(date, timeZone) : -date.getTimezoneOffset();
+  return new Date(date.getTime() + offsetMinutes * MINUTE_MS).toISOString().slice(0, 10);
+}
+
+export function formatCalendarDate(calendarDate, pattern = "d MMM yyyy") {
+  return format(parseISO(calendarDate), pattern);
+}
+
+/** Returns the ISO instant of `time`, "09:15", on `calendarDate` in `timeZone`. */
+export function createInstant(calendarDate, time, timeZone) {
+  const [year, month, day] = calendarDate.split("-").map(Number);
+  const [hours, minutes] = time.split(":").map(Number);
+  return new Date(
+    new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime(),
+  ).toISOString();
+}
