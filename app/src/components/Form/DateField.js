@@ -1,0 +1,35 @@
+import { format } from "date-fns/format";
+import { parse } from "date-fns/parse";
+import { useController } from "react-hook-form";
+import { useGateways } from "../../context/GatewayContext";
+import { useDialogs } from "../Modal/DialogProvider";
+import SelectBox from "./SelectBox";
+
+const MODES = {
+  date: { valuePattern: "yyyy-MM-dd", textPattern: "EEE d MMM yyyy", icon: "calendar-outline" },
+  time: { valuePattern: "HH:mm", textPattern: "h:mm aaa", icon: "time-outline" },
+};
+
+/** Holds a calendar date, "2027-03-15", or with mode "time" a wall-clock time, "09:15". */
+export default function DateField({ name, mode = "date", ...props }) {
+  const { clock } = useGateways();
+  const { pickDate } = useDialogs();
+  const { field, fieldState } = useController({ name });
+  const { valuePattern, textPattern, icon } = MODES[mode];
+  const date = field.value ? parse(field.value, valuePattern, clock.now()) : null;
+
+  async function handlePress() {
+    const pickedDate = await pickDate({ title: props.label, mode, value: date ?? clock.now() });
+    if (pickedDate) field.onChange(format(pickedDate, valuePattern));
+  }
+
+  return (
+    <SelectBox
+      text={date && format(date, textPattern)}
+      icon={icon}
+      error={fieldState.error?.message}
+      onPress={handlePress}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useController } from "react-hook-form";
+import { useDialogs } from "../Modal/DialogProvider";
+import SelectBox from "./SelectBox";
+
+/**
+ * A choice bound to the form; see OptionSheet for `options`. Choosing an option that has `onPress`
+ * calls it instead of setting the value. `onValueChange` follows a change.
+ */
+export default function SelectField({ name, options, allowsCustomValue, onValueChange, ...props }) {
+  const { chooseOption } = useDialogs();
+  const { field, fieldState } = useController({ name });
+  const text =
+    options.find((option) => option.value === field.value)?.label ??
+    (allowsCustomValue ? field.value : null);
+
+  async function handlePress() {
+    const choice = await chooseOption({
+      title: props.label,
+      options,
+      allowsCustomValue,
+      selectedValue: field.value,
+    });
+    if (choice?.onPress) {
+      choice.onPress();
+    } else if (choice) {
+      field.onChange(choice.value);
+      onValueChange?.(choice.value);
+    }
+  }
+
+  return (
+    <SelectBox text={text} error={fieldState.error?.message} onPress={handlePress} {...props} />
+  );
+}

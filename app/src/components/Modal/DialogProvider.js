@@ -1,0 +1,61 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { createContext, useContext, useMemo, useRef, useState } from "react";
+import { useGateways } from "../../context/GatewayContext";
+import ConfirmSheet from "./ConfirmSheet";
+import OptionSheet from "./OptionSheet";
+import PromptSheet from "./PromptSheet";
+
+const DialogContext = createContext(null);
+
+/**
+ * Returns functions that open a sheet and resolve with the answer, or with null if it is dismissed.
+ * Each takes the props of its component:
+ *   chooseOption  OptionSheet; resolves with the option
+ *   confirm       ConfirmSheet; resolves with true
+ *   promptText    PromptSheet; resolves with the text
+ *   pickDate      the DatePicker gateway; resolves with a Date
+ *   openDialog    any component that takes `onSelect` and `onClose`, then its props
+ */
+export function useDialogs() {
+  return useContext(DialogContext);
+}
+
+export default function DialogProvider({ children }) {
+  const { DatePicker } = useGateways();
+  const [dialogs, setDialogs] = useState([]);
+  const nextKeyRef = useRef(0);
+
+  const actions = useMemo(() => {
+    function openDialog(Component, props) {
+      const key = nextKeyRef.current++;
+      return new Promise((resolve) => {
+        function onSelect(answer) {
+          setDialogs((current) => current.filter((dialog) => dialog.key !== key));
+          resolve(answer);
+        }
+        setDialogs((current) => [
+          ...current,
+          { key, Component, props: { ...props, onSelect, onClose: () => onSelect(null) } },
+        ]);
+      });
+    }
+    return {
+      openDialog,
+      chooseOption: (props) => openDialog(OptionSheet, props),
+      confirm: (props) => openDialog(ConfirmSheet, props),
+      promptText: (props) => openDialog(PromptSheet, props),
+      pickDate: (props) => openDialog(DatePicker, props),
+    };
+  }, [DatePicker]);
+
+  return (
+    <DialogContext value={actions}>
+      <BottomSheetModalProvider>
+        {children}
+        {dialogs.map(({ key, Component, props }) => (
+          <Component key={key} {...props} />
+        ))}
+      </BottomSheetModalProvider>
+    </DialogContext>
+  );
+}

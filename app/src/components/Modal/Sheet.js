@@ -1,0 +1,79 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useEffect, useRef } from "react";
+import { BackHandler, Keyboard, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colours, spacing } from "../../styles/tokens";
+import AppText from "../ui/AppText";
+import IconButton from "../ui/IconButton";
+import Row from "../ui/Row";
+
+function Backdrop(props) {
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+  );
+}
+
+/**
+ * A bottom sheet that is open while mounted. `onClose` asks the parent to unmount it. Its content is
+ * rendered at the app's root, so it cannot use a screen's own context, such as useRoute or a form.
+ */
+export default function Sheet({ title, onClose, children }) {
+  const sheetRef = useRef(null);
+  const isMountedRef = useRef(false);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    const sheet = sheetRef.current;
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    sheet.present();
+    return () => {
+      isMountedRef.current = false;
+      sheet.dismiss();
+    };
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      stackBehavior="push"
+      accessible={false}
+      topInset={insets.top + spacing.xl}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={() => isMountedRef.current && onClose()}
+    >
+      <BottomSheetScrollView
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + spacing.edge }}
+      >
+        <Row style={styles.header}>
+          <AppText role="heading" variant="title" style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label="Close" colour="secondaryText" onPress={onClose} />
+        </Row>
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: { width: 40, backgroundColor: colours.buttonBorder },
+  content: { gap: spacing.md, paddingHorizontal: spacing.edge },
+  header: { marginRight: -spacing.lg, marginTop: -spacing.xs, marginBottom: -spacing.xs },
+  title: { flex: 1 },
+});

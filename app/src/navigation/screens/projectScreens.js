@@ -1,0 +1,3 @@
+import ProjectForm from "../../pages/Projects/ProjectForm";
+
+export const projectScreens = { ProjectForm };

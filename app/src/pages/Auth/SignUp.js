@@ -1,0 +1,56 @@
+import { MIN_PASSWORD_LENGTH, TRIAL_DAYS } from "@stringline/domain/limits";
+import { createSignUpSchema } from "@stringline/domain/schemas/account";
+import { z } from "zod";
+import { postSignUp } from "../../api/auth";
+import EmailField from "../../components/Form/EmailField";
+import FormScreen from "../../components/Form/FormScreen";
+import PasswordField from "../../components/Form/PasswordField";
+import TextField from "../../components/Form/TextField";
+import Notice from "../../components/ui/Notice";
+import { useSession } from "../../context/SessionContext";
+import { useAppForm } from "../../hooks/useAppForm";
+
+const schema = createSignUpSchema(z);
+
+export default function SignUp() {
+  const session = useSession();
+  const form = useAppForm({
+    schema,
+    defaultValues: { name: "", organisationName: "", email: "", password: "" },
+    fieldsByErrorCode: { email_taken: "email", common_password: "password" },
+    onSubmit: async (account) => session.begin(await postSignUp(session.createClient(), account)),
+  });
+
+  return (
+    <FormScreen form={form} title="Create an account" submitLabel="Start free trial">
+      <Notice
+        icon="gift-outline"
+        message={`Everything is free for ${TRIAL_DAYS} days. No card needed.`}
+      />
+      <TextField
+        name="name"
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+        nextName="organisationName"
+      />
+      <TextField
+        name="organisationName"
+        label="Business name"
+        hint="Printed on your reports."
+        autoComplete="organization"
+        autoCapitalize="words"
+        nextName="email"
+      />
+      <EmailField nextName="password" />
+      <PasswordField
+        isNew
+        name="password"
+        label="Password"
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
+        returnKeyType="go"
+        onSubmitEditing={() => form.submit()}
+      />
+    </FormScreen>
+  );
+}
