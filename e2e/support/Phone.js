@@ -1,0 +1,141 @@
+import { join } from "node:path";
+import { expect } from "@playwright/test";
+import { WEB_BUILD_DIRECTORY } from "./buildWebApp.js";
+
+/** Browsers treat localhost as a secure context. No server listens: requests are fulfilled from disk. */
+export const APP_ORIGIN = "http://localhost:19006";
+
+const SHEET_ANIMATION_MS = 500;
+
+/** One installation of the app, driven by what a user sees. */
+export class Phone {
+  /** Opens the app in `context`, a new browser context, against the API at `apiUrl`. */
+  static async open(context, apiUrl) {
+    await context.addInitScript((url) => (globalThis.stringlineApiUrl = url), apiUrl);
+    // Served without the network, so that the app can restart offline as an installed one does.
+    await context.route(`${APP_ORIGIN}/**`, (route) => {
+      const path = route.request().isNavigationRequest()
+        ? "index.html"
+        : decodeURIComponent(new URL(route.request().url()).pathname);
+      return route.fulfill({ path: join(WEB_BUILD_DIRECTORY, path) });
+    });
+    const phone = new Phone(await context.newPage());
+    await phone.page.goto(APP_ORIGIN);
+    return phone;
+  }
+
+  constructor(page) {
+    this.page = page;
+    this.pageErrors = [];
+    page.on("pageerror", (error) => this.pageErrors.push(error.stack));
+  }
+
+  /** A string `name` matches the whole accessible name. The last match is the one in an open sheet. */
+  getControl(name, role = "button") {
+    return this.page.getByRole(role, { name, exact: true }).last();
+  }
+
+  /** Excludes the pages that the navigator keeps mounted underneath. */
+  getText(text) {
+    return this.page
+      .getByText(text)
+      .and(this.page.locator(":not([aria-hidden=true] *)"))
+      .filter({ visible: true })
+      .first();
+  }
+
+  tap(name, role) {
+    return this.getControl(name, role).click();
+  }
+
+  tapText(text) {
+    return this.getText(text).click();
+  }
+
+  openTab(name) {
+    return this.tap(name, "tab");
+  }
+
+  fill(label, text) {
+    return this.page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
+  }
+
+  async waitForSheetToClose() {
+    await expect(this.page.getByRole("dialog")).toHaveCount(0);
+  }
+
+  /** Taps an option of the open sheet. */
+  async tapOption(name) {
+    await this.page.getByRole("dialog").last().getByRole("button", { name }).first().click();
+  }
+
+  /** Chooses an option of the select field or filter named `label`. */
+  async choose(label, optionName) {
+    await this.tap(new RegExp(`^${label}: `));
+    await this.tapOption(optionName);
+    await this.waitForSheetToClose();
+  }
+
+  /** `value` is "2027-03-15" or "09:15". */
+  async pickDate(label, value) {
+    await this.tap(new RegExp(`^${label}: `));
+    await this.page.getByLabel(/^Pick a /).fill(value);
+    await this.tap("Done");
+    await this.waitForSheetToClose();
+  }
+
+  /** Answers the camera or file picker that `openPicker` opens. `files` are `{ name, mimeType, buffer }`. */
+  async provideFiles(openPicker, files) {
+    const [fileChooser] = await Promise.all([this.page.waitForEvent("filechooser"), openPicker()]);
+    await fileChooser.setFiles(files);
+  }
+
+  /** Returns `{ fileName, path }` of the file that `shareFile` opens or shares. */
+  async receiveFile(shareFile) {
+    const [download] = await Promise.all([
+      this.page.waitForEvent("download", { timeout: 60_000 }),
+      shareFile(),
+    ]);
+    return { fileName: download.suggestedFilename(), path: await download.path() };
+  }
+
+  expectText(text) {
+    return expect(this.getText(text)).toBeVisible();
+  }
+
+  expectNoText(text) {
+    return expect(this.getText(text)).toBeHidden();
+  }
+
+  /** `client` is an ApiClient, or any `{ user: { email }, password }`. */
+  async signIn({ user, password }) {
+    await this.fill("Email", user.email);
+    await this.fill("Password", password);
+    await this.tap("Sign in");
+    await expect(this.getControl("Create an account")).toBeHidden();
+  }
+
+  /** On a page with the tab header: waits until nothing is left to send. */
+  waitUntilSynced() {
+    return expect(this.getControl(/^(Synced|Trial: )/)).toBeVisible();
+  }
+
+  setOffline(isOffline) {
+    return this.page.context().setOffline(isOffline);
+  }
+
+  restart() {
+    return this.page.goto(APP_ORIGIN);
+  }
+
+  /** Saves screenshots/<width>/<name>.png. */
+  async capture(name) {
+    await this.page.waitForTimeout(SHEET_ANIMATION_MS);
+    await this.page.screenshot({
+      path: join(
+        import.meta.dirname,
+        `../../screenshots/${this.page.viewportSize().width}/${name}.png`,
+      ),
+    });
+  }
+}
