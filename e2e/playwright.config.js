@@ -15,6 +15,6 @@ export default defineConfig({
     timezoneId: "Australia/Sydney",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ["--use-fake-device-for-media-stream"] },
   },
 });

@@ -6,6 +6,10 @@ import { WEB_BUILD_DIRECTORY } from "./buildWebApp.js";
 export const APP_ORIGIN = "http://localhost:19006";
 
 const SHEET_ANIMATION_MS = 500;
+const SIGNATURE_POINTS = Array.from({ length: 16 }, (value, index) => [
+  0.12 + index * 0.04 + 0.05 * Math.cos(index * 1.9),
+  0.42 + (0.3 - index * 0.014) * Math.sin(index * 1.9),
+]);
 
 /** One installation of the app, driven by what a user sees. */
 export class Phone {
@@ -88,6 +92,22 @@ export class Phone {
   async provideFiles(openPicker, files) {
     const [fileChooser] = await Promise.all([this.page.waitForEvent("filechooser"), openPicker()]);
     await fileChooser.setFiles(files);
+  }
+
+  /** Drags a finger through `points`, each `[x, y]` as fractions of the element named `label`. */
+  async draw(label, points) {
+    const element = this.page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
+    await element.hover();
+    const { x, y, width, height } = await element.boundingBox();
+    for (const [index, [fractionX, fractionY]] of points.entries()) {
+      await this.page.mouse.move(x + fractionX * width, y + fractionY * height, { steps: 3 });
+      if (index === 0) await this.page.mouse.down();
+    }
+    await this.page.mouse.up();
+  }
+
+  drawSignature() {
+    return this.draw("Signature pad", SIGNATURE_POINTS);
   }
 
   /** Returns `{ fileName, path }` of the file that `shareFile` opens or shares. */

@@ -27,7 +27,7 @@ export const test = base.extend({
     await provide(async (client, contextOptions) => {
       const context = await browser.newContext({
         geolocation: SITE_LOCATION,
-        permissions: ["geolocation", "local-network-access"],
+        permissions: ["geolocation", "microphone", "local-network-access"],
         ...contextOptions,
       });
       const phone = await Phone.open(context, server.url);

@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { getDeviceTimeZone } from "../utils/Date/nativeIntl";
 import { haptics } from "./haptics";
 import { location } from "./location";
+import { viewCapture } from "./viewCapture";
 
 /** The gateways whose modules also work in a browser, so the dev entry needs no stand-in for them. */
 export const commonGateways = {
@@ -9,4 +10,5 @@ export const commonGateways = {
   createId: randomUUID,
   haptics,
   location,
+  viewCapture,
 };

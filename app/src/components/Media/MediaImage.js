@@ -5,8 +5,17 @@ import { radii, tones } from "../../styles/tokens";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 
-/** Shows the image at a media `url`, or says that it is not downloaded. `style` sets its size. */
-export default function MediaImage({ url, label, contentFit = "cover", style }) {
+/**
+ * Shows the image at a media `url`, or says that it is not downloaded. `style` sets its size.
+ * `isFullSize` keeps every pixel, for an image that can be zoomed.
+ */
+export default function MediaImage({
+  url,
+  label,
+  contentFit = "cover",
+  isFullSize = false,
+  style,
+}) {
   const { uri, isUnavailable } = useMediaUri(url);
   return (
     <View style={[styles.frame, style]}>
@@ -15,6 +24,8 @@ export default function MediaImage({ url, label, contentFit = "cover", style }) 
           source={{ uri }}
           alt={label}
           recyclingKey={url}
+          allowDownscaling={!isFullSize}
+          draggable={false}
           contentFit={contentFit}
           style={StyleSheet.absoluteFill}
         />

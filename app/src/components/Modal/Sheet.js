@@ -1,7 +1,8 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useEffect, useRef } from "react";
-import { BackHandler, Keyboard, StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAndroidBack } from "../../hooks/useAndroidBack";
 import { colours, spacing } from "../../styles/tokens";
 import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
@@ -33,13 +34,7 @@ export default function Sheet({ title, onClose, children }) {
     };
   }, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBack(onClose);
 
   return (
     <BottomSheetModal

@@ -2,7 +2,7 @@ import Toast from "react-native-toast-message";
 import { describeError } from "../../utils/Errors/describeError";
 
 const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 6000;
+export const LONG_DURATION_MS = 6000;
 
 /** `action` is `{ label, onPress }`, such as Undo. */
 export function showToast(message, action) {

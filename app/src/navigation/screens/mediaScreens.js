@@ -1,1 +1,3 @@
-export const mediaScreens = {};
+import PhotoViewer from "../../pages/Photos/PhotoViewer";
+
+export const mediaScreens = { PhotoViewer };

@@ -4,6 +4,7 @@ const MESSAGES_BY_CODE = {
   storage_failed: "This could not be saved on your phone. Free up some space and try again.",
   camera_denied:
     "Stringline can't use the camera. Allow it in your phone's settings, or choose a photo from your library.",
+  microphone_denied: "Stringline can't use the microphone. Allow it in your phone's settings.",
   unauthenticated: "Sign in again to continue.",
   invalid_credentials: "That email and password don't match. Check them and try again.",
   email_taken: "There is already an account with this email. Sign in instead.",
