@@ -1,0 +1,114 @@
+import { useNavigation } from "@react-navigation/native";
+import { isRejection, listTransitions } from "@stringline/domain/defectRules";
+import { StyleSheet } from "react-native";
+import { useGateways } from "../../context/GatewayContext";
+import { useDefectSite } from "../../hooks/useDefectSite";
+import { useCachedRecord } from "../../hooks/useRecords";
+import { DISCIPLINE_ICONS } from "../../styles/icons";
+import { listFoundPhotos } from "../../utils/Defects/defectPhotos";
+import {
+  describeDueDate,
+  formatContractorName,
+  formatDefectReference,
+} from "../../utils/Defects/defectText";
+import MediaImage from "../Media/MediaImage";
+import AppText from "../ui/AppText";
+import Card from "../ui/Card";
+import Chip from "../ui/Chip";
+import Column from "../ui/Column";
+import Icon from "../ui/Icon";
+import IconTile from "../ui/IconTile";
+import Row from "../ui/Row";
+import SeverityChip from "../ui/SeverityChip";
+import StatusChip from "../ui/StatusChip";
+
+const THUMBNAIL_SIZE = 64;
+
+function wasSentBack(defect) {
+  const transition = listTransitions(defect).at(-1);
+  return Boolean(transition) && isRejection(transition.from, transition.to);
+}
+
+/** Opens the defect when pressed. With a boolean `isSelected` it is a checkbox that calls `onToggle`. */
+export default function DefectCard({ defect, isSelected, onToggle }) {
+  const navigation = useNavigation();
+  const { clock } = useGateways();
+  const site = useDefectSite(defect);
+  const contractor = useCachedRecord("membership", defect.contractorMembershipId);
+  const [photo] = listFoundPhotos(defect);
+  const due = describeDueDate(defect, clock.now(), site?.timeZone);
+  const isCheckbox = isSelected !== undefined;
+  // The portal lists a contractor's own defects under their site.
+  const details = defect.site
+    ? [defect.locationDescription]
+    : [site?.name, formatContractorName(contractor)];
+
+  return (
+    <Card
+      gap="md"
+      tone={isSelected ? "blue" : undefined}
+      isTinted={Boolean(isSelected)}
+      role={isCheckbox ? "checkbox" : "button"}
+      aria-checked={isSelected}
+      onPress={
+        isCheckbox ? onToggle : () => navigation.navigate("DefectDetail", { defectId: defect.id })
+      }
+      onLongPress={onToggle}
+    >
+      <Row gap="lg" align="flex-start">
+        {photo ? (
+          <MediaImage
+            url={photo.annotatedUrl ?? photo.originalUrl}
+            label=""
+            style={styles.thumbnail}
+          />
+        ) : (
+          <IconTile
+            icon={DISCIPLINE_ICONS[defect.discipline] ?? "warning-outline"}
+            tone="grey"
+            size={THUMBNAIL_SIZE}
+          />
+        )}
+        <Column fill>
+          <AppText weight="medium" numberOfLines={3}>
+            {defect.title}
+          </AppText>
+          <AppText variant="label" colour="secondaryText" numberOfLines={2}>
+            {[formatDefectReference(defect), ...details].filter(Boolean).join(" · ")}
+          </AppText>
+        </Column>
+        {isCheckbox && (
+          <Icon
+            name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+            size={24}
+            colour={isSelected ? "primary" : "inputBorder"}
+          />
+        )}
+      </Row>
+      <Row wrap style={styles.chips}>
+        <SeverityChip severity={defect.severity} />
+        {wasSentBack(defect) ? (
+          <Chip label="Sent back" icon="arrow-undo" tone="amber" />
+        ) : (
+          <StatusChip status={defect.status} />
+        )}
+        {due && (
+          <AppText
+            variant="label"
+            weight={due.isOverdue ? "bold" : "regular"}
+            colour={due.isOverdue ? "red" : "secondaryText"}
+            style={styles.due}
+          >
+            {due.label}
+          </AppText>
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
+  chips: { gap: 6 },
+  due: { marginLeft: "auto" },
+});
