@@ -1,0 +1,96 @@
+import { DISCIPLINE_LABELS } from "@stringline/domain/labels";
+import { hasPermission } from "@stringline/domain/permissions";
+import { isUnfinished } from "@stringline/domain/scheduling";
+import { useState } from "react";
+import InspectionCard from "../../components/Inspection/InspectionCard";
+import Screen from "../../components/Screen/Screen";
+import StackHeader from "../../components/Screen/StackHeader";
+import Button from "../../components/ui/Button";
+import EmptyState from "../../components/ui/EmptyState";
+import Fab from "../../components/ui/Fab";
+import FilterPill from "../../components/ui/FilterPill";
+import PillBar from "../../components/ui/PillBar";
+import RecordList from "../../components/ui/RecordList";
+import SectionHeader from "../../components/ui/SectionHeader";
+import { useIsReadOnly, useMembership } from "../../hooks/useMembership";
+import { useCachedRecord, useOlderRecords, useRecords } from "../../hooks/useRecords";
+import { createOptions } from "../../utils/Options/createOptions";
+import { createVisitRows, sortByStart } from "../../utils/Schedule/scheduleRows";
+
+const DISCIPLINE_OPTIONS = createOptions(DISCIPLINE_LABELS);
+
+function createSectionRows(title, inspections) {
+  return inspections.length === 0
+    ? []
+    : [{ type: "heading", id: title, title }, ...createVisitRows(inspections)];
+}
+
+/** Every inspection of one project: those still due, soonest first, then the rest, latest first. */
+export default function InspectionList({ navigation, route }) {
+  const { projectId } = route.params;
+  const [discipline, setDiscipline] = useState(route.params.discipline ?? null);
+  const project = useCachedRecord("project", projectId);
+  const membership = useMembership();
+  const isReadOnly = useIsReadOnly();
+  const { records, isLoading, error } = useRecords("inspection");
+  const olderRecords = useOlderRecords("inspection", {
+    projectId,
+    discipline: discipline ?? undefined,
+  });
+
+  const inspections = sortByStart(
+    records.filter(
+      (inspection) =>
+        inspection.projectId === projectId && (!discipline || inspection.discipline === discipline),
+    ),
+  );
+  const rows = [
+    ...createSectionRows("Due", inspections.filter(isUnfinished)),
+    ...createSectionRows(
+      "Finished",
+      inspections.filter((inspection) => !isUnfinished(inspection)).reverse(),
+    ),
+  ];
+  const canSchedule = hasPermission(membership, "schedule") && !isReadOnly && !project?.archived;
+  const handleSchedule = () => navigation.navigate("InspectionForm", { projectId });
+
+  return (
+    <Screen header={<StackHeader title="Inspections" subtitle={project?.name} />}>
+      <PillBar>
+        <FilterPill
+          label="Discipline"
+          allLabel="All disciplines"
+          options={DISCIPLINE_OPTIONS}
+          value={discipline}
+          onChange={setDiscipline}
+        />
+      </PillBar>
+      <RecordList
+        data={rows}
+        isLoading={isLoading || (rows.length === 0 && olderRecords.isLoading)}
+        error={error}
+        emptyState={
+          <EmptyState
+            icon="calendar-outline"
+            title={discipline ? `No ${discipline} inspections` : "No inspections yet"}
+            message="Visits booked for this project will appear here."
+          >
+            {canSchedule && <Button label="Schedule an inspection" onPress={handleSchedule} />}
+          </EmptyState>
+        }
+        getItemType={(row) => row.type}
+        renderItem={({ item: row }) =>
+          row.type === "heading" ? (
+            <SectionHeader title={row.title} />
+          ) : (
+            <InspectionCard inspection={row.inspection} showsDate />
+          )
+        }
+        onEndReached={olderRecords.loadMore}
+      />
+      {canSchedule && rows.length > 0 && (
+        <Fab label="Schedule an inspection" onPress={handleSchedule} />
+      )}
+    </Screen>
+  );
+}
