@@ -1,5 +1,20 @@
 import { DAY_MS } from "./limits.js";
 
+export const PLAN_LABELS = {
+  trial: "Free trial",
+  starter: "Starter",
+  professional: "Professional",
+  enterprise: "Enterprise",
+  lapsed: "Plan ended",
+};
+
+/** The allowlist of store products, and the plan that each buys. */
+export const PLAN_BY_PRODUCT_ID = new Map([
+  ["stringline.starter.monthly", "starter"],
+  ["stringline.professional.monthly", "professional"],
+  ["stringline.enterprise.monthly", "enterprise"],
+]);
+
 /** Returns "lapsed" once the trial or the paid period has ended at `now`. */
 export function getEffectivePlan(organisation, now) {
   const endsAt =

@@ -18,5 +18,6 @@ export default defineRecordEntity({
     licences: column.json,
     removedAt: nullable(column.instant),
   },
-  indices: [{ columns: ["userId", "orgId"], unique: true }],
+  // A user who rejoins gets a new membership.
+  indices: [{ columns: ["userId", "orgId"], unique: true, where: "removed_at IS NULL" }, { columns: ["userId"] }],
 });

@@ -1,20 +1,19 @@
 import { randomUUID } from "node:crypto";
+import { Not } from "typeorm";
 import { ApiError } from "../../errors.js";
 import { createOrganisation } from "../organisations/createOrganisation.js";
-import { hashNewPassword, verifyPassword } from "./passwords.js";
-import { consumeRateLimit, resetRateLimit } from "./rateLimits.js";
+import { acceptInvite } from "../team/inviteAcceptance.js";
+import { changeMembershipsOfUser } from "../team/memberships.js";
+import { assertCurrentPassword, requireUserByCredentials } from "./credentials.js";
+import { hashNewPassword } from "./passwords.js";
 import { createSession } from "./sessions.js";
-
-// Neither limit counts an address alone, because a crew may share one. The tight limit includes the
-// address, so that one remote client cannot lock the account's owner out.
-const ACCOUNT_AND_ADDRESS_LIMIT = { name: "sign-in-address", points: 10, durationSeconds: 900 };
-const ACCOUNT_LIMIT = { name: "sign-in", points: 100, durationSeconds: 3600 };
 
 export function serializeUser({ id, email, name, createdAt }) {
   return { id, email, name, createdAt };
 }
 
-export async function signUp(context, { name, email, password, organisationName }) {
+/** A refused `invite` creates no account. */
+export async function signUp(context, { name, email, password, organisationName, invite }) {
   const user = {
     id: randomUUID(),
     name,
@@ -23,33 +22,41 @@ export async function signUp(context, { name, email, password, organisationName 
     createdAt: context.clock.now().toISOString(),
   };
   return context.dataSource.transaction(async (manager) => {
-    const { raw: insertedRows } = await manager
-      .createQueryBuilder()
-      .insert()
-      .into("user")
-      .values(user)
-      .orIgnore()
-      .returning("id")
-      .execute();
-    if (insertedRows.length === 0)
-      throw new ApiError("email_taken", "email already belongs to an account");
-    if (organisationName)
-      await createOrganisation(context, manager, { name: organisationName, user });
+    const { raw: insertedRows } = await manager.createQueryBuilder().insert().into("user").values(user).orIgnore().returning("id").execute();
+    if (insertedRows.length === 0) throw new ApiError("email_taken", "email already belongs to an account");
+    if (organisationName) await createOrganisation(context, manager, { name: organisationName, user });
+    if (invite) await acceptInvite(context, manager, invite, user);
     return { token: await createSession(context, manager, user.id), user: serializeUser(user) };
   });
 }
 
-export async function signIn(context, { email, password }, ipAddress) {
-  const addressKey = `${email} ${ipAddress}`;
-  await consumeRateLimit(context, ACCOUNT_AND_ADDRESS_LIMIT, addressKey);
-  await consumeRateLimit(context, ACCOUNT_LIMIT, email);
-  const user = await context.dataSource.manager.findOneBy("user", { email });
-  if (!(await verifyPassword(user, password)))
-    throw new ApiError("invalid_credentials", "email and password do not match an account");
-  await resetRateLimit(context, ACCOUNT_AND_ADDRESS_LIMIT, addressKey);
-  await resetRateLimit(context, ACCOUNT_LIMIT, email);
+export async function signIn(context, credentials, ipAddress) {
+  const user = await requireUserByCredentials(context, credentials, ipAddress);
   return {
     token: await createSession(context, context.dataSource.manager, user.id),
     user: serializeUser(user),
   };
+}
+
+export function renameUser(context, name) {
+  const { user } = context;
+  return context.dataSource.transaction(async (manager) => {
+    await manager.update("user", { id: user.id }, { name });
+    await changeMembershipsOfUser(context, manager, user.id, (batch, membership) => {
+      if (!membership.removedAt) batch.update("membership", membership.id, { name });
+    });
+    return serializeUser({ ...user, name });
+  });
+}
+
+/** Ends the user's other sessions and any open reset link. */
+export async function changePassword(context, { currentPassword, newPassword }, ipAddress) {
+  await assertCurrentPassword(context, currentPassword, ipAddress);
+  const passwordHash = await hashNewPassword(newPassword);
+  const userId = context.user.id;
+  await context.dataSource.transaction(async (manager) => {
+    await manager.update("user", { id: userId }, { passwordHash });
+    await manager.delete("session", { userId, tokenHash: Not(context.session.tokenHash) });
+    await manager.delete("passwordReset", { userId });
+  });
 }

@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS, TRIAL_DAYS } from "@stringline/domain/limits";
+import { IsNull } from "typeorm";
+import { ApiError } from "../../errors.js";
+import { omitBookkeeping } from "../records/readRecords.js";
 import { createMembership } from "../team/memberships.js";
 import { writeInTransaction } from "../records/runWriteBatch.js";
 
@@ -44,5 +47,16 @@ export async function createOrganisation(dependencies, manager, { id = randomUUI
       email: user.email,
       role: "owner",
     });
+  });
+}
+
+/** Creates a further organisation for the signed-in user. A repeat returns the same membership. */
+export function addOrganisation(context, { id, name }) {
+  const { user } = context;
+  return context.dataSource.transaction(async (manager) => {
+    if (!(await manager.existsBy("organisation", { id }))) return omitBookkeeping(await createOrganisation(context, manager, { id, name, user }));
+    const membership = await manager.findOneBy("membership", { orgId: id, userId: user.id, role: "owner", removedAt: IsNull() });
+    if (!membership) throw new ApiError("invalid_input", `organisation id ${id} is in use`);
+    return omitBookkeeping(membership);
   });
 }
