@@ -1,5 +1,11 @@
 import { PERMISSIONS, ROLES } from "./enums.js";
-import { getDefaultPerms, hasPermission, hasRoleAtLeast, isContractor, isManager } from "./permissions.js";
+import {
+  getDefaultPerms,
+  hasPermission,
+  hasRoleAtLeast,
+  isContractor,
+  isManager,
+} from "./permissions.js";
 
 export const PERMISSION_LABELS = {
   schedule: "Schedule inspections",
@@ -39,13 +45,20 @@ export function hasAdjustablePerms(member) {
 }
 
 export function canSetPermission(actor, member, permission) {
-  return canManageMember(actor, member) && hasAdjustablePerms(member) && hasPermission(actor, permission);
+  return (
+    canManageMember(actor, member) && hasAdjustablePerms(member) && hasPermission(actor, permission)
+  );
 }
 
 /** The defaults of `role`, without the permissions that `actor` lacks. */
 export function getGrantablePerms(actor, role) {
   const defaultPerms = getDefaultPerms(role);
-  return Object.fromEntries(PERMISSIONS.map((permission) => [permission, defaultPerms[permission] && hasPermission(actor, permission)]));
+  return Object.fromEntries(
+    PERMISSIONS.map((permission) => [
+      permission,
+      defaultPerms[permission] && hasPermission(actor, permission),
+    ]),
+  );
 }
 
 export function canTransferOwnership(actor, member) {

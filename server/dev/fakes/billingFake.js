@@ -15,7 +15,12 @@ export default function createBillingFake({ clock }) {
     /** Returns the purchase token. */
     createPurchase({ productId, orgId, subscriptionId = randomUUID() }) {
       const purchaseToken = randomUUID();
-      purchasesByToken.set(purchaseToken, { subscriptionId, productId, orgId, expiresAt: getPeriodEnd() });
+      purchasesByToken.set(purchaseToken, {
+        subscriptionId,
+        productId,
+        orgId,
+        expiresAt: getPeriodEnd(),
+      });
       return purchaseToken;
     },
     renewPurchase(purchaseToken) {
@@ -31,11 +36,20 @@ export default function createBillingFake({ clock }) {
     },
     router: express
       .Router()
-      .post("/dev/store/purchases", express.json(), (request, response) => response.json({ purchaseToken: fake.createPurchase(request.body) }))
-      .get("/dev/store/purchases", (request, response) =>
-        response.json([...purchasesByToken].filter(([, { orgId }]) => orgId === request.query.orgId).map(([purchaseToken]) => ({ purchaseToken })).reverse()),
+      .post("/dev/store/purchases", express.json(), (request, response) =>
+        response.json({ purchaseToken: fake.createPurchase(request.body) }),
       )
-      .get("/dev/store/pages/:name", (request, response) => response.type("text").send("The development store has no such page.")),
+      .get("/dev/store/purchases", (request, response) =>
+        response.json(
+          [...purchasesByToken]
+            .filter(([, { orgId }]) => orgId === request.query.orgId)
+            .map(([purchaseToken]) => ({ purchaseToken }))
+            .reverse(),
+        ),
+      )
+      .get("/dev/store/pages/:name", (request, response) =>
+        response.type("text").send("The development store has no such page."),
+      ),
   };
   return fake;
 }

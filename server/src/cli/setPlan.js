@@ -5,7 +5,8 @@ import { closeDependencies, createDependencies } from "../dependencies.js";
 import { setInvoicedPlan } from "../services/billing/plans.js";
 import { fieldSchemas, parseInput } from "../validation.js";
 
-const USAGE = "usage: npm run set-plan -- --organisation ID --plan starter|professional|enterprise|lapsed [--until YYYY-MM-DD]";
+const USAGE =
+  "usage: npm run set-plan -- --organisation ID --plan starter|professional|enterprise|lapsed [--until YYYY-MM-DD]";
 
 const optionsSchema = z.object({
   organisation: z.uuid().toLowerCase(),
@@ -15,7 +16,11 @@ const optionsSchema = z.object({
 
 async function setPlan() {
   const { values } = parseArgs({
-    options: { organisation: { type: "string" }, plan: { type: "string" }, until: { type: "string" } },
+    options: {
+      organisation: { type: "string" },
+      plan: { type: "string" },
+      until: { type: "string" },
+    },
   });
   const { organisation: orgId, plan, until } = parseInput(optionsSchema, values);
   const planExpiresAt = until ? `${until}T23:59:59.999Z` : null;

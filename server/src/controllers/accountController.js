@@ -1,4 +1,9 @@
-import { createPasswordChangeSchema, createSignInSchema, createSignUpSchema, createTokenSchema } from "@stringline/domain/schemas/account";
+import {
+  createPasswordChangeSchema,
+  createSignInSchema,
+  createSignUpSchema,
+  createTokenSchema,
+} from "@stringline/domain/schemas/account";
 import { z } from "zod";
 import { showDeletionPage, submitDeletionPage } from "../http/pages/accountDeletionPage.js";
 import { showPasswordResetPage, submitPasswordResetPage } from "../http/pages/passwordResetPage.js";
@@ -10,7 +15,11 @@ import { userSchema } from "./authController.js";
 
 const signInSchema = createSignInSchema(z);
 const PAGE_ROUTE = { access: "public", contentType: "text/html" };
-const RESET_PAGE_ROUTE = { ...PAGE_ROUTE, path: "/account/password", query: z.object({ token: createTokenSchema(z).default("") }) };
+const RESET_PAGE_ROUTE = {
+  ...PAGE_ROUTE,
+  path: "/account/password",
+  query: z.object({ token: createTokenSchema(z).default("") }),
+};
 
 export default [
   {
@@ -49,8 +58,30 @@ export default [
     body: signInSchema.pick({ email: true }),
     handle: ({ context, body }) => requestPasswordReset(context, body.email),
   },
-  { ...RESET_PAGE_ROUTE, method: "get", summary: "Show the password reset form", handle: showPasswordResetPage },
-  { ...RESET_PAGE_ROUTE, method: "post", summary: "Submit the password reset form", handle: submitPasswordResetPage },
-  { ...PAGE_ROUTE, method: "get", path: "/account/delete", summary: "Show the account deletion form", handle: showDeletionPage },
-  { ...PAGE_ROUTE, method: "post", path: "/account/delete", summary: "Submit the account deletion form", handle: submitDeletionPage },
+  {
+    ...RESET_PAGE_ROUTE,
+    method: "get",
+    summary: "Show the password reset form",
+    handle: showPasswordResetPage,
+  },
+  {
+    ...RESET_PAGE_ROUTE,
+    method: "post",
+    summary: "Submit the password reset form",
+    handle: submitPasswordResetPage,
+  },
+  {
+    ...PAGE_ROUTE,
+    method: "get",
+    path: "/account/delete",
+    summary: "Show the account deletion form",
+    handle: showDeletionPage,
+  },
+  {
+    ...PAGE_ROUTE,
+    method: "post",
+    path: "/account/delete",
+    summary: "Submit the account deletion form",
+    handle: submitDeletionPage,
+  },
 ];

@@ -16,7 +16,8 @@ export default [
     path: "/organisation/export",
     summary: "Download the organisation's records and files; owner only, on any plan",
     contentType: "application/zip",
-    handle: async ({ context, response }) => sendArchive(response, await createOrganisationExport(context), "stringline-organisation.zip"),
+    handle: async ({ context, response }) =>
+      sendArchive(response, await createOrganisationExport(context), "stringline-organisation.zip"),
   },
   {
     method: "get",
@@ -24,6 +25,7 @@ export default [
     summary: "Download the user's personal data",
     access: "user",
     contentType: "application/zip",
-    handle: async ({ context, response }) => sendArchive(response, await createPersonalExport(context), "stringline-personal-data.zip"),
+    handle: async ({ context, response }) =>
+      sendArchive(response, await createPersonalExport(context), "stringline-personal-data.zip"),
   },
 ];

@@ -5,7 +5,12 @@ import { z } from "zod";
 import { showInvitePage } from "../http/pages/invitePage.js";
 import { createListSchema } from "../http/resourceRoutes.js";
 import { acceptInvite, previewInvite } from "../services/team/inviteAcceptance.js";
-import { createInvite, listOpenInvites, resendInvite, revokeInvite } from "../services/team/invites.js";
+import {
+  createInvite,
+  listOpenInvites,
+  resendInvite,
+  revokeInvite,
+} from "../services/team/invites.js";
 import { fieldSchemas } from "../validation.js";
 import { membershipSchema } from "./membershipController.js";
 
@@ -17,7 +22,13 @@ const summarySchema = z.object({
   invitedByName: z.string().nullable(),
 });
 const inviteSchema = summarySchema
-  .extend({ id: z.uuid(), orgId: z.uuid(), membershipId: z.uuid().nullable(), expiresAt: z.iso.datetime(), createdAt: z.iso.datetime() })
+  .extend({
+    id: z.uuid(),
+    orgId: z.uuid(),
+    membershipId: z.uuid().nullable(),
+    expiresAt: z.iso.datetime(),
+    createdAt: z.iso.datetime(),
+  })
   .meta({ id: "Invite" });
 
 export default [
@@ -65,7 +76,9 @@ export default [
     summary: "Describe an invite to the holder of its token",
     access: "public",
     body: tokenBodySchema,
-    response: summarySchema.extend({ organisationName: z.string(), hasAccount: z.boolean() }).meta({ id: "InvitePreview" }),
+    response: summarySchema
+      .extend({ organisationName: z.string(), hasAccount: z.boolean() })
+      .meta({ id: "InvitePreview" }),
     handle: ({ context, params, body }) => previewInvite(context, { ...params, ...body }),
   },
   {
@@ -75,6 +88,9 @@ export default [
     access: "user",
     body: tokenBodySchema,
     response: membershipSchema,
-    handle: ({ context, params, body }) => context.dataSource.transaction((manager) => acceptInvite(context, manager, { ...params, ...body }, context.user)),
+    handle: ({ context, params, body }) =>
+      context.dataSource.transaction((manager) =>
+        acceptInvite(context, manager, { ...params, ...body }, context.user),
+      ),
   },
 ];

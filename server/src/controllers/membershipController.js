@@ -3,7 +3,11 @@ import { createLicenceSchema, createMembershipChangeSchema } from "@stringline/d
 import { z } from "zod";
 import { createListSchema, createResourceRoutes } from "../http/resourceRoutes.js";
 import { addOrganisation } from "../services/organisations/createOrganisation.js";
-import { removeMembership, transferOwnership, updateMembership } from "../services/team/membershipChanges.js";
+import {
+  removeMembership,
+  transferOwnership,
+  updateMembership,
+} from "../services/team/membershipChanges.js";
 import { listMembershipsOfUser } from "../services/team/memberships.js";
 import { fieldSchemas } from "../validation.js";
 import { organisationSchema } from "./organisationController.js";
@@ -43,11 +47,19 @@ export default [
     summary: "Create an organisation, with the user as its owner",
     access: "user",
     status: 201,
-    body: z.object({ id: fieldSchemas.id, name: fieldSchemas.createRequiredText("Enter your business name.") }),
+    body: z.object({
+      id: fieldSchemas.id,
+      name: fieldSchemas.createRequiredText("Enter your business name."),
+    }),
     response: membershipSchema,
     handle: ({ context, body }) => addOrganisation(context, body),
   },
-  ...createResourceRoutes({ entity: "membership", path: "/memberships", recordSchema: membershipSchema, actions: ["list", "read"] }),
+  ...createResourceRoutes({
+    entity: "membership",
+    path: "/memberships",
+    recordSchema: membershipSchema,
+    actions: ["list", "read"],
+  }),
   {
     method: "patch",
     path: "/memberships/{id}",

@@ -19,5 +19,8 @@ export default defineRecordEntity({
     removedAt: nullable(column.instant),
   },
   // A user who rejoins gets a new membership.
-  indices: [{ columns: ["userId", "orgId"], unique: true, where: "removed_at IS NULL" }, { columns: ["userId"] }],
+  indices: [
+    { columns: ["userId", "orgId"], unique: true, where: "removed_at IS NULL" },
+    { columns: ["userId"] },
+  ],
 });

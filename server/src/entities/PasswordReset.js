@@ -10,5 +10,7 @@ export default new EntitySchema({
     tokenHash: { ...column.text, unique: true },
     expiresAt: column.instant,
   },
-  foreignKeys: [{ target: "user", columnNames: ["userId"], referencedColumnNames: ["id"], onDelete: "CASCADE" }],
+  foreignKeys: [
+    { target: "user", columnNames: ["userId"], referencedColumnNames: ["id"], onDelete: "CASCADE" },
+  ],
 });

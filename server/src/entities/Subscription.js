@@ -10,5 +10,12 @@ export default new EntitySchema({
     subscriptionId: { ...column.text, unique: true },
     purchaseToken: column.text,
   },
-  foreignKeys: [{ target: "organisation", columnNames: ["orgId"], referencedColumnNames: ["id"], onDelete: "CASCADE" }],
+  foreignKeys: [
+    {
+      target: "organisation",
+      columnNames: ["orgId"],
+      referencedColumnNames: ["id"],
+      onDelete: "CASCADE",
+    },
+  ],
 });

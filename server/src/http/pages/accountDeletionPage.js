@@ -11,7 +11,13 @@ const schema = createSignInSchema(z);
 
 export function showDeletionPage({ request, response }, errorMessage) {
   const fields = [
-    { name: "email", label: "Email", type: "email", autocomplete: "email", value: request.body?.email },
+    {
+      name: "email",
+      label: "Email",
+      type: "email",
+      autocomplete: "email",
+      value: request.body?.email,
+    },
     { name: "password", label: "Password", type: "password", autocomplete: "current-password" },
   ];
   sendPublicPage(
@@ -26,9 +32,17 @@ export async function submitDeletionPage(call) {
   const { context, request, response } = call;
   const errorMessage = await submitForm(call, {
     schema,
-    saveValues: async (credentials) => deleteAccount(context, await requireUserByCredentials(context, credentials, request.ip)),
-    describeRefusal: ({ code, details }) => (code === "owner_required" ? describeOwnerRefusal(details.organisationName) : "That email and password don't match."),
+    saveValues: async (credentials) =>
+      deleteAccount(context, await requireUserByCredentials(context, credentials, request.ip)),
+    describeRefusal: ({ code, details }) =>
+      code === "owner_required"
+        ? describeOwnerRefusal(details.organisationName)
+        : "That email and password don't match.",
   });
   if (errorMessage) return showDeletionPage(call, errorMessage);
-  return sendPublicPage(response, "Account deleted", html`<p>Your Stringline account is deleted. You can remove the app from your phone.</p>`);
+  return sendPublicPage(
+    response,
+    "Account deleted",
+    html`<p>Your Stringline account is deleted. You can remove the app from your phone.</p>`,
+  );
 }

@@ -17,10 +17,17 @@ export async function showInvitePage({ context, params, query, response }) {
   const link = { ...params, ...query };
   const invite = await findPreview(context, link);
   if (!invite) {
-    const content = html`<p>It was withdrawn, or replaced by a newer one. Look for a later email, or ask for a new invite.</p>`;
+    const content = html`<p>
+      It was withdrawn, or replaced by a newer one. Look for a later email, or ask for a new invite.
+    </p>`;
     return sendPublicPage(response.status(404), "This invite no longer works", content);
   }
-  if (invite.status === "expired") return sendPublicPage(response, "This invite has expired", html`<p>Ask ${invite.organisationName} to send it again.</p>`);
+  if (invite.status === "expired")
+    return sendPublicPage(
+      response,
+      "This invite has expired",
+      html`<p>Ask ${invite.organisationName} to send it again.</p>`,
+    );
   if (invite.status === "accepted") {
     return sendPublicPage(
       response,
@@ -40,7 +47,14 @@ export async function showInvitePage({ context, params, query, response }) {
         <dd>${invite.email}</dd>
       </dl>
       <a class="button" href="stringline://${path}">Open in Stringline</a>
-      <p>New to Stringline? Install it from the App Store or Google Play, then come back and tap the button. Or tap “I have an invite” in the app and paste this link:</p>
-      <p style="padding: 12px; border-radius: 10px; background: #edf0f4; font-size: 14px; user-select: all">${context.config.publicUrl}/${path}</p>`,
+      <p>
+        New to Stringline? Install it from the App Store or Google Play, then come back and tap the
+        button. Or tap “I have an invite” in the app and paste this link:
+      </p>
+      <p
+        style="padding: 12px; border-radius: 10px; background: #edf0f4; font-size: 14px; user-select: all"
+      >
+        ${context.config.publicUrl}/${path}
+      </p>`,
   );
 }

@@ -7,17 +7,24 @@ import { sendPublicPage } from "../publicPage.js";
 import { renderForm, submitForm } from "./forms.js";
 
 const schema = z.object({ password: createPasswordSchema(z) });
-const FIELDS = [{ name: "password", label: "New password", type: "password", autocomplete: "new-password" }];
+const FIELDS = [
+  { name: "password", label: "New password", type: "password", autocomplete: "new-password" },
+];
 
 export async function showPasswordResetPage({ context, query, response }, errorMessage) {
   if (!(await findPasswordReset(context, query.token))) {
-    const content = html`<p>A reset link works once, for one hour. In the app, tap “Forgot password?” to get a new one.</p>`;
+    const content = html`<p>
+      A reset link works once, for one hour. In the app, tap “Forgot password?” to get a new one.
+    </p>`;
     return sendPublicPage(response.status(400), "This link has expired", content);
   }
   return sendPublicPage(
     response,
     "Choose a new password",
-    html`<p>Use at least ${MIN_PASSWORD_LENGTH} characters. You will be signed out on every phone; unsent work stays on it.</p>
+    html`<p>
+        Use at least ${MIN_PASSWORD_LENGTH} characters. You will be signed out on every phone;
+        unsent work stays on it.
+      </p>
       ${renderForm({ fields: FIELDS, submitLabel: "Save password", errorMessage })}`,
   );
 }

@@ -8,7 +8,9 @@ import { changeMembershipsOfUser } from "../team/memberships.js";
 /** Ends every membership and invite of an organisation whose owner is its last member. */
 async function closeOrganisation(batch, owner) {
   await batch.loadBy("membership", "orgId", [batch.orgId]);
-  const others = batch.listAll("membership").filter(({ id, removedAt }) => id !== owner.id && !removedAt);
+  const others = batch
+    .listAll("membership")
+    .filter(({ id, removedAt }) => id !== owner.id && !removedAt);
   if (!others.every(isContractor)) {
     throw new ApiError("owner_required", `organisation ${batch.orgId} has other members`, {
       organisationName: batch.context.organisation.name,
@@ -43,10 +45,16 @@ export async function deleteAccount(dependencies, user) {
         closedOrgIds.push(batch.orgId);
       }
       await manager.delete("invite", { orgId: batch.orgId, email: user.email });
-      batch.update("membership", membership.id, { email: "", licences: [], removedAt: membership.removedAt ?? batch.now });
+      batch.update("membership", membership.id, {
+        email: "",
+        licences: [],
+        removedAt: membership.removedAt ?? batch.now,
+      });
     });
-    for (const orgId of closedOrgIds) if (await eraseOrganisation(manager, orgId)) erasedOrgIds.push(orgId);
+    for (const orgId of closedOrgIds)
+      if (await eraseOrganisation(manager, orgId)) erasedOrgIds.push(orgId);
     await manager.delete("user", { id: user.id });
   });
-  for (const orgId of erasedOrgIds) await rm(join(dependencies.mediaStore.rootDirectory, orgId), { recursive: true, force: true });
+  for (const orgId of erasedOrgIds)
+    await rm(join(dependencies.mediaStore.rootDirectory, orgId), { recursive: true, force: true });
 }

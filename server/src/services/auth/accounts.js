@@ -22,9 +22,18 @@ export async function signUp(context, { name, email, password, organisationName,
     createdAt: context.clock.now().toISOString(),
   };
   return context.dataSource.transaction(async (manager) => {
-    const { raw: insertedRows } = await manager.createQueryBuilder().insert().into("user").values(user).orIgnore().returning("id").execute();
-    if (insertedRows.length === 0) throw new ApiError("email_taken", "email already belongs to an account");
-    if (organisationName) await createOrganisation(context, manager, { name: organisationName, user });
+    const { raw: insertedRows } = await manager
+      .createQueryBuilder()
+      .insert()
+      .into("user")
+      .values(user)
+      .orIgnore()
+      .returning("id")
+      .execute();
+    if (insertedRows.length === 0)
+      throw new ApiError("email_taken", "email already belongs to an account");
+    if (organisationName)
+      await createOrganisation(context, manager, { name: organisationName, user });
     if (invite) await acceptInvite(context, manager, invite, user);
     return { token: await createSession(context, manager, user.id), user: serializeUser(user) };
   });

@@ -25,7 +25,8 @@ export async function clearSignInLimits(context, email, ipAddress) {
 
 export async function requireUserByCredentials(context, credentials, ipAddress) {
   const user = await findUserByCredentials(context, credentials, ipAddress);
-  if (!user) throw new ApiError("invalid_credentials", "email and password do not match an account");
+  if (!user)
+    throw new ApiError("invalid_credentials", "email and password do not match an account");
   return user;
 }
 

@@ -14,7 +14,9 @@ const RESET_REQUEST_LIMIT = { name: "password-reset", points: 5, durationSeconds
 /** A job looks the account up, so that neither the response nor its timing reveals one. */
 export async function requestPasswordReset(context, email) {
   await consumeRateLimit(context, RESET_REQUEST_LIMIT, email);
-  await context.jobQueue.enqueue(context.dataSource.manager, [{ name: SEND_PASSWORD_RESET_JOB, data: { email } }]);
+  await context.jobQueue.enqueue(context.dataSource.manager, [
+    { name: SEND_PASSWORD_RESET_JOB, data: { email } },
+  ]);
 }
 
 export function sendPasswordReset({ dataSource, jobQueue, clock, config }, { email }) {
@@ -29,15 +31,24 @@ export function sendPasswordReset({ dataSource, jobQueue, clock, config }, { ema
         to: email,
         subject: "Reset your Stringline password",
         heading: "Reset your password",
-        blocks: ["Use the button to choose a new password. The link works once, for one hour.", "If you didn't ask for this, ignore this email. Your password stays as it is."],
-        action: { label: "Choose a new password", url: `${config.publicUrl}/account/password?token=${token}` },
+        blocks: [
+          "Use the button to choose a new password. The link works once, for one hour.",
+          "If you didn't ask for this, ignore this email. Your password stays as it is.",
+        ],
+        action: {
+          label: "Choose a new password",
+          url: `${config.publicUrl}/account/password?token=${token}`,
+        },
       }),
     ]);
   });
 }
 
 export function findPasswordReset({ dataSource, clock }, token) {
-  return dataSource.manager.findOneBy("passwordReset", { tokenHash: hashToken(token), expiresAt: MoreThan(clock.now()) });
+  return dataSource.manager.findOneBy("passwordReset", {
+    tokenHash: hashToken(token),
+    expiresAt: MoreThan(clock.now()),
+  });
 }
 
 /** Uses up `token` and ends every session of its user. */

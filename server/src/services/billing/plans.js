@@ -51,8 +51,13 @@ export async function recordPurchase(context, purchaseToken) {
   const { subscriptionId } = purchase;
   await changeOrganisation(context, getPlanChanges(purchase), async (manager) => {
     const subscription = await manager.findOneBy("subscription", { subscriptionId });
-    if (subscription && subscription.orgId !== organisation.id) throw createRefusal("other_organisation");
-    await manager.upsert("subscription", { orgId: organisation.id, subscriptionId, purchaseToken }, ["orgId"]);
+    if (subscription && subscription.orgId !== organisation.id)
+      throw createRefusal("other_organisation");
+    await manager.upsert(
+      "subscription",
+      { orgId: organisation.id, subscriptionId, purchaseToken },
+      ["orgId"],
+    );
   });
 }
 
@@ -60,7 +65,9 @@ export async function recordPurchase(context, purchaseToken) {
 export async function setInvoicedPlan(dependencies, { orgId, plan, planExpiresAt }) {
   const context = await createSystemContext(dependencies, orgId);
   if (!context) throw new ApiError("not_found", `organisation ${orgId} does not exist`);
-  await changeOrganisation(context, { plan, planExpiresAt }, (manager) => manager.delete("subscription", { orgId }));
+  await changeOrganisation(context, { plan, planExpiresAt }, (manager) =>
+    manager.delete("subscription", { orgId }),
+  );
   return context.organisation;
 }
 
@@ -75,7 +82,9 @@ async function verifyRenewal(context, purchaseToken) {
     const nowMs = clock.now().getTime();
     const remainingMs = Date.parse(organisation.planExpiresAt) - nowMs;
     if (remainingMs > 0 && remainingMs < OUTAGE_GRACE_MS)
-      await changeOrganisation(context, { planExpiresAt: new Date(nowMs + OUTAGE_GRACE_MS).toISOString() });
+      await changeOrganisation(context, {
+        planExpiresAt: new Date(nowMs + OUTAGE_GRACE_MS).toISOString(),
+      });
     return;
   }
   if (!findRefusalReason(context, purchase) && purchase.expiresAt !== organisation.planExpiresAt)
@@ -92,17 +101,22 @@ async function verifyDueRenewals(dependencies) {
       latest: new Date(nowMs + RENEWAL_LEAD_MS),
     })
     .getMany();
-  for (const { orgId, purchaseToken } of subscriptions) await verifyRenewal(await createSystemContext(dependencies, orgId), purchaseToken);
+  for (const { orgId, purchaseToken } of subscriptions)
+    await verifyRenewal(await createSystemContext(dependencies, orgId), purchaseToken);
 }
 
 /** "lapsed" is derived at read time, so the record is sent through the feed again once it applies. */
 async function publishLapsedPlans(dependencies) {
-  const endsAt = "CASE WHEN organisation.plan = 'trial' THEN organisation.trialEndsAt ELSE organisation.planExpiresAt END";
+  const endsAt =
+    "CASE WHEN organisation.plan = 'trial' THEN organisation.trialEndsAt ELSE organisation.planExpiresAt END";
   const organisations = await dependencies.dataSource
     .createQueryBuilder("organisation", "organisation")
-    .where(`${endsAt} <= :now AND organisation.updatedAt < ${endsAt}`, { now: dependencies.clock.now() })
+    .where(`${endsAt} <= :now AND organisation.updatedAt < ${endsAt}`, {
+      now: dependencies.clock.now(),
+    })
     .getMany();
-  for (const organisation of organisations) await changeOrganisation({ ...dependencies, organisation }, {});
+  for (const organisation of organisations)
+    await changeOrganisation({ ...dependencies, organisation }, {});
 }
 
 export async function refreshPlans(dependencies) {

@@ -3,7 +3,13 @@ import { isOwner } from "@stringline/domain/teamRules";
 import { ZipArchive } from "archiver";
 import { assertAllowed } from "../../errors.js";
 import { serializeUser } from "../auth/accounts.js";
-import { addCondition, createVisibleQuery, getVisibility, omitBookkeeping, serializeRecords } from "../records/readRecords.js";
+import {
+  addCondition,
+  createVisibleQuery,
+  getVisibility,
+  omitBookkeeping,
+  serializeRecords,
+} from "../records/readRecords.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { listFeedRecordTypes } from "../records/registry.js";
 import { createSystemContext } from "../records/runWriteBatch.js";
@@ -18,7 +24,14 @@ const PERSONAL_CONDITIONS = {
   membership: "record.userId = :userId",
   notification: "record.membershipId = :membershipId",
 };
-const EXTENSIONS_BY_SUBTYPE = { jpeg: "jpg", mpeg: "mp3", "x-m4a": "m4a", "3gpp": "3gp", "vnd.openxmlformats-officedocument.spreadsheetml.sheet": "xlsx", "vnd.openxmlformats-officedocument.wordprocessingml.document": "docx" };
+const EXTENSIONS_BY_SUBTYPE = {
+  jpeg: "jpg",
+  mpeg: "mp3",
+  "x-m4a": "m4a",
+  "3gpp": "3gp",
+  "vnd.openxmlformats-officedocument.spreadsheetml.sheet": "xlsx",
+  "vnd.openxmlformats-officedocument.wordprocessingml.document": "docx",
+};
 
 const README = `Stringline export
 
@@ -30,7 +43,7 @@ A value such as "/media/<id>" in a record refers to the file files/<id>.<extensi
 async function* generateRecordsJson(context, entity, condition) {
   let separator = "";
   yield "[";
-  for (let lastId = null, hasMore = true; hasMore; ) {
+  for (let lastId = null, hasMore = true; hasMore;) {
     const recordSet = new RecordSet(context);
     const query = addCondition(createVisibleQuery(recordSet, entity), condition);
     if (lastId) query.andWhere("record.id > :lastId", { lastId });
@@ -47,7 +60,9 @@ async function* generateRecordsJson(context, entity, condition) {
 
 function appendRecords(archive, context, { directory, entity, condition = true }) {
   // archiver starts to read a stream when it is appended, so back-pressure bounds the memory of each.
-  const source = Readable.from(generateRecordsJson(context, entity, condition), { objectMode: false });
+  const source = Readable.from(generateRecordsJson(context, entity, condition), {
+    objectMode: false,
+  });
   source.on("error", (error) => archive.destroy(error));
   archive.append(source, { name: `${directory}records/${entity}.json` });
 }
@@ -58,10 +73,16 @@ function getExtension(contentType) {
 }
 
 async function appendFiles(archive, context, { directory, condition = true }) {
-  const query = new RecordSet(context).createQuery("media").select(["record.orgId", "record.id", "record.sha256", "record.contentType"]).andWhere("record.sha256 IS NOT NULL");
+  const query = new RecordSet(context)
+    .createQuery("media")
+    .select(["record.orgId", "record.id", "record.sha256", "record.contentType"])
+    .andWhere("record.sha256 IS NOT NULL");
   for (const media of await addCondition(query, condition).getMany()) {
     // Photos and PDFs are compressed already.
-    archive.file(context.mediaStore.getPath(media), { name: `${directory}files/${media.id}.${getExtension(media.contentType)}`, store: true });
+    archive.file(context.mediaStore.getPath(media), {
+      name: `${directory}files/${media.id}.${getExtension(media.contentType)}`,
+      store: true,
+    });
   }
 }
 
@@ -70,7 +91,9 @@ function appendJson(archive, name, value) {
 }
 
 function listVisibleEntities(membership) {
-  return listFeedRecordTypes().map(({ entity }) => entity).filter((entity) => getVisibility(entity, membership) !== false);
+  return listFeedRecordTypes()
+    .map(({ entity }) => entity)
+    .filter((entity) => getVisibility(entity, membership) !== false);
 }
 
 /** Returns a readable ZIP stream. `appendEntries(archive)` declares its content. */
@@ -88,8 +111,13 @@ export function createOrganisationExport(context) {
   assertAllowed(isOwner(context.membership), "export the organisation");
   return createArchive(context, async (archive) => {
     const directory = "";
-    for (const entity of new Set([...listVisibleEntities(context.membership), "templateVersion"])) appendRecords(archive, context, { directory, entity });
-    appendJson(archive, "records/builtInTemplate.json", listBuiltInFeedEntries(context.membership).map(({ data }) => data));
+    for (const entity of new Set([...listVisibleEntities(context.membership), "templateVersion"]))
+      appendRecords(archive, context, { directory, entity });
+    appendJson(
+      archive,
+      "records/builtInTemplate.json",
+      listBuiltInFeedEntries(context.membership).map(({ data }) => data),
+    );
     await appendFiles(archive, context, { directory });
   });
 }
@@ -106,14 +134,20 @@ export function createPersonalExport(context) {
       sessions: sessions.map(({ createdAt, expiresAt }) => ({ createdAt, expiresAt })),
     });
     for (const membership of memberships.filter(({ removedAt }) => !removedAt)) {
-      const memberContext = { ...(await createSystemContext(context, membership.orgId)), membership };
+      const memberContext = {
+        ...(await createSystemContext(context, membership.orgId)),
+        membership,
+      };
       const directory = `${membership.orgId}/`;
       const parameters = { userId: user.id, membershipId: membership.id };
       for (const entity of listVisibleEntities(membership)) {
         const condition = { sql: PERSONAL_CONDITIONS[entity] ?? CREATED_BY_USER, parameters };
         appendRecords(archive, memberContext, { directory, entity, condition });
       }
-      await appendFiles(archive, memberContext, { directory, condition: { sql: CREATED_BY_USER, parameters } });
+      await appendFiles(archive, memberContext, {
+        directory,
+        condition: { sql: CREATED_BY_USER, parameters },
+      });
     }
   });
 }

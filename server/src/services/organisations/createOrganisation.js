@@ -54,8 +54,14 @@ export async function createOrganisation(dependencies, manager, { id = randomUUI
 export function addOrganisation(context, { id, name }) {
   const { user } = context;
   return context.dataSource.transaction(async (manager) => {
-    if (!(await manager.existsBy("organisation", { id }))) return omitBookkeeping(await createOrganisation(context, manager, { id, name, user }));
-    const membership = await manager.findOneBy("membership", { orgId: id, userId: user.id, role: "owner", removedAt: IsNull() });
+    if (!(await manager.existsBy("organisation", { id })))
+      return omitBookkeeping(await createOrganisation(context, manager, { id, name, user }));
+    const membership = await manager.findOneBy("membership", {
+      orgId: id,
+      userId: user.id,
+      role: "owner",
+      removedAt: IsNull(),
+    });
     if (!membership) throw new ApiError("invalid_input", `organisation id ${id} is in use`);
     return omitBookkeeping(membership);
   });

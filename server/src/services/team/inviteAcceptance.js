@@ -6,7 +6,11 @@ import { writeInTransaction } from "../records/runWriteBatch.js";
 import { createMembership, findMembershipOfUser, loadOpenInvites } from "./memberships.js";
 
 async function findInvite(manager, { id, token }) {
-  const invite = await manager.findOneBy("invite", { id, tokenHash: hashToken(token), deleted: false });
+  const invite = await manager.findOneBy("invite", {
+    id,
+    tokenHash: hashToken(token),
+    deleted: false,
+  });
   if (!invite) throw createNotFoundError("invite", id);
   return { invite, organisation: await manager.findOneBy("organisation", { id: invite.orgId }) };
 }
@@ -27,14 +31,17 @@ export async function previewInvite({ dataSource: { manager }, clock }, link) {
 async function stageAcceptance(batch, link, user) {
   // Read again under the organisation's lock, which a revocation or a resend also takes.
   const { invite } = await findInvite(batch.manager, link);
-  if (invite.email !== user.email) throw new ApiError("invite_email_mismatch", `invite ${invite.id} is for another email`);
+  if (invite.email !== user.email)
+    throw new ApiError("invite_email_mismatch", `invite ${invite.id} is for another email`);
   await batch.loadBy("membership", "userId", [user.id]);
   const currentMembership = findMembershipOfUser(batch, user.id);
   if (currentMembership) return currentMembership;
   const status = getInviteStatus(invite, new Date(batch.now));
-  if (status !== "pending") throw new ApiError("invite_expired", `status of invite ${invite.id} is ${status}`);
+  if (status !== "pending")
+    throw new ApiError("invite_expired", `status of invite ${invite.id} is ${status}`);
 
-  for (const { id } of await loadOpenInvites(batch, invite.email)) batch.update("invite", id, { acceptedAt: batch.now });
+  for (const { id } of await loadOpenInvites(batch, invite.email))
+    batch.update("invite", id, { acceptedAt: batch.now });
   const identity = { userId: user.id, name: user.name, email: user.email };
   const [contractor] = await batch.load("membership", [invite.membershipId]);
   return contractor
@@ -45,5 +52,9 @@ async function stageAcceptance(batch, link, user) {
 /** `link` is `{ id, token }`, and `manager` a transaction. A repeat returns the same membership. */
 export async function acceptInvite(dependencies, manager, link, user) {
   const { organisation } = await findInvite(manager, link);
-  return omitBookkeeping(await writeInTransaction({ ...dependencies, organisation }, manager, (batch) => stageAcceptance(batch, link, user)));
+  return omitBookkeeping(
+    await writeInTransaction({ ...dependencies, organisation }, manager, (batch) =>
+      stageAcceptance(batch, link, user),
+    ),
+  );
 }

@@ -2,7 +2,16 @@ import { pickProperties } from "@stringline/domain/collections";
 import { getInviteStatus } from "@stringline/domain/invites";
 import { listGrantableRoles } from "@stringline/domain/teamRules";
 
-const PUBLIC_PROPERTIES = ["id", "orgId", "email", "role", "membershipId", "invitedByName", "expiresAt", "createdAt"];
+const PUBLIC_PROPERTIES = [
+  "id",
+  "orgId",
+  "email",
+  "role",
+  "membershipId",
+  "invitedByName",
+  "expiresAt",
+  "createdAt",
+];
 
 export function serializeInvite(invite, now) {
   return { ...pickProperties(invite, PUBLIC_PROPERTIES), status: getInviteStatus(invite, now) };

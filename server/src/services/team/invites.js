@@ -26,7 +26,13 @@ function enqueueInviteEmail(batch, { email, role, invitedByName }, url) {
     heading: `Join ${organisationName}`,
     blocks: [
       purpose,
-      { details: [["Invited by", invitedByName], ["Your role", ROLE_LABELS[role]], ["Your email", email]] },
+      {
+        details: [
+          ["Invited by", invitedByName],
+          ["Your role", ROLE_LABELS[role]],
+          ["Your email", email],
+        ],
+      },
       `Open this email on your phone and tap the button, or copy its link into the app under “I have an invite”. The link works for ${INVITE_EXPIRY_DAYS} days.`,
     ],
     action: { label: "Accept invite", url },
@@ -53,13 +59,24 @@ export async function createInvite(context, { id, email, role, name, ...details 
   await consumeRateLimit(context, INVITE_EMAIL_LIMIT, context.organisation.id);
   const invite = await runWriteBatch(context, async (batch) => {
     const [existingInvite] = await batch.load("invite", [id]);
-    if (existingInvite?.email === email && existingInvite.role === role) return batch.require("invite", id);
-    if (existingInvite) throw new ApiError("immutable_field", `invite ${id} has another email or role`);
+    if (existingInvite?.email === email && existingInvite.role === role)
+      return batch.require("invite", id);
+    if (existingInvite)
+      throw new ApiError("immutable_field", `invite ${id} has another email or role`);
     await assertNotMember(batch, email);
-    for (const replacedInvite of await deleteOpenInvites(batch, email)) assertMayInvite(context, replacedInvite.role);
+    for (const replacedInvite of await deleteOpenInvites(batch, email))
+      assertMayInvite(context, replacedInvite.role);
 
     const membershipProperties = { ...details, perms: getGrantablePerms(context.membership, role) };
-    const contractor = role === "contractor" ? createMembership(batch, { ...membershipProperties, name: name || details.company || email, email, role }) : null;
+    const contractor =
+      role === "contractor"
+        ? createMembership(batch, {
+            ...membershipProperties,
+            name: name || details.company || email,
+            email,
+            role,
+          })
+        : null;
     const { url, linkProperties } = issueInviteLink(batch, id);
     const created = batch.create("invite", {
       id,
@@ -89,12 +106,15 @@ export async function resendInvite(context, id) {
   assertMayManageInvites(context);
   await consumeRateLimit(context, INVITE_EMAIL_LIMIT, context.organisation.id);
   return runWriteBatch(context, async (batch) => {
-      await loadOpenInvite(batch, id);
-      const { url, linkProperties } = issueInviteLink(batch, id);
-      const invite = batch.update("invite", id, { ...linkProperties, invitedByName: context.membership.name });
-      enqueueInviteEmail(batch, invite, url);
-      return serializeInvite(invite, context.clock.now());
+    await loadOpenInvite(batch, id);
+    const { url, linkProperties } = issueInviteLink(batch, id);
+    const invite = batch.update("invite", id, {
+      ...linkProperties,
+      invitedByName: context.membership.name,
     });
+    enqueueInviteEmail(batch, invite, url);
+    return serializeInvite(invite, context.clock.now());
+  });
 }
 
 /** Revoking a contractor's invite also ends the membership that it created. */
@@ -111,6 +131,11 @@ export function revokeInvite(context, id) {
 /** Returns the latest unaccepted invite of each email, among those that the member may manage. */
 export async function listOpenInvites(context) {
   assertMayManageInvites(context);
-  const invites = await createVisibleQuery(new RecordSet(context), "invite").andWhere("record.acceptedAt IS NULL").orderBy("record.expiresAt").getMany();
-  return [...indexBy(invites, ({ email }) => email).values()].map((invite) => serializeInvite(invite, context.clock.now()));
+  const invites = await createVisibleQuery(new RecordSet(context), "invite")
+    .andWhere("record.acceptedAt IS NULL")
+    .orderBy("record.expiresAt")
+    .getMany();
+  return [...indexBy(invites, ({ email }) => email).values()].map((invite) =>
+    serializeInvite(invite, context.clock.now()),
+  );
 }

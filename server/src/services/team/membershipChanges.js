@@ -1,5 +1,12 @@
 import { getDefaultPerms } from "@stringline/domain/permissions";
-import { canManageMember, canSetPermission, canTransferOwnership, getGrantablePerms, isOwner, listAssignableRoles } from "@stringline/domain/teamRules";
+import {
+  canManageMember,
+  canSetPermission,
+  canTransferOwnership,
+  getGrantablePerms,
+  isOwner,
+  listAssignableRoles,
+} from "@stringline/domain/teamRules";
 import { ApiError, assertAllowed, createNotFoundError } from "../../errors.js";
 import { enqueueEmail } from "../email/emails.js";
 import { omitBookkeeping } from "../records/readRecords.js";
@@ -27,10 +34,18 @@ function changeTeam(context, memberId, stageChanges, options) {
 /** A new role starts from its default permissions; `perms` then sets some of them. */
 function getAccessChanges(actor, member, { role = member.role, perms = {} }) {
   const isRoleChanged = role !== member.role;
-  if (isRoleChanged) assertAllowed(listAssignableRoles(actor, member).includes(role), `change role ${member.role} to ${role}`);
+  if (isRoleChanged)
+    assertAllowed(
+      listAssignableRoles(actor, member).includes(role),
+      `change role ${member.role} to ${role}`,
+    );
   const basePerms = isRoleChanged ? getGrantablePerms(actor, role) : member.perms;
   for (const [permission, isGranted] of Object.entries(perms)) {
-    if (isGranted !== basePerms[permission]) assertAllowed(canSetPermission(actor, { ...member, role }, permission), `set permission ${permission}`);
+    if (isGranted !== basePerms[permission])
+      assertAllowed(
+        canSetPermission(actor, { ...member, role }, permission),
+        `set permission ${permission}`,
+      );
   }
   return { role, perms: { ...basePerms, ...perms } };
 }
@@ -47,7 +62,8 @@ export function updateMembership(context, id, { role, perms, ...details }) {
 export function removeMembership(context, id) {
   function stageRemoval(batch, actor, member) {
     assertAllowed(actor.id === id || canManageMember(actor, member), "remove this member");
-    if (isOwner(member)) throw new ApiError("owner_required", "owner must transfer ownership before leaving");
+    if (isOwner(member))
+      throw new ApiError("owner_required", "owner must transfer ownership before leaving");
     return endMembership(batch, member);
   }
   return changeTeam(context, id, stageRemoval, { allowLapsed: true });
@@ -62,10 +78,14 @@ export function transferOwnership(context, id) {
       to: member.email,
       subject: title,
       heading: title,
-      blocks: [`${actor.name} made you the owner in Stringline. You now look after the plan and can export the organisation's records, both under More.`],
+      blocks: [
+        `${actor.name} made you the owner in Stringline. You now look after the plan and can export the organisation's records, both under More.`,
+      ],
     });
     batch.update("membership", actor.id, { role: "admin" });
-    return omitBookkeeping(batch.update("membership", id, { role: "owner", perms: getDefaultPerms("owner") }));
+    return omitBookkeeping(
+      batch.update("membership", id, { role: "owner", perms: getDefaultPerms("owner") }),
+    );
   }
   return changeTeam(context, id, stageTransfer, { allowLapsed: true });
 }

@@ -43,7 +43,10 @@ export async function listMembershipsOfUser({ dataSource, clock }, userId) {
 /** Calls `stageChanges(batch, membership)` for each membership of a user, removed ones included. */
 export async function changeMembershipsOfUser(dependencies, manager, userId, stageChanges) {
   // A fixed order of locks prevents a deadlock between two such transactions.
-  const memberships = await manager.find("membership", { where: { userId }, order: { orgId: "ASC" } });
+  const memberships = await manager.find("membership", {
+    where: { userId },
+    order: { orgId: "ASC" },
+  });
   for (const { id, orgId } of memberships) {
     const organisation = await manager.findOneBy("organisation", { id: orgId });
     await writeInTransaction({ ...dependencies, organisation }, manager, async (batch) => {
