@@ -1,11 +1,14 @@
 import { groupBy } from "@stringline/domain/collections";
-import { useMemo } from "react";
-import { useRecords } from "./useRecords";
+import { canMaintainProjects } from "@stringline/domain/permissions";
+import { useEffect, useMemo } from "react";
+import { useIsReadOnly, useMembership } from "./useMembership";
+import { useOlderRecords, useRecords } from "./useRecords";
 
 const collator = new Intl.Collator("en-AU", { numeric: true, sensitivity: "base" });
+const INSPECTION_PAGE_SIZE = 200;
 
-function sortByName(records) {
-  return [...records].sort((left, right) => collator.compare(left.name, right.name));
+export function sortByText(records, property) {
+  return [...records].sort((left, right) => collator.compare(left[property], right[property]));
 }
 
 /** Returns `{ projects, sitesByProjectId, isLoading, error }` in name order, archived ones included. */
@@ -13,10 +16,52 @@ export function useProjects() {
   const { records: projects, isLoading, error } = useRecords("project");
   const { records: sites } = useRecords("site");
   return useMemo(() => {
-    const sitesByProjectId = groupBy(sortByName(sites), (site) => site.projectId);
+    const sitesByProjectId = groupBy(sortByText(sites, "name"), (site) => site.projectId);
     const visibleProjects = projects.filter(
       (project) => !project.holdsSelfChecks || sitesByProjectId.has(project.id),
     );
-    return { projects: sortByName(visibleProjects), sitesByProjectId, isLoading, error };
+    return { projects: sortByText(visibleProjects, "name"), sitesByProjectId, isLoading, error };
   }, [projects, sites, isLoading, error]);
+}
+
+/** Whether the member can change projects, sites and documents now. */
+export function useCanMaintainProjects() {
+  const membership = useMembership();
+  const isReadOnly = useIsReadOnly();
+  return canMaintainProjects(membership) && !isReadOnly;
+}
+
+/** Every defect that is not closed. The first pull holds all of them. */
+export function useOpenDefects() {
+  const { records } = useRecords("defect");
+  return useMemo(() => records.filter(({ status }) => status !== "closed"), [records]);
+}
+
+/**
+ * Returns `{ inspections, isComplete, error, refetch }`. It pages in the completed inspections that
+ * the first pull left out; until `isComplete`, some may be missing.
+ */
+export function useProjectInspections(projectId) {
+  const { records } = useRecords("inspection");
+  const { data, hasNextPage, isFetching, isSuccess, error, fetchNextPage } = useOlderRecords(
+    "inspection",
+    {
+      projectId,
+      status: "completed",
+      limit: INSPECTION_PAGE_SIZE,
+    },
+  );
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !error) fetchNextPage();
+  }, [data, hasNextPage, isFetching, error, fetchNextPage]);
+  const inspections = useMemo(
+    () => records.filter((inspection) => inspection.projectId === projectId),
+    [records, projectId],
+  );
+  return {
+    inspections,
+    isComplete: isSuccess && !hasNextPage,
+    error,
+    refetch: () => fetchNextPage(),
+  };
 }

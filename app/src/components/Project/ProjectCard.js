@@ -1,27 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatCount } from "@stringline/domain/labels";
-import { StyleSheet } from "react-native";
-import Card from "../ui/Card";
 import Chip from "../ui/Chip";
-import ListRow from "../ui/ListRow";
+import OpenDefectsChip from "./OpenDefectsChip";
+import RowCard from "./RowCard";
 
-export default function ProjectCard({ project, siteCount }) {
+export default function ProjectCard({ project, siteCount, openDefects }) {
   const navigation = useNavigation();
   return (
-    <Card style={styles.card}>
-      <ListRow
-        icon={project.holdsSelfChecks ? "checkbox-outline" : "business-outline"}
-        title={project.name}
-        subtitle={[project.reference, project.client, formatCount(siteCount, "site")]
-          .filter(Boolean)
-          .join(" · ")}
-        trailing={project.archived ? <Chip label="Archived" /> : undefined}
-        onPress={() => navigation.navigate("ProjectDetail", { projectId: project.id })}
-      />
-    </Card>
+    <RowCard
+      icon={project.holdsSelfChecks ? "checkbox-outline" : "business-outline"}
+      tone={project.archived ? "grey" : "blue"}
+      title={project.name}
+      subtitle={[project.reference, project.client].filter(Boolean).join(" · ")}
+      onPress={() => navigation.navigate("ProjectDetail", { projectId: project.id })}
+    >
+      {project.archived && <Chip icon="archive" label="Archived" />}
+      <Chip icon="location" label={formatCount(siteCount, "site")} />
+      {openDefects.length > 0 && <OpenDefectsChip defects={openDefects} />}
+    </RowCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingVertical: 2 },
-});

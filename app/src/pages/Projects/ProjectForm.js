@@ -26,7 +26,8 @@ const EDITION_OPTIONS = [{ value: null, label: "Not set" }, ...createTextOptions
 
 export default function ProjectForm({ navigation, route }) {
   const workspace = useWorkspace();
-  const project = useCachedRecord("project", route.params?.projectId);
+  const { projectId, returnTo } = route.params ?? {};
+  const project = useCachedRecord("project", projectId);
   const form = useAppForm({
     schema,
     defaultValues: {
@@ -39,9 +40,11 @@ export default function ProjectForm({ navigation, route }) {
     async onSubmit(values) {
       if (project)
         await workspace.updateRecord("project", project.id, form.pickEditedValues(values));
-      else await workspace.createRecord("project", values);
+      const createdProjectId = project ? null : await workspace.createRecord("project", values);
       showToast("Project saved");
-      navigation.goBack();
+      if (project) navigation.goBack();
+      else if (returnTo) navigation.popTo(returnTo, { createdProjectId }, { merge: true });
+      else navigation.replace("ProjectDetail", { projectId: createdProjectId });
     },
   });
 

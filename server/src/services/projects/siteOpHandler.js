@@ -1,5 +1,6 @@
 import { canMaintainProjects } from "@stringline/domain/permissions";
 import { createSiteSchema } from "@stringline/domain/schemas/project";
+import { canChangeSite } from "@stringline/domain/siteRules";
 import { z } from "zod";
 import { ApiError, assertAllowed } from "../../errors.js";
 import { parseInput } from "../../validation.js";
@@ -25,10 +26,10 @@ function createSite(batch, op) {
 }
 
 function updateSite(batch, op, site) {
-  const isOwnSelfCheckSite =
-    site.createdByUserId === batch.userId &&
-    batch.require("project", site.projectId).holdsSelfChecks;
-  assertAllowed(canMaintainProjects(batch.membership) || isOwnSelfCheckSite, "change this site");
+  assertAllowed(
+    canChangeSite(batch.membership, site, batch.require("project", site.projectId)),
+    "change this site",
+  );
   assertFieldsUnchanged(site, op.payload, ["projectId"]);
   mergeFields(batch, op, { entity: "site", values: op.payload, fieldGroups: FIELD_GROUPS });
 }

@@ -1,0 +1,35 @@
+import { formatCoordinates, hasCoordinates, isInAustralia } from "@stringline/domain/coordinates";
+import { AUSTRALIAN_TIME_ZONES } from "@stringline/domain/timeZones";
+import { useGateways } from "../../context/GatewayContext";
+import { useAction } from "../../hooks/useAction";
+import MapPreview from "../Map/MapPreview";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+import DetailGrid from "../ui/DetailGrid";
+
+export default function SiteLocationCard({ site }) {
+  const { map } = useGateways();
+  const coordinatesText = hasCoordinates(site) && formatCoordinates(site);
+  // The address, because a point picked on a map without roads can be streets away.
+  const [openDirections] = useAction(() => map.openDirections(site.address));
+  const zoneLabel = AUSTRALIAN_TIME_ZONES.find(({ timeZone }) => timeZone === site.timeZone)?.label;
+  return (
+    <Card gap="lg">
+      {coordinatesText && isInAustralia(site) && <MapPreview coordinates={site} />}
+      <DetailGrid
+        details={[
+          { label: "Address", value: site.address, isWide: true },
+          { label: "Access notes", value: site.accessNotes, isWide: true },
+          { label: "Coordinates", value: coordinatesText || "Set at the first inspection" },
+          { label: "Time zone", value: zoneLabel ?? site.timeZone },
+        ]}
+      />
+      <Button
+        variant="secondary"
+        icon="navigate-outline"
+        label="Directions"
+        onPress={openDirections}
+      />
+    </Card>
+  );
+}
