@@ -10,6 +10,10 @@ export const TEMPLATE_CONTENT_COLUMNS = {
   nccEdition: nullable(column.text),
   setupFields: column.json,
   sections: column.json,
+  /** Identifies a version that was saved offline, before the server numbered it. */
+  saveOpId: nullable(column.uuid),
+  savedAt: nullable(column.instant),
+  savedByUserId: nullable(column.uuid),
 };
 
 /** The current version of an organisation's own template. Built-in templates are data files. */
