@@ -5,8 +5,16 @@ import { useWorkspace, useWorkspaceValue } from "../context/WorkspaceContext";
 /** Returns the versions of a template that this phone holds, the current one first. */
 export function listLocalVersions(view, templateId) {
   const versions = [];
-  for (let template = view.getRecord("template", templateId); template; template = template.supersededVersion) versions.push(template);
-  return [...versions, ...view.listRecords("templateVersion").filter((record) => record.templateId === templateId)];
+  for (
+    let template = view.getRecord("template", templateId);
+    template;
+    template = template.supersededVersion
+  )
+    versions.push(template);
+  return [
+    ...versions,
+    ...view.listRecords("templateVersion").filter((record) => record.templateId === templateId),
+  ];
 }
 
 /**
@@ -29,7 +37,10 @@ export function findTemplateVersion(view, { templateId, templateVersion, templat
 export function getStartVersionFields(view, reference) {
   const template = findTemplateVersion(view, reference);
   if (!template) return null;
-  return { templateVersion: template.version, ...(template.isUnsent && { templateSaveOpId: template.saveOpId }) };
+  return {
+    templateVersion: template.version,
+    ...(template.isUnsent && { templateSaveOpId: template.saveOpId }),
+  };
 }
 
 /**

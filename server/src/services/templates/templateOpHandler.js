@@ -1,7 +1,11 @@
 import { pickProperties } from "@stringline/domain/collections";
 import { hasPermission } from "@stringline/domain/permissions";
 import { createTemplateSchema } from "@stringline/domain/schemas/template";
-import { hasTemplateContent, TEMPLATE_CONTENT_FIELDS, TEMPLATE_DEFAULTS } from "@stringline/domain/templates";
+import {
+  hasTemplateContent,
+  TEMPLATE_CONTENT_FIELDS,
+  TEMPLATE_DEFAULTS,
+} from "@stringline/domain/templates";
 import { z } from "zod";
 import { TEMPLATE_CONTENT_COLUMNS } from "../../entities/Template.js";
 import { assertAllowed } from "../../errors.js";
@@ -15,13 +19,26 @@ const templateSchema = createTemplateSchema(z);
 
 function getVersionFields(batch, op, version) {
   const content = pickProperties(op.payload, TEMPLATE_CONTENT_FIELDS);
-  content.sections &&= content.sections.map((section, index) => ({ ...section, id: section.id ?? deriveUuid(op.id, index) }));
-  return { ...content, version, saveOpId: op.id, savedAt: op.updatedAt, savedByUserId: batch.userId };
+  content.sections &&= content.sections.map((section, index) => ({
+    ...section,
+    id: section.id ?? deriveUuid(op.id, index),
+  }));
+  return {
+    ...content,
+    version,
+    saveOpId: op.id,
+    savedAt: op.updatedAt,
+    savedByUserId: batch.userId,
+  };
 }
 
 /** A device's consecutive offline saves are not stale, whichever versions the server gave them. */
 function isStaleSave(op, template) {
-  return Boolean(op.baseVersion) && op.baseVersion !== template.version && !op.dependsOn?.includes(template.saveOpId);
+  return (
+    Boolean(op.baseVersion) &&
+    op.baseVersion !== template.version &&
+    !op.dependsOn?.includes(template.saveOpId)
+  );
 }
 
 function describeVersion({ savedByUserId, name, version }) {
@@ -34,9 +51,17 @@ function saveNextVersion(batch, op, template) {
     id: getTemplateVersionId(template.id, template.version),
     templateId: template.id,
   });
-  const saved = batch.update("template", template.id, getVersionFields(batch, op, template.version + 1));
+  const saved = batch.update(
+    "template",
+    template.id,
+    getVersionFields(batch, op, template.version + 1),
+  );
   if (isStaleSave(op, template)) {
-    addConflict(batch, op, { kind: "template_version", kept: describeVersion(saved), replaced: describeVersion(template) });
+    addConflict(batch, op, {
+      kind: "template",
+      kept: describeVersion(saved),
+      replaced: describeVersion(template),
+    });
   }
 }
 
@@ -44,18 +69,29 @@ function saveNextVersion(batch, op, template) {
 export default {
   entity: "template",
   payloadSchema: templateSchema.partial(),
-  load: (batch, ops) => batch.load("template", ops.map((op) => op.recordId)),
+  load: (batch, ops) =>
+    batch.load(
+      "template",
+      ops.map((op) => op.recordId),
+    ),
   applyUpsert(batch, op) {
     assertAllowed(hasPermission(batch.membership, "editTemplates"), "edit templates");
     assertAllowed(!findBuiltInTemplate(op.recordId), "change a built-in template");
     const template = batch.get("template", op.recordId);
     if (!template) {
       parseInput(templateSchema, op.payload);
-      batch.create("template", { id: op.recordId, ...TEMPLATE_DEFAULTS, ...getVersionFields(batch, op, 1) });
+      batch.create("template", {
+        id: op.recordId,
+        ...TEMPLATE_DEFAULTS,
+        ...getVersionFields(batch, op, 1),
+      });
     } else if (hasTemplateContent(op.payload)) {
       saveNextVersion(batch, op, template);
     }
-    mergeFields(batch, op, { entity: "template", values: pickProperties(op.payload, ["archived"]) });
+    mergeFields(batch, op, {
+      entity: "template",
+      values: pickProperties(op.payload, ["archived"]),
+    });
     return { version: batch.get("template", op.recordId).version };
   },
 };
