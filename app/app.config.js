@@ -48,9 +48,9 @@ module.exports = {
     },
     // A restored backup would give two phones the same device id and queue.
     allowBackup: false,
+    // WRITE_EXTERNAL_STORAGE stays, because the camera needs it before Android 10.
     blockedPermissions: [
       "READ_EXTERNAL_STORAGE",
-      "WRITE_EXTERNAL_STORAGE",
       "READ_MEDIA_IMAGES",
       "READ_MEDIA_VIDEO",
       "SYSTEM_ALERT_WINDOW",
@@ -86,6 +86,8 @@ module.exports = {
           "Stringline records where an inspection starts and where its photos are taken, and prints this on the report.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission:
+          "Stringline needs a precise location to record where an inspection took place.",
         motionUsagePermission: false,
       },
     ],

@@ -15,6 +15,7 @@ export const colours = {
   bannerAction: "#A9C7FF",
   illustration: "#E0EAFF",
   illustrationLine: "#93B4F8",
+  mapWater: "#CFE3F5",
   viewerBackground: "#0B1118",
   scrim: "rgba(11, 17, 24, 0.55)",
   transparent: "transparent",

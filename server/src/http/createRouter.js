@@ -2,12 +2,24 @@ import { rm } from "node:fs/promises";
 import { promisify } from "node:util";
 import { MAX_JSON_BYTES } from "@stringline/domain/limits";
 import express from "express";
+import { ApiError } from "../errors.js";
 import { authenticate } from "../middleware/authenticate.js";
 import { receiveFile } from "../middleware/receiveFile.js";
 import { parseInput, parseStorableInput } from "../validation.js";
 import { getParamsSchema } from "./paramsSchema.js";
 
 const parseJsonBody = promisify(express.json({ limit: MAX_JSON_BYTES }));
+
+/** express.json reads an oversized body to its end before it refuses it. */
+async function receiveJsonBody(request, response) {
+  const contentLength = Number(request.get("Content-Length"));
+  if (contentLength > MAX_JSON_BYTES)
+    throw new ApiError(
+      "too_large",
+      `body size ${contentLength} exceeds MAX_JSON_BYTES ${MAX_JSON_BYTES}`,
+    );
+  await parseJsonBody(request, response);
+}
 
 function createHandler(dependencies, route) {
   const paramsSchema = getParamsSchema(route);
@@ -21,7 +33,7 @@ function createHandler(dependencies, route) {
     const file =
       route.maxFileBytes && (await receiveFile(context, request, response, route.maxFileBytes));
     try {
-      if (route.body && !file) await parseJsonBody(request, response);
+      if (route.body && !file) await receiveJsonBody(request, response);
       const body = route.body && parseBody(route.body, request.body ?? {});
       response.status(route.status);
       const result = await route.handle({ context, params, query, body, file, request, response });
