@@ -39,6 +39,8 @@ function sendRequest({ method, url, headers, body, responseType, signal, onProgr
 export const files = {
   importFile: async (sourceUri, path) => writeBlob(path, await (await fetch(sourceUri)).blob()),
   writeFile: (path, bytes) => writeBlob(path, new Blob([bytes])),
+  appendFile: async (path, bytes) =>
+    set(path, new File([await readBlob(path), bytes], "file"), store),
   readFile: async (path) => new Uint8Array(await (await readBlob(path)).arrayBuffer()),
 
   async getUri(path) {

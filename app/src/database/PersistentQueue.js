@@ -8,8 +8,9 @@ export class PersistentQueue {
   #lastSequence = 0;
 
   /** `onChange` receives the entries that were added, changed or removed. */
-  constructor(storage, name, onChange) {
+  constructor({ storage, pendingWrites }, name, onChange) {
     this.storage = storage;
+    this.pendingWrites = pendingWrites;
     this.keyPrefix = `${name}/`;
     this.onChange = onChange;
   }
@@ -17,7 +18,7 @@ export class PersistentQueue {
   async load() {
     const entries = await this.storage.readAll(this.keyPrefix);
     this.#lastSequence = entries.reduce((highest, entry) => Math.max(highest, entry.sequence), 0);
-    this.putInMemory(entries);
+    this.putInMemory(entries.sort(compareSequences));
   }
 
   allocateSequence() {
@@ -31,30 +32,34 @@ export class PersistentQueue {
 
   /** Returns the same array until the queue changes. */
   list() {
-    this.#sortedEntries ??= [...this.#entriesById.values()].sort(
-      (left, right) => left.sequence - right.sequence,
-    );
+    this.#sortedEntries ??= [...this.#entriesById.values()].sort(compareSequences);
     return this.#sortedEntries;
   }
 
-  #notify(entries) {
+  /** Sets each of `entries` to `getValue(entry, index)`, where undefined removes it. */
+  #assign(entries, getValue) {
+    entries.forEach((entry, index) => {
+      const value = getValue(entry, index);
+      if (value) this.#entriesById.set(entry.id, value);
+      else this.#entriesById.delete(entry.id);
+    });
     this.#sortedEntries = null;
     this.onChange(entries);
   }
 
+  /** Returns a function that undoes the change, except where a later change has replaced it. */
+  #changeInMemory(entries, getValue) {
+    const previousEntries = entries.map(({ id }) => this.get(id));
+    this.#assign(entries, getValue);
+    return () =>
+      this.#assign(entries, (entry, index) =>
+        this.get(entry.id) === getValue(entry) ? previousEntries[index] : this.get(entry.id),
+      );
+  }
+
   /** Returns a function that undoes the change. */
   putInMemory(entries) {
-    const previousEntries = entries.map(({ id }) => this.get(id));
-    for (const entry of entries) this.#entriesById.set(entry.id, entry);
-    this.#notify(entries);
-    return () => {
-      entries.forEach(({ id }, index) =>
-        previousEntries[index]
-          ? this.#entriesById.set(id, previousEntries[index])
-          : this.#entriesById.delete(id),
-      );
-      this.#notify(entries);
-    };
+    return this.#changeInMemory(entries, (entry) => entry);
   }
 
   toStorageEntries(entries) {
@@ -64,18 +69,19 @@ export class PersistentQueue {
   async put(entries) {
     if (entries.length === 0) return;
     const undo = this.putInMemory(entries);
-    try {
-      await this.storage.writeAll(this.toStorageEntries(entries));
-    } catch (error) {
-      undo();
-      throw error;
-    }
+    await this.pendingWrites.track(this.storage.writeAll(this.toStorageEntries(entries)), undo);
   }
 
   async remove(entries) {
     if (entries.length === 0) return;
-    await this.storage.remove(entries.map(({ id }) => this.keyPrefix + id));
-    for (const { id } of entries) this.#entriesById.delete(id);
-    this.#notify(entries);
+    const undo = this.#changeInMemory(entries, () => undefined);
+    await this.pendingWrites.track(
+      this.storage.remove(entries.map(({ id }) => this.keyPrefix + id)),
+      undo,
+    );
   }
+}
+
+function compareSequences(left, right) {
+  return left.sequence - right.sequence;
 }

@@ -16,6 +16,11 @@ async function describeFile(file) {
   return { sha256: await file.digest("SHA-256"), sizeBytes: file.size };
 }
 
+/** `totalBytes` is -1 when the response has no Content-Length. */
+function getFraction(byteCount, totalBytes) {
+  return totalBytes > 0 ? byteCount / totalBytes : 0;
+}
+
 export const files = {
   async importFile(sourceUri, path) {
     const file = prepareFile(path);
@@ -28,6 +33,8 @@ export const files = {
     await file.write(bytes);
     return describeFile(file);
   },
+
+  appendFile: (path, bytes) => getFile(path).write(bytes, { append: true }),
 
   readFile: (path) => getFile(path).bytes(),
 
@@ -63,14 +70,15 @@ export const files = {
       parameters: fields,
       headers,
       signal,
-      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(getFraction(bytesSent, totalBytes)),
     });
   },
 
   /** Resolves with `{ status }` for every HTTP status. `path` never holds a partial file. */
   async downloadFile(path, { url, headers, signal, onProgress }) {
     const partialFile = new File(Paths.cache, `${path.replaceAll("/", "_")}.part`);
-    const handleProgress = ({ bytesWritten, totalBytes }) => onProgress(bytesWritten / totalBytes);
+    const handleProgress = ({ bytesWritten, totalBytes }) =>
+      onProgress(getFraction(bytesWritten, totalBytes));
     try {
       await File.downloadFileAsync(url, partialFile, {
         headers,

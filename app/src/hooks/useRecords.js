@@ -40,13 +40,13 @@ export function useRecord(entity, id) {
   const workspace = useWorkspace();
   const isLoaded = useEntityLoad(entity);
   const record = useWorkspaceValue(({ view }) => view.getRecord(entity, id));
-  const { error, refetch, isSuccess } = useQuery({
+  const { error, refetch, isSuccess, isFetching } = useQuery({
     queryKey: [workspace.orgId, "record", entity, id],
     queryFn: () => workspace.fetchRecord(entity, id),
     enabled: Boolean(id) && isLoaded && !record,
     gcTime: 0,
   });
-  const missingError = error ?? (isSuccess ? { code: "not_found" } : null);
+  const missingError = error ?? (isSuccess && !isFetching ? { code: "not_found" } : null);
   return {
     record,
     isLoading: Boolean(id) && !record && !missingError,

@@ -9,8 +9,5 @@ export function useUnsentCount() {
 }
 
 export function useFlaggedCount() {
-  return useWorkspaceValue(
-    ({ opQueue, uploadQueue }) =>
-      [...opQueue.list(), ...uploadQueue.list()].filter((entry) => entry.flag).length,
-  );
+  return useWorkspaceValue(({ unsentWork }) => unsentWork.getSummary().flaggedCount);
 }

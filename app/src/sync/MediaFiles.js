@@ -1,20 +1,29 @@
+import { DAY_MS } from "@stringline/domain/limits";
 import { createMediaUrl, getMediaId } from "@stringline/domain/ownerRef";
 import { downloadFile, uploadFile } from "../api/transfers";
-import { guardStorageWrite } from "../utils/Errors/AppError";
-import { isDue, isQueueWideError, markFailed, markRejected } from "./opStates";
+import { AppError, guardStorageWrite } from "../utils/Errors/AppError";
+import { listOpMediaUrls } from "./UnsentWork";
+import { Uploader } from "./Uploader";
 
-const UPLOAD_CONCURRENCY = 3;
+/** A key under it marks a file made on this phone that the server does not have. */
+const LOCAL_FILE_PREFIX = "localFile/";
+/** A file that was saved this long ago and never queued belongs to an abandoned form. */
+const DRAFT_LIFETIME_MS = 30 * DAY_MS;
 
-/** One workspace's files on the phone: saving, uploading and downloading them. */
+/** One workspace's files on the phone: saving, uploading, downloading and evicting them. */
 export class MediaFiles {
   #downloadsByPath = new Map();
-  /** The fraction sent of each upload in flight, by media id. Replaced on every change. */
-  uploadProgress = {};
 
   constructor(workspace, files) {
     this.workspace = workspace;
     this.files = files;
     this.directory = `media/${workspace.user.id}/${workspace.orgId}`;
+    this.uploader = new Uploader(workspace);
+  }
+
+  /** The fraction sent of each upload in flight, by media id. Replaced on every change. */
+  get uploadProgress() {
+    return this.uploader.progress;
   }
 
   /** Relative, because iOS moves the document directory on update. */
@@ -27,25 +36,44 @@ export class MediaFiles {
    * sha256, sizeBytes }`, to pass to saveEdits as an upload or to uploadNow.
    */
   async saveFile(source, kind) {
-    const id = this.workspace.createId();
+    const { createId, storage, clock } = this.workspace;
+    const id = createId();
     const url = createMediaUrl(id);
     const path = this.getPath(url);
-    const { sha256, sizeBytes } = await guardStorageWrite(() =>
-      source.bytes
-        ? this.files.writeFile(path, source.bytes)
-        : this.files.importFile(source.uri, path),
-    );
-    return { id, url, kind, sha256, sizeBytes };
+    await storage.write(LOCAL_FILE_PREFIX + id, { url, savedAtMs: clock.now().getTime() });
+    try {
+      const { sha256, sizeBytes } = await guardStorageWrite(() =>
+        source.bytes
+          ? this.files.writeFile(path, source.bytes)
+          : this.files.importFile(source.uri, path),
+      );
+      return { id, url, kind, sha256, sizeBytes };
+    } catch (error) {
+      // A full disk leaves a partial file.
+      await Promise.allSettled([this.deleteFile(url)]);
+      throw error;
+    }
+  }
+
+  async deleteFile(mediaUrl) {
+    await this.files.deleteFile(this.getPath(mediaUrl));
+    await this.workspace.storage.remove([LOCAL_FILE_PREFIX + getMediaId(mediaUrl)]);
   }
 
   /** Uploads a saved file without queueing it, for an action that needs the server's answer. */
-  uploadNow({ id, url, kind, sha256 }, onProgress) {
-    return uploadFile(this.workspace.client, this.files, {
+  async uploadNow({ id, url, kind, sha256 }, onProgress) {
+    const { client, storage } = this.workspace;
+    const path = this.getPath(url);
+    if (!(await this.files.getUri(path)))
+      throw new AppError("file_missing", `file ${path} does not exist`);
+    const response = await uploadFile(client, this.files, {
       route: "/media",
-      path: this.getPath(url),
+      path,
       fields: { id, kind, sha256 },
       onProgress,
     });
+    await storage.remove([LOCAL_FILE_PREFIX + id]);
+    return response;
   }
 
   /** Returns a URI that the phone can display or play, downloading the file if it is not here. */
@@ -68,61 +96,44 @@ export class MediaFiles {
     return this.files.getUri(path);
   }
 
-  #setProgress(id, fraction) {
-    const { [id]: previousFraction, ...otherProgress } = this.uploadProgress;
-    this.uploadProgress = fraction === null ? otherProgress : { ...otherProgress, [id]: fraction };
-    this.workspace.notify();
+  /** Returns the URL of every file that unsent work consists of or refers to. */
+  listQueuedUrls() {
+    const { opQueue, uploadQueue } = this.workspace;
+    return [
+      ...new Set([
+        ...uploadQueue.list().map(({ url }) => url),
+        ...opQueue.list().flatMap(listOpMediaUrls),
+      ]),
+    ];
   }
 
-  #findNextUpload() {
-    const { uploadQueue, clock } = this.workspace;
-    const dueUploads = uploadQueue
-      .list()
-      .filter(
-        (upload) => isDue(upload, clock.now().getTime()) && !(upload.id in this.uploadProgress),
-      );
-    return dueUploads.find((upload) => upload.ownerRef?.startsWith("evidence:")) ?? dueUploads[0];
+  async #listDraftUrls() {
+    const { storage, clock } = this.workspace;
+    const cutoffMs = clock.now().getTime() - DRAFT_LIFETIME_MS;
+    return (await storage.readAll(LOCAL_FILE_PREFIX))
+      .filter(({ savedAtMs }) => savedAtMs > cutoffMs)
+      .map(({ url }) => url);
   }
 
-  async #sendUpload(upload) {
-    const { uploadQueue, clock } = this.workspace;
-    this.#setProgress(upload.id, 0);
-    try {
-      await this.uploadNow(
-        upload,
-        (fraction) => upload.id in this.uploadProgress && this.#setProgress(upload.id, fraction),
-      );
-      await uploadQueue.remove([upload]);
-    } catch (error) {
-      if (isQueueWideError(error)) throw error;
-      const isRefused =
-        error.status >= 400 &&
-        error.status < 500 &&
-        error.code !== "checksum_mismatch" &&
-        error.status !== 408;
-      if (uploadQueue.get(upload.id))
-        await uploadQueue.put([
-          isRefused
-            ? markRejected(upload, error)
-            : markFailed(upload, error, clock.now().getTime()),
-        ]);
-    } finally {
-      this.#setProgress(upload.id, null);
-    }
-  }
-
-  async #runUploadWorker() {
-    for (let upload = this.#findNextUpload(); upload; upload = this.#findNextUpload())
-      await this.#sendUpload(upload);
-  }
-
-  /** Sends every upload that is due, evidence first. Throws an error that concerns the whole queue. */
-  async sendUploads() {
-    await this.workspace.waitForWrites();
-    const outcomes = await Promise.allSettled(
-      Array.from({ length: UPLOAD_CONCURRENCY }, () => this.#runUploadWorker()),
+  /**
+   * Deletes the oldest files until the rest fit in `maxBytes`. Queued files, drafts and `keptUrls`
+   * are never deleted, and do not count.
+   */
+  async evictFiles({ maxBytes, keptUrls = [] }) {
+    // Listed first, so that every listed file already has its mark or its queue entry.
+    const storedFiles = await this.files.listFiles(this.directory);
+    const draftUrls = await this.#listDraftUrls();
+    const keptPaths = new Set(
+      [...keptUrls, ...draftUrls, ...this.listQueuedUrls()].map((url) => this.getPath(url)),
     );
-    const failure = outcomes.find(({ status }) => status === "rejected");
-    if (failure) throw failure.reason;
+    const newestFirst = storedFiles
+      .filter(({ path }) => !keptPaths.has(path))
+      .sort((left, right) => right.modifiedAtMs - left.modifiedAtMs);
+    let totalBytes = 0;
+    for (const { path, sizeBytes } of newestFirst) {
+      totalBytes += sizeBytes;
+      if (totalBytes > maxBytes)
+        await this.deleteFile(createMediaUrl(path.slice(this.directory.length + 1)));
+    }
   }
 }

@@ -3,6 +3,8 @@ import { projectOp } from "./projections";
 
 /** What pages show: each cached record with its pending ops on top. Results are memoised. */
 export class RecordView {
+  /** `{ cachedRecord, ops, record }` by id, for the records that have pending ops. */
+  #projectionsById = new Map();
   #recordsByEntity = new Map();
   #listsByEntity = new Map();
   #groupedOps = { ops: null, byTargetId: null };
@@ -33,15 +35,33 @@ export class RecordView {
     return this.#groupedOps.byTargetId.get(id) ?? [];
   }
 
-  #projectRecord(entity, id) {
+  #listOrderedOps(entity, id) {
     const ops = this.listPendingOps(id).filter((op) => op.target.entity === entity);
     // A corrected create has a later sequence than the ops that depend on it.
-    const isRecordCreate = (op) => op.isCreate && op.recordId === id;
-    const orderedOps = [...ops.filter(isRecordCreate), ...ops.filter((op) => !isRecordCreate(op))];
-    return orderedOps.reduce(
-      (record, op) => projectOp(record, op, this.projectionContext),
-      this.cache.get(entity, id),
-    );
+    return [
+      ...ops.filter((op) => op.isCreate && op.recordId === id),
+      ...ops.filter((op) => !op.isCreate || op.recordId !== id),
+    ];
+  }
+
+  /** After an edit only the new ops are projected, so the rest of the record keeps its identity. */
+  #projectRecord(entity, id) {
+    const cachedRecord = this.cache.get(entity, id);
+    const ops = this.#listOrderedOps(entity, id);
+    const previous = this.#projectionsById.get(id);
+    const isExtension =
+      previous &&
+      previous.cachedRecord === cachedRecord &&
+      previous.ops.every((op, index) => op === ops[index]);
+    const record = ops
+      .slice(isExtension ? previous.ops.length : 0)
+      .reduce(
+        (projected, op) => projectOp(projected, op, this.projectionContext),
+        isExtension ? previous.record : cachedRecord,
+      );
+    if (ops.length > 0) this.#projectionsById.set(id, { cachedRecord, ops, record });
+    else this.#projectionsById.delete(id);
+    return record;
   }
 
   getRecord(entity, id) {

@@ -1,4 +1,4 @@
-import { isExhausted, isRejected, UNSENT_STATE } from "./opStates";
+import { isRejected, isWaitingToRetry } from "./opStates";
 import { pullFeed } from "./pullFeed";
 import { pushOps } from "./pushOps";
 
@@ -10,12 +10,13 @@ export class SyncEngine {
   status = { isSyncing: false, isReachable: true, error: null };
   /** Only the workspace on screen pulls; the others still send their work. */
   isActive = true;
+  /** True from stop until start. Nothing is sent or pulled meanwhile. */
+  isStopped = false;
   #isStarted = false;
   #timer = null;
   #timerDueAtMs = Infinity;
   #exclusiveTail = Promise.resolve();
   #queuedRecordSync = null;
-  #uploadRun = null;
 
   constructor(workspace) {
     this.workspace = workspace;
@@ -39,12 +40,13 @@ export class SyncEngine {
 
   async #pushAndPull() {
     this.#queuedRecordSync = null;
+    if (this.isStopped) return;
     this.#setStatus({ isSyncing: true });
     try {
       // A lapsed plan or a failing batch stops writes only; reading continues.
       const pushError = await pushOps(this.workspace).catch((error) => error);
       if (pushError?.code === "offline") throw pushError;
-      if (this.isActive) await pullFeed(this.workspace);
+      if (this.isActive && !this.isStopped) await pullFeed(this.workspace);
       this.#setStatus({ isReachable: true, error: pushError ?? null });
     } catch (error) {
       this.#recordError(error);
@@ -59,46 +61,35 @@ export class SyncEngine {
     return this.#queuedRecordSync;
   }
 
-  async #uploadFiles() {
-    const { media, uploadQueue } = this.workspace;
-    const uploadIds = uploadQueue.list().map(({ id }) => id);
-    await media.sendUploads().catch((error) => this.#recordError(error));
-    this.#uploadRun = null;
-    // The server marks a record as uploaded when its file arrives.
-    if (uploadIds.some((id) => !uploadQueue.get(id))) await this.syncRecords();
-  }
-
-  /** Resolves when the records and the files that are due have been tried. */
+  /** Resolves when the records and the files that are due have been tried. Never rejects. */
   async sync() {
-    this.#uploadRun ??= this.#uploadFiles();
-    const uploadRun = this.#uploadRun;
+    const uploadRun = this.workspace.media.uploader.sendUploads();
     await this.syncRecords();
     this.#scheduleNextSync();
-    await uploadRun;
+    const { sentCount, error } = await uploadRun;
+    // The server marks a record as uploaded when its file arrives.
+    if (sentCount > 0) await this.syncRecords();
+    // Only a push or pull decides reachability: one upload can lose its connection on its own.
+    if (error && !this.status.error) this.#setStatus({ error });
     this.#scheduleNextSync();
   }
 
-  /** Clears backoff and exhausted flags, then syncs: for launch, reconnection and "Retry". */
-  async retry({ includesRejected = false } = {}) {
+  /**
+   * Clears backoff and exhausted flags, then syncs: for launch, reconnection and "Retry". Rejected
+   * entries are sent again only with `includesRejected`. `entryIds` limits it to those entries.
+   */
+  async retry({ includesRejected = false, entryIds } = {}) {
     const shouldReset = (entry) =>
-      isRejected(entry) ? includesRejected : isExhausted(entry) || entry.attempts > 0;
-    try {
-      for (const queue of [this.workspace.opQueue, this.workspace.uploadQueue]) {
-        await queue.put(
-          queue
-            .list()
-            .filter(shouldReset)
-            .map((entry) => ({ ...entry, ...UNSENT_STATE })),
-        );
-      }
-    } catch (error) {
-      this.#recordError(error);
-    }
+      (!entryIds || entryIds.includes(entry.id)) &&
+      (isRejected(entry) ? includesRejected : entry.attempts > 0);
+    await this.workspace.unsentWork
+      .resetEntries(shouldReset)
+      .catch((error) => this.#setStatus({ error }));
     await this.sync();
   }
 
   #scheduleSync(delayMs) {
-    const dueAtMs = Date.now() + delayMs;
+    const dueAtMs = performance.now() + delayMs;
     if (!this.#isStarted || dueAtMs >= this.#timerDueAtMs) return;
     clearTimeout(this.#timer);
     this.#timerDueAtMs = dueAtMs;
@@ -111,12 +102,10 @@ export class SyncEngine {
   #scheduleNextSync() {
     const { opQueue, uploadQueue, clock } = this.workspace;
     const nowMs = clock.now().getTime();
-    const retryDelays = [...opQueue.list(), ...uploadQueue.list()]
-      .filter((entry) => !entry.flag && entry.retryAt > nowMs)
-      .map((entry) => entry.retryAt - nowMs);
-    this.#scheduleSync(
-      retryDelays.reduce((shortest, delayMs) => Math.min(shortest, delayMs), POLL_INTERVAL_MS),
-    );
+    const delayMs = [...opQueue.list(), ...uploadQueue.list()]
+      .filter((entry) => isWaitingToRetry(entry, nowMs))
+      .reduce((shortestMs, entry) => Math.min(shortestMs, entry.retryAt - nowMs), POLL_INTERVAL_MS);
+    this.#scheduleSync(delayMs);
   }
 
   handleEdit() {
@@ -129,12 +118,14 @@ export class SyncEngine {
 
   start() {
     this.#isStarted = true;
+    this.isStopped = false;
     return this.retry();
   }
 
-  /** Stops the timers, and resolves once the push or pull in progress has ended. */
+  /** Stops the timers, and resolves once the request in progress has ended. */
   stop() {
     this.#isStarted = false;
+    this.isStopped = true;
     this.#timerDueAtMs = Infinity;
     clearTimeout(this.#timer);
     return this.#exclusiveTail;

@@ -1,12 +1,13 @@
 import { fetchRecord, fetchRecordPage } from "../api/records";
+import { PendingWrites } from "../database/PendingWrites";
 import { PersistentQueue } from "../database/PersistentQueue";
-import { RecordCache } from "../database/RecordCache";
+import { getRecordKey, RecordCache } from "../database/RecordCache";
 import { ScopedStorage } from "../database/ScopedStorage";
-import { createOpEntries } from "./createOp";
 import { MediaFiles } from "./MediaFiles";
-import { UNSENT_STATE } from "./opStates";
 import { RecordView } from "./RecordView";
+import { stageEdits } from "./stageEdits";
 import { SyncEngine } from "./SyncEngine";
+import { UnsentWork } from "./UnsentWork";
 
 const SYNC_STATE_KEY = "syncState";
 /** Read at launch, because projections and most pages look them up. Others load on first use. */
@@ -23,8 +24,10 @@ const REFERENCE_ENTITIES = [
 export class Workspace {
   /** `cursor` and `lastSyncedAt`. Replaced on every change. */
   syncState = {};
+  /** The keys of the records that pages have fetched since launch, which are not pruned. */
+  fetchedKeys = new Set();
   #listeners = new Set();
-  #pendingWrites = new Set();
+  #isStaging = false;
 
   constructor({ user, orgId, deviceId, client, gateways }) {
     Object.assign(this, {
@@ -36,23 +39,26 @@ export class Workspace {
       createId: gateways.createId,
     });
     this.storage = new ScopedStorage(gateways.storage, user.id, orgId);
+    this.pendingWrites = new PendingWrites();
     this.cache = new RecordCache(this.storage, (references) => this.#handleChange(references));
-    this.opQueue = new PersistentQueue(this.storage, "op", (ops) =>
+    this.opQueue = new PersistentQueue(this, "op", (ops) =>
       this.#handleChange(ops.map((op) => op.target)),
     );
-    this.uploadQueue = new PersistentQueue(this.storage, "upload", () => this.notify());
+    this.uploadQueue = new PersistentQueue(this, "upload", () => this.notify());
+    this.unsentWork = new UnsentWork(this);
     this.view = new RecordView(this);
     this.media = new MediaFiles(this, gateways.files);
     this.engine = new SyncEngine(this);
   }
 
   async open() {
-    this.syncState = (await this.storage.read(SYNC_STATE_KEY)) ?? {};
-    await Promise.all([
+    const [syncState] = await Promise.all([
+      this.storage.read(SYNC_STATE_KEY),
       this.opQueue.load(),
       this.uploadQueue.load(),
       ...REFERENCE_ENTITIES.map((entity) => this.cache.load(entity)),
     ]);
+    this.syncState = syncState ?? {};
     return this;
   }
 
@@ -62,7 +68,7 @@ export class Workspace {
   };
 
   notify() {
-    for (const listener of this.#listeners) listener();
+    if (!this.#isStaging) for (const listener of this.#listeners) listener();
   }
 
   #handleChange(references) {
@@ -76,9 +82,20 @@ export class Workspace {
     this.notify();
   }
 
-  /** Resolves when no edit is still being written, so that nothing unsaved is sent. */
-  async waitForWrites() {
-    while (this.#pendingWrites.size > 0) await Promise.allSettled(this.#pendingWrites);
+  /** Resolves when no edit is still being written. */
+  waitForWrites() {
+    return this.pendingWrites.runWhenIdle(() => undefined);
+  }
+
+  /** Listeners hear of all the edits at once. */
+  #stageEdits(edits, uploads) {
+    this.#isStaging = true;
+    try {
+      return stageEdits(this, edits, uploads);
+    } finally {
+      this.#isStaging = false;
+      this.notify();
+    }
   }
 
   /**
@@ -87,44 +104,8 @@ export class Workspace {
    * An upload is the result of media.saveFile, optionally with `ownerRef` or a `label`.
    */
   async saveEdits(edits, uploads = []) {
-    const undoSteps = [];
-    const storageEntries = [];
-    const stageEntries = (queue, entries) => {
-      undoSteps.unshift(queue.putInMemory(entries));
-      storageEntries.push(...queue.toStorageEntries(entries));
-    };
-    if (uploads.length > 0) {
-      stageEntries(
-        this.uploadQueue,
-        uploads.map((upload) => ({
-          ...upload,
-          ...UNSENT_STATE,
-          sequence: this.uploadQueue.allocateSequence(),
-        })),
-      );
-    }
-    const ops = edits.map((edit) => {
-      const entries = createOpEntries(edit, {
-        id: this.createId(),
-        sequence: this.opQueue.allocateSequence(),
-        updatedAt: this.clock.now().toISOString(),
-        pendingOps: this.opQueue.list(),
-        getRecord: (entity, id) => this.view.getRecord(entity, id),
-      });
-      stageEntries(this.opQueue, entries);
-      return entries[0];
-    });
-
-    const write = this.storage.writeAll(storageEntries);
-    this.#pendingWrites.add(write);
-    try {
-      await write;
-    } catch (error) {
-      for (const undo of undoSteps) undo();
-      throw error;
-    } finally {
-      this.#pendingWrites.delete(write);
-    }
+    const { ops, storageEntries, undo } = this.#stageEdits(edits, uploads);
+    await this.pendingWrites.track(this.storage.writeAll(storageEntries), undo);
     this.engine.handleEdit();
     return ops;
   }
@@ -136,11 +117,12 @@ export class Workspace {
     return recordId;
   }
 
-  /** Queues only the `values` that differ from the record as shown. */
+  /** Queues only the `values` that differ from the record as shown. Null clears; undefined is skipped. */
   async updateRecord(entity, recordId, values, uploads) {
     const record = this.view.getRecord(entity, recordId);
     const changedEntries = Object.entries(values).filter(
-      ([field, value]) => JSON.stringify(value ?? null) !== JSON.stringify(record?.[field] ?? null),
+      ([field, value]) =>
+        value !== undefined && JSON.stringify(value) !== JSON.stringify(record?.[field] ?? null),
     );
     if (changedEntries.length > 0)
       await this.saveEdits(
@@ -157,7 +139,9 @@ export class Workspace {
   requestRecords(entity, request, listRecords = (record) => [record]) {
     return this.engine.runExclusively(async () => {
       const response = await request(this.client);
-      await this.cache.store(listRecords(response).map((data) => ({ entity, id: data.id, data })));
+      const entries = listRecords(response).map((data) => ({ entity, id: data.id, data }));
+      for (const entry of entries) this.fetchedKeys.add(getRecordKey(entry));
+      if (!this.engine.isStopped) await this.cache.store(entries);
       return response;
     });
   }
@@ -175,15 +159,25 @@ export class Workspace {
     );
   }
 
+  /** Counts the items of UnsentWork, so a photo with its file is one. */
   countUnsentWork() {
-    return this.opQueue.list().length + this.uploadQueue.list().length;
+    return this.unsentWork.getSummary().items.length;
   }
 
-  /** Removes what was received from the server. The queues and their files stay. */
+  /** Deletes both queues and their files, for a member who can no longer send them. */
+  async discardUnsentWork() {
+    const urls = this.media.listQueuedUrls();
+    await this.opQueue.remove(this.opQueue.list());
+    await this.uploadQueue.remove(this.uploadQueue.list());
+    for (const url of urls) await this.media.deleteFile(url);
+  }
+
+  /** Removes the records and files that the server has. The queues and their files stay. */
   clearCache() {
     return this.engine.runExclusively(async () => {
       await this.saveSyncState({ cursor: undefined, lastSyncedAt: undefined });
       await this.cache.remove(await this.cache.listReferences());
+      await this.media.evictFiles({ maxBytes: 0 });
     });
   }
 }

@@ -4,7 +4,7 @@ import { parseOwnerRef } from "@stringline/domain/ownerRef";
 import { isRejected, UNSENT_STATE } from "./opStates";
 
 /** Op entities that change a record of another entity, whose id is the op's recordId. */
-const PARENT_ENTITIES = {
+export const PARENT_ENTITIES = {
   itemResult: "inspection",
   defectTransition: "defect",
   defectComment: "defect",
@@ -41,11 +41,9 @@ function needsOp(op, pendingOp, { referencedIds, getRecord }) {
   if (pendingOp.id === op.payload.templateSaveOpId) return true;
   const hasSameTarget = pendingOp.target.id === op.target.id;
   if (isCompletion(op)) {
-    return (
-      hasSameTarget ||
-      (pendingOp.target.entity === "defect" &&
-        getRecord("defect", pendingOp.target.id)?.inspectionId === op.recordId)
-    );
+    if (pendingOp.target.entity !== "defect") return hasSameTarget;
+    const defect = getRecord("defect", pendingOp.target.id) ?? pendingOp.payload;
+    return defect.inspectionId === op.recordId;
   }
   if (op.entity === "defectTransition")
     return hasSameTarget && pendingOp.entity !== "defectComment";
@@ -76,7 +74,7 @@ function listDependencyIds(op, pendingOps, getRecord) {
 }
 
 /** Returns the ids of `op` and of every pending op that depends on it, directly or not. */
-export function collectDependentIds(op, pendingOps) {
+function collectDependentIds(op, pendingOps) {
   const ids = new Set([op.id]);
   for (let previousSize = 0; previousSize < ids.size;) {
     previousSize = ids.size;

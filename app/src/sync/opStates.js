@@ -4,6 +4,7 @@ import { MAX_SYNC_RETRIES } from "@stringline/domain/limits";
 // "rejected" (the server refused it) or "exhausted" (its retries ran out).
 
 const FIRST_RETRY_DELAY_MS = 2000;
+const LONGEST_RETRY_DELAY_MS = FIRST_RETRY_DELAY_MS * 2 ** (MAX_SYNC_RETRIES - 1);
 
 export const UNSENT_STATE = { attempts: 0, retryAt: 0, flag: null };
 
@@ -11,12 +12,13 @@ export function isRejected(entry) {
   return entry.flag?.reason === "rejected";
 }
 
-export function isExhausted(entry) {
-  return entry.flag?.reason === "exhausted";
+/** A `retryAt` beyond the longest delay means that the phone's clock was set back. */
+export function isWaitingToRetry(entry, nowMs) {
+  return !entry.flag && entry.retryAt > nowMs && entry.retryAt <= nowMs + LONGEST_RETRY_DELAY_MS;
 }
 
 export function isDue(entry, nowMs) {
-  return !entry.flag && entry.retryAt <= nowMs;
+  return !entry.flag && !isWaitingToRetry(entry, nowMs);
 }
 
 function createFlag(reason, { code, message, details }) {

@@ -1,4 +1,4 @@
-import { pickProperties } from "@stringline/domain/collections";
+import { indexBy, pickProperties } from "@stringline/domain/collections";
 import { MAX_BATCH_OPS } from "@stringline/domain/limits";
 import { postOps } from "../api/sync";
 import { isDue, isQueueWideError, markFailed, markRejected } from "./opStates";
@@ -13,15 +13,23 @@ const WIRE_FIELDS = [
   "baseVersion",
   "dependsOn",
 ];
+/** In characters of payload JSON: what a weak signal carries within the request's timeout. */
+const MAX_BATCH_LENGTH = 500_000;
+/** When this many single ops fail in a row, the fault is the server's and the push ends. */
+const MAX_CONSECUTIVE_FAILURES = 5;
 
 /** Returns the due ops whose pending dependencies precede them in the same batch. */
 function selectBatch({ opQueue, clock }, skippedIds, batchSize) {
   const nowMs = clock.now().getTime();
   const selectedOps = new Map();
+  let batchLength = 0;
   for (const op of opQueue.list()) {
-    if (selectedOps.size === batchSize) break;
     const isUnblocked = op.dependsOn.every((id) => selectedOps.has(id) || !opQueue.get(id));
-    if (isUnblocked && isDue(op, nowMs) && !skippedIds.has(op.id)) selectedOps.set(op.id, op);
+    if (!isUnblocked || !isDue(op, nowMs) || skippedIds.has(op.id)) continue;
+    batchLength += JSON.stringify(op.payload).length;
+    if (selectedOps.size > 0 && batchLength > MAX_BATCH_LENGTH) break;
+    selectedOps.set(op.id, op);
+    if (selectedOps.size === batchSize) break;
   }
   return [...selectedOps.values()];
 }
@@ -30,54 +38,53 @@ function shouldHalveBatch(error) {
   return error.code === "timeout" || error.status === 413 || error.status === 500;
 }
 
-/** Ops are immutable, so one that is no longer in the queue was corrected or discarded in flight. */
-function listUnchangedOps(opQueue, ops) {
-  return ops.filter((op) => opQueue.get(op.id) === op);
+/** Ops are immutable, so one that is no longer in the queue was changed or discarded in flight. */
+function markUnchangedOps(opQueue, ops, markOp) {
+  return opQueue.put(ops.filter((op) => opQueue.get(op.id) === op).map(markOp));
 }
 
-async function storeResponse({ opQueue, cache }, ops, { results, records }) {
+/** Returns the ops that wait for a dependency which is still in the queue. */
+async function storeResponse({ opQueue, cache, unsentWork }, ops, { results, records }) {
+  // Records first: a crash before the ops are removed causes only a replay.
   await cache.store(records);
-  const resultsById = new Map(results.map((result) => [result.id, result]));
+  const resultsById = indexBy(results);
   const getError = (op) => resultsById.get(op.id).error;
   await opQueue.remove(ops.filter((op) => !getError(op)));
 
-  const isWaiting = (op) => getError(op).code === "dependency_pending";
-  const failedOps = listUnchangedOps(opQueue, ops);
-  await opQueue.put(
-    failedOps.filter((op) => !isWaiting(op)).map((op) => markRejected(op, getError(op))),
-  );
-  // A dependency that has left the queue unapplied was discarded, and must not block forever.
-  const orphanedOps = listUnchangedOps(opQueue, failedOps).filter(
-    (op) =>
-      isWaiting(op) &&
-      !opQueue.get(getError(op).details.opId) &&
-      op.dependsOn.includes(getError(op).details.opId),
-  );
-  await opQueue.put(
-    orphanedOps.map((op) => ({
-      ...op,
-      dependsOn: op.dependsOn.filter((id) => id !== getError(op).details.opId),
-    })),
-  );
-  return listUnchangedOps(opQueue, failedOps);
+  const isWaiting = (op) => getError(op)?.code === "dependency_pending";
+  const getMissingId = (op) => getError(op).details.opId;
+  // A dependency that left the queue unapplied was discarded, or its write was interrupted.
+  const isOrphan = (op) => isWaiting(op) && !opQueue.get(getMissingId(op));
+  const isReleasable = (op) => isOrphan(op) && op.dependsOn.includes(getMissingId(op));
+  const isRefused = (op) => getError(op) && (!isWaiting(op) || (isOrphan(op) && !isReleasable(op)));
+  await markUnchangedOps(opQueue, ops.filter(isRefused), (op) => markRejected(op, getError(op)));
+  const missingIds = ops.filter(isReleasable).map(getMissingId);
+  await unsentWork.releaseDependents(missingIds);
+  return missingIds.length > 0 ? [] : ops.filter(isWaiting);
+}
+
+function sendBatch({ client, clock, deviceId }, ops) {
+  return postOps(client, {
+    deviceId,
+    sentAt: clock.now().toISOString(),
+    ops: ops.map((op) => pickProperties(op, WIRE_FIELDS)),
+  });
 }
 
 /** Sends every op that is due. Throws an error that concerns the whole queue. */
 export async function pushOps(workspace) {
-  const { client, opQueue, clock, deviceId } = workspace;
+  const { opQueue, clock, engine, pendingWrites } = workspace;
   const skippedIds = new Set();
   let batchSize = MAX_BATCH_OPS;
-  for (;;) {
-    await workspace.waitForWrites();
-    const ops = selectBatch(workspace, skippedIds, batchSize);
+  let failureCount = 0;
+  while (!engine.isStopped) {
+    const ops = await pendingWrites.runWhenIdle(() =>
+      selectBatch(workspace, skippedIds, batchSize),
+    );
     if (ops.length === 0) return;
     let response;
     try {
-      response = await postOps(client, {
-        deviceId,
-        sentAt: clock.now().toISOString(),
-        ops: ops.map((op) => pickProperties(op, WIRE_FIELDS)),
-      });
+      response = await sendBatch(workspace, ops);
     } catch (error) {
       if (isQueueWideError(error)) throw error;
       if (ops.length > 1 && shouldHalveBatch(error)) {
@@ -85,14 +92,16 @@ export async function pushOps(workspace) {
         continue;
       }
       const markOp = error.status === 413 ? markRejected : markFailed;
-      await opQueue.put(
-        listUnchangedOps(opQueue, ops).map((op) => markOp(op, error, clock.now().getTime())),
-      );
-      if (!shouldHalveBatch(error) || error.code === "timeout") throw error;
+      await markUnchangedOps(opQueue, ops, (op) => markOp(op, error, clock.now().getTime()));
+      failureCount += 1;
+      const mayBeOpFault = error.status === 413 || error.status === 500;
+      if (!mayBeOpFault || failureCount === MAX_CONSECUTIVE_FAILURES) throw error;
+      skippedIds.add(ops[0].id);
       continue;
     }
     for (const waitingOp of await storeResponse(workspace, ops, response))
       skippedIds.add(waitingOp.id);
+    failureCount = 0;
     batchSize = Math.min(batchSize * 2, MAX_BATCH_OPS);
   }
 }

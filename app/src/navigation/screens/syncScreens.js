@@ -1,1 +1,3 @@
-export const syncScreens = {};
+import SyncStatus from "../../pages/Sync/SyncStatus";
+
+export const syncScreens = { SyncStatus };

@@ -6,6 +6,12 @@ export function deriveUuid(...parts) {
   return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
 }
 
+/** A deleted defect leaves every phone, so its notice carries the title. */
+function getRecordTitle(batch, recordId) {
+  const defect = batch.get("defect", recordId);
+  return defect?.deleted ? { recordTitle: defect.title } : {};
+}
+
 /**
  * Finishes `op` with status "conflict" and a notice for the authors of both copies. `replaced`
  * defaults to the op's payload. Notices with the same `id` replace each other.
@@ -31,7 +37,7 @@ export function addConflict(
     entity,
     recordId,
     kept,
-    replaced: replacedCopy,
+    replaced: { ...replacedCopy, ...getRecordTitle(batch, recordId) },
     userIds: [
       ...new Set(
         [batch.userId, kept?.userId, replacedCopy.userId, ...otherUserIds].filter(Boolean),
