@@ -48,8 +48,8 @@ export function listChecklistEntries(template, inspection) {
   return entries.filter((entry) => includedKeys.has(entry.key));
 }
 
-export function countResults(entries, inspection) {
-  const resultsByKey = indexResults(inspection);
+/** Pass `resultsByKey` to reuse an index across several counts. */
+export function countResults(entries, inspection, resultsByKey = indexResults(inspection)) {
   const counts = { pass: 0, fail: 0, monitor: 0, na: 0, answered: 0, total: entries.length };
   for (const entry of entries) {
     const result = resultsByKey.get(entry.key)?.result;
@@ -70,13 +70,31 @@ export function listCurrentResults(inspection) {
   return inspection.results.filter((result) => !removedIds.has(result.instanceId));
 }
 
-/** The fields that a follow-up inherits from the inspection that it re-inspects. */
+export function needsFollowUp(itemResult) {
+  return itemResult?.result === "fail" || itemResult?.result === "monitor";
+}
+
+/**
+ * The fields that a follow-up inherits from the inspection that it re-inspects. With no failed or
+ * monitored result it repeats the entries of its parent.
+ */
 export function getReinspectionFields(parentInspection) {
+  const entryKeys = listCurrentResults(parentInspection).filter(needsFollowUp).map(getEntryKey);
   return {
     templateVersion: parentInspection.templateVersion,
+    templateName: parentInspection.templateName,
     sectionInstances: parentInspection.sectionInstances,
-    includedEntryKeys: listCurrentResults(parentInspection)
-      .filter(({ result }) => result === "fail" || result === "monitor")
-      .map(getEntryKey),
+    includedEntryKeys:
+      entryKeys.length > 0 ? entryKeys : (parentInspection.includedEntryKeys ?? null),
   };
+}
+
+/** "Pass the rest" skips an item that deserves its own look or needs evidence. */
+export function canPassInBulk(item) {
+  return item.risk !== "high" && !item.photoRequired && !item.measurement;
+}
+
+/** A start carries a template version or startedAt; a reopen carries neither. */
+export function isStartPayload({ status, templateVersion, templateSaveOpId, startedAt }) {
+  return status === "in_progress" && Boolean(templateVersion || templateSaveOpId || startedAt);
 }

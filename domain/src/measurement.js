@@ -33,3 +33,31 @@ export function evaluateMeasurement({ min, max }, readingText) {
   if (reading.upperBound > (max ?? Infinity)) return { status: "outside", limit: "max" };
   return { status: "within" };
 }
+
+/** "0.31 Ω" */
+export function formatReading({ unit }, reading) {
+  return `${reading} ${unit ?? ""}`.trim();
+}
+
+/** "300 ms or less", "1 MΩ or more" or "45 to 50 °C"; null without a limit. */
+export function formatLimit(measurement) {
+  const { min = null, max = null } = measurement;
+  if (min === null) return max === null ? null : `${formatReading(measurement, max)} or less`;
+  if (max === null) return `${formatReading(measurement, min)} or more`;
+  return min === max
+    ? formatReading(measurement, max)
+    : `${min} to ${formatReading(measurement, max)}`;
+}
+
+/** True for a reading outside a limit that is not guidance only. */
+export function isLimitBreached(measurement, readingText) {
+  return (
+    !measurement.guidanceOnly && evaluateMeasurement(measurement, readingText).status === "outside"
+  );
+}
+
+/** Sets the leading `comparator`, ">" or "<", of `readingText`, or removes it when already set. */
+export function toggleComparator(readingText, comparator) {
+  const digits = readingText.replace(/^[\s<>≤≥=]+/, "");
+  return readingText.trim().startsWith(comparator) ? digits : comparator + digits;
+}

@@ -1,9 +1,11 @@
-import { getEntryKey, getReinspectionFields } from "@stringline/domain/checklist";
+import { getEntryKey, getReinspectionFields, isStartPayload } from "@stringline/domain/checklist";
 import { mergeById, omitProperties, upsertBy } from "@stringline/domain/collections";
 import { isRejected } from "../opStates";
 import { createMergeProjection } from "./mergePayload";
 
-const COMPLETION_FIELDS = ["status", "completedAt", "outcome", "declaration"];
+const STATUS_FIELDS = ["status", "completedAt", "outcome", "declaration", "cancellationReason"];
+const START_FIELDS = ["status", "startedAt", "templateVersion"];
+const REOPENED_VALUES = { completedAt: null, outcome: null, declaration: null };
 
 const mergeInspection = createMergeProjection(({ payload }, { getRecord }) => {
   const template = getRecord("template", payload.templateId);
@@ -12,8 +14,8 @@ const mergeInspection = createMergeProjection(({ payload }, { getRecord }) => {
   return {
     status: "scheduled",
     templateName: template?.name,
-    discipline: template?.discipline,
-    selfCheck: template?.selfCheck ?? false,
+    discipline: (parentInspection ?? template)?.discipline,
+    selfCheck: (parentInspection ?? template)?.selfCheck ?? false,
     setupValues: {},
     sectionInstances: [],
     results: [],
@@ -23,22 +25,30 @@ const mergeInspection = createMergeProjection(({ payload }, { getRecord }) => {
   };
 });
 
-function projectInspection(inspection, op, context) {
-  // A rejected completion reopens the run; `completionError` carries the reason.
-  const isRejectedCompletion = isRejected(op) && op.payload.status === "completed";
-  const payload = isRejectedCompletion
-    ? { ...omitProperties(op.payload, COMPLETION_FIELDS), completionError: op.flag.error }
-    : { ...op.payload };
-  if (inspection) {
-    if (payload.sectionInstances)
-      payload.sectionInstances = mergeById(inspection.sectionInstances, payload.sectionInstances);
-    if (payload.setupValues)
-      payload.setupValues = { ...inspection.setupValues, ...payload.setupValues };
-    if (payload.templateId)
-      payload.templateName = context.getRecord("template", payload.templateId)?.name;
-    if (payload.status === "in_progress")
-      Object.assign(payload, { completedAt: null, outcome: null, declaration: null });
+/** Returns the payload with its status fields as the server would apply them to `inspection`. */
+function resolveStatusChange(inspection, op) {
+  const { payload } = op;
+  if (isStartPayload(payload)) {
+    if (inspection.startedAt) return omitProperties(payload, START_FIELDS);
+    return inspection.status === "cancelled" ? omitProperties(payload, ["status"]) : payload;
   }
+  if (isRejected(op)) {
+    // A rejected completion reopens the run; `completionError` carries the reason.
+    const error = payload.status === "completed" && { completionError: op.flag.error };
+    return { ...omitProperties(payload, STATUS_FIELDS), ...error };
+  }
+  return payload.status === "in_progress" ? { ...payload, ...REOPENED_VALUES } : payload;
+}
+
+function projectInspection(inspection, op, context) {
+  if (!inspection) return mergeInspection(inspection, op, context);
+  const payload = { ...resolveStatusChange(inspection, op) };
+  if (payload.sectionInstances)
+    payload.sectionInstances = mergeById(inspection.sectionInstances, payload.sectionInstances);
+  if (payload.setupValues)
+    payload.setupValues = { ...inspection.setupValues, ...payload.setupValues };
+  if (payload.templateId)
+    payload.templateName = context.getRecord("template", payload.templateId)?.name;
   return mergeInspection(inspection, { ...op, payload }, context);
 }
 

@@ -44,9 +44,7 @@ function getInheritedFields(parentInspection, { siteId, templateId }) {
       "siteId and templateId must equal those of parentInspectionId",
     );
   }
-  const fields = getReinspectionFields(parentInspection);
-  // With no failed or monitored item, the follow-up repeats the whole checklist.
-  return fields.includedEntryKeys.length > 0 ? fields : { ...fields, includedEntryKeys: null };
+  return getReinspectionFields(parentInspection);
 }
 
 /** Stages a scheduled inspection. The caller has checked permissions and references. */
@@ -67,7 +65,7 @@ export function bookInspection(batch, id, values) {
   const template = requireTemplate(batch, { templateId: values.templateId });
   const parentInspection =
     values.parentInspectionId && batch.require("inspection", values.parentInspectionId);
-  const selfCheck = values.selfCheck ?? template.selfCheck;
+  const selfCheck = values.selfCheck ?? parentInspection?.selfCheck ?? template.selfCheck;
   assertAllowed(
     canBookInspection(batch.membership, {
       inspectorId: values.inspectorId,
@@ -82,7 +80,7 @@ export function bookInspection(batch, id, values) {
     id,
     selfCheck,
     templateName: template.name,
-    discipline: template.discipline,
+    discipline: parentInspection?.discipline ?? template.discipline,
     ...pickProperties(values, [...BOOKING_FIELDS, "parentInspectionId"]),
     ...(parentInspection && getInheritedFields(parentInspection, values)),
   });

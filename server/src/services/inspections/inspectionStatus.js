@@ -1,3 +1,4 @@
+import { isStartPayload } from "@stringline/domain/checklist";
 import { getSatisfactoryBlocker, listCompletionBlockers } from "@stringline/domain/completion";
 import { canChangeBooking, isAssignedInspector, isManager } from "@stringline/domain/permissions";
 import { ApiError, assertAllowed } from "../../errors.js";
@@ -10,13 +11,6 @@ function assertAssigneeNowOrFormerly(batch, inspection, action) {
   assertAllowed(
     isAssignedInspector(batch.membership, inspection) || isFormerAssignee(batch, inspection),
     `${action} inspection ${inspection.id}`,
-  );
-}
-
-/** A start carries templateVersion or startedAt; a reopen carries neither. */
-function isStart({ templateVersion, templateSaveOpId, startedAt }, inspection) {
-  return (
-    Boolean(templateVersion || templateSaveOpId || startedAt) || inspection.status === "scheduled"
   );
 }
 
@@ -120,7 +114,7 @@ function cancelInspection(batch, op, inspection) {
 export function changeStatus(batch, op, appliedOps) {
   const inspection = batch.get("inspection", op.recordId);
   const { status } = op.payload;
-  if (status === "in_progress" && isStart(op.payload, inspection))
+  if (status === "in_progress" && (isStartPayload(op.payload) || inspection.status === "scheduled"))
     startInspection(batch, op, inspection, appliedOps);
   else if (status === "in_progress") reopenInspection(batch, inspection);
   else if (status === "completed") completeInspection(batch, op, inspection);
