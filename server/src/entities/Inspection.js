@@ -19,7 +19,8 @@ export default defineRecordEntity({
     scheduledStart: column.instant,
     durationMin: column.integer,
     recurrenceIntervalMonths: nullable(column.integer),
-    parentInspectionId: nullable(column.uuid),
+    calendarEventId: nullable(column.text),
+parentInspectionId: nullable(column.uuid),
     /** The entries that a re-inspection holds; null means all. */
     includedEntryKeys: nullable(column.json),
     status: column.text,

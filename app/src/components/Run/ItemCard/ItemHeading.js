@@ -1,0 +1,70 @@
+import { useRecyclingState } from "@shopify/flash-list";
+import { RISK_LABELS } from "@stringline/domain/labels";
+import { formatLimit } from "@stringline/domain/measurement";
+import { StyleSheet } from "react-native";
+import { spacing, TONE_BY_VALUE } from "../../../styles/tokens";
+import AppText from "../../ui/AppText";
+import Chip from "../../ui/Chip";
+import Column from "../../ui/Column";
+import IconButton from "../../ui/IconButton";
+import Notice from "../../ui/Notice";
+import Row from "../../ui/Row";
+import Touchable from "../../ui/Touchable";
+import ItemNumber from "./ItemNumber";
+
+function describeLimit(measurement) {
+  const limit = formatLimit(measurement);
+  return [limit && (measurement.guidanceOnly ? `Guide: ${limit}` : limit), measurement.optional && "Reading optional"];
+}
+
+/** With `onCollapse`, tapping the text collapses the card. */
+export default function ItemHeading({ entry, result, onCollapse }) {
+  const { key, number, item } = entry;
+  const [showsGuidance, setShowsGuidance] = useRecyclingState(false, [key]);
+  const details = [item.codeRef, ...(item.measurement ? describeLimit(item.measurement) : [])].filter(Boolean);
+  const text = <AppText weight="medium">{item.text}</AppText>;
+  return (
+    <>
+      <Row gap="md" align="flex-start">
+        <ItemNumber number={number} result={result} />
+        <Column fill gap="xs">
+          {onCollapse ? (
+            <Touchable aria-expanded hitSlop={spacing.lg} onPress={onCollapse}>
+              {text}
+            </Touchable>
+          ) : (
+            text
+          )}
+          <Row>
+            <Row wrap style={styles.details}>
+              <Chip label={RISK_LABELS[item.risk]} tone={TONE_BY_VALUE[item.risk]} />
+              {item.photoRequired && <Chip label="Photo required" icon="camera" tone="blue" />}
+              {details.length > 0 && (
+                <AppText variant="caption" colour="secondaryText" style={styles.reference}>
+                  {details.join(" · ")}
+                </AppText>
+              )}
+            </Row>
+            {item.guidance ? (
+              <IconButton
+                icon={showsGuidance ? "information-circle" : "information-circle-outline"}
+                label="Guidance"
+                aria-expanded={showsGuidance}
+                size={20}
+                style={styles.guidanceButton}
+                onPress={() => setShowsGuidance(!showsGuidance)}
+              />
+            ) : null}
+          </Row>
+        </Column>
+      </Row>
+      {showsGuidance && <Notice message={item.guidance} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { flex: 1, rowGap: spacing.xs },
+  reference: { flexShrink: 1 },
+  guidanceButton: { marginVertical: -spacing.lg, marginHorizontal: -spacing.card, marginLeft: -spacing.md },
+});

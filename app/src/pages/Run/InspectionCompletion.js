@@ -1,0 +1,133 @@
+import { listChecklistEntries } from "@stringline/domain/checklist";
+import { getSatisfactoryBlocker } from "@stringline/domain/completion";
+import { OUTCOMES } from "@stringline/domain/enums";
+import { OUTCOME_LABELS } from "@stringline/domain/labels";
+import { createFieldSchemas } from "@stringline/domain/schemas/fields";
+import { useRef } from "react";
+import { z } from "zod";
+import FormScreen from "../../components/Form/FormScreen";
+import TextField from "../../components/Form/TextField";
+import ChoiceField from "../../components/Run/ChoiceField";
+import InspectionLoader from "../../components/Run/InspectionLoader";
+import { FindingList, ResultTotals } from "../../components/Run/ResultSummary";
+import SignaturePad from "../../components/Signature/SignaturePad";
+import AppText from "../../components/ui/AppText";
+import Card from "../../components/ui/Card";
+import { showToast } from "../../components/ui/toasts";
+import { useGateways } from "../../context/GatewayContext";
+import { useWorkspace, useWorkspaceValue } from "../../context/WorkspaceContext";
+import { useAppForm } from "../../hooks/useAppForm";
+import { useMembership } from "../../hooks/useMembership";
+import { usePreference } from "../../hooks/usePreference";
+import { useCachedRecord } from "../../hooks/useRecords";
+import { AppError } from "../../utils/Errors/AppError";
+import { getRunState } from "../../utils/Run/runState";
+import { formatSiteLine } from "../../utils/Sites/formatSiteLine";
+
+const DECLARATION_TEXT = "I carried out the checks and tests in this record, and the results and readings are true and correct.";
+const BLOCKER_DESCRIPTIONS = {
+  unresolved_failure: "Not available until every failed item is fixed.",
+  all_not_applicable: "Not available when every item is N/A.",
+};
+/** Work in these disciplines is licensed in every state, so its declaration needs the number. */
+const LICENSED_DISCIPLINES = ["electrical", "plumbing"];
+const LICENCE_TYPE_PATTERNS = { electrical: /electri/i, plumbing: /plumb|gas|drain/i };
+
+const { createRequiredText, shortText } = createFieldSchemas(z);
+
+function createSchema({ selfCheck, discipline }, { hasOutcome }) {
+  return z.object({
+    ...(hasOutcome && { outcome: z.enum(OUTCOMES, "Choose the outcome.") }),
+    ...(selfCheck && {
+      name: createRequiredText("Enter your name."),
+      licenceNumber: LICENSED_DISCIPLINES.includes(discipline) ? createRequiredText("Enter your licence number.") : shortText,
+    }),
+  });
+}
+
+function listOutcomeOptions(blocker) {
+  return [
+    { value: "satisfactory", icon: "checkmark-circle", tone: "green", description: BLOCKER_DESCRIPTIONS[blocker] ?? "The work inspected is acceptable.", disabled: Boolean(blocker) },
+    { value: "not_satisfactory", icon: "close-circle", tone: "red", description: "Work is needed before it is accepted." },
+  ].map((option) => ({ ...option, label: OUTCOME_LABELS[option.value] }));
+}
+
+function findLicenceNumber({ licences }, discipline) {
+  return (licences.find(({ type }) => LICENCE_TYPE_PATTERNS[discipline]?.test(type)) ?? licences[0])?.number;
+}
+
+function CompletionForm({ navigation, inspection, template, lastLicenceNumber, onLicenceNumberUsed }) {
+  const workspace = useWorkspace();
+  const { haptics, clock } = useGateways();
+  const membership = useMembership();
+  const site = useCachedRecord("site", inspection.siteId);
+  const runState = useWorkspaceValue(({ view }) => getRunState(view, inspection.id));
+  const signaturePadRef = useRef(null);
+  const { id: inspectionId, selfCheck, discipline } = inspection;
+  const entries = listChecklistEntries(template, inspection);
+  const reinspections = workspace.view.listRecords("inspection").filter((other) => other.parentInspectionId === inspectionId);
+  const blocker = getSatisfactoryBlocker({ inspection, defects: runState.defects, reinspections });
+
+  async function saveCompletion({ outcome, name, licenceNumber }) {
+    const completedAt = clock.now().toISOString();
+    const payload = { status: "completed", completedAt, outcome };
+    const uploads = [];
+    if (selfCheck) {
+      const signature = await signaturePadRef.current.saveSignature();
+      if (!signature) throw new AppError("signature_required", "signature pad is empty");
+      await onLicenceNumberUsed(licenceNumber);
+      payload.declaration = { text: DECLARATION_TEXT, name, licenceNumber, signatureUrl: signature.url, signedAt: completedAt };
+      uploads.push({ ...signature, label: "Your signature" });
+    }
+    await workspace.saveEdits([{ entity: "inspection", recordId: inspectionId, payload }], uploads);
+    haptics.playSuccess();
+    if (selfCheck) return navigation.replace("SelfCheckReport", { inspectionId });
+    showToast("Inspection completed");
+    navigation.goBack();
+  }
+
+  const form = useAppForm({
+    schema: createSchema(inspection, template),
+    defaultValues: { outcome: null, name: membership.name, licenceNumber: findLicenceNumber(membership, discipline) ?? lastLicenceNumber, signature: null },
+    fieldsByErrorCode: { signature_required: "signature" },
+    messagesByCode: { signature_required: "Sign in the box to finish." },
+    onSubmit: saveCompletion,
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={selfCheck ? "Sign and complete" : "Complete inspection"}
+      subtitle={`${template.name} · ${formatSiteLine(site)}`}
+      submitLabel={selfCheck ? "Complete self-check" : "Complete inspection"}
+      guardsDiscard={selfCheck}
+    >
+      <ResultTotals runState={runState} entries={entries} />
+      {template.hasOutcome && <ChoiceField name="outcome" label="Outcome" options={listOutcomeOptions(blocker)} />}
+      <FindingList runState={runState} entries={entries} />
+      {selfCheck && (
+        <Card gap="lg">
+          <AppText role="heading" variant="heading">
+            Declaration
+          </AppText>
+          <AppText>{DECLARATION_TEXT}</AppText>
+          <TextField name="name" label="Your name" autoCapitalize="words" autoComplete="name" nextName="licenceNumber" />
+          <TextField name="licenceNumber" label="Licence number" isOptional={!LICENSED_DISCIPLINES.includes(discipline)} autoCapitalize="characters" autoCorrect={false} />
+          <SignaturePad ref={signaturePadRef} error={form.formState.errors.signature?.message} />
+        </Card>
+      )}
+      <AppText variant="label" colour="secondaryText" align="center">
+        Completing locks the results. A manager can reopen them.
+      </AppText>
+    </FormScreen>
+  );
+}
+
+export default function InspectionCompletion({ navigation, route: { params } }) {
+  const [lastLicenceNumber, saveLicenceNumber, isLoaded] = usePreference("run.licenceNumber", "");
+  return (
+    <InspectionLoader inspectionId={params.inspectionId} title="Complete" isReady={isLoaded}>
+      {(inspection, template) => <CompletionForm navigation={navigation} inspection={inspection} template={template} lastLicenceNumber={lastLicenceNumber} onLicenceNumberUsed={saveLicenceNumber} />}
+    </InspectionLoader>
+  );
+}
