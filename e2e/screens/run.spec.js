@@ -1,12 +1,35 @@
 import { readFile } from "node:fs/promises";
-import { answerFrameItems, createOwner, createSite, FRAME_ITEM_IDS, scheduleInspection, startInspection } from "../../server/test/support/factories.js";
+import {
+  answerFrameItems,
+  createOwner,
+  createSite,
+  FRAME_ITEM_IDS,
+  scheduleInspection,
+  startInspection,
+} from "../../server/test/support/factories.js";
 import { test } from "../support/fixtures.js";
-import { addInstance, addItemPhotos, answerItem, getItemCard, passItems, providePhotos, revealItem, startSelfCheck, startVisit, tapOnItem, testCircuit, writeNote } from "../support/runSteps.js";
+import {
+  addInstance,
+  addItemPhotos,
+  answerItem,
+  getItemCard,
+  passItems,
+  providePhotos,
+  revealItem,
+  startSelfCheck,
+  startVisit,
+  tapOnItem,
+  testCircuit,
+  writeNote,
+} from "../support/runSteps.js";
 
 async function scheduleToday(server) {
   const owner = await createOwner(server);
   const site = await createSite(owner);
-  const inspectionId = await scheduleInspection(owner, { ...site, scheduledStart: server.clock.now().toISOString() });
+  const inspectionId = await scheduleInspection(owner, {
+    ...site,
+    scheduledStart: server.clock.now().toISOString(),
+  });
   return { owner, inspectionId, ...site };
 }
 
@@ -30,8 +53,13 @@ test("start without location", async ({ openPhone, server }) => {
 test("run, completion and re-inspection", async ({ openPhone, server }) => {
   const { owner, inspectionId } = await scheduleToday(server);
   await startInspection(owner, inspectionId, { gpsLat: -33.64, gpsLng: 150.89, gpsAccuracyM: 6 });
-  const unanswered = Object.fromEntries(FRAME_ITEM_IDS.slice(17, 20).map((itemId) => [itemId, { result: null }]));
-  await answerFrameItems(owner, inspectionId, { ...unanswered, plumb: { result: "monitor", note: "Bed 2 wall is 4 mm out over 2 m." } });
+  const unanswered = Object.fromEntries(
+    FRAME_ITEM_IDS.slice(17, 20).map((itemId) => [itemId, { result: null }]),
+  );
+  await answerFrameItems(owner, inspectionId, {
+    ...unanswered,
+    plumb: { result: "monitor", note: "Bed 2 wall is 4 mm out over 2 m." },
+  });
   const phone = await openPhone(owner);
   await phone.waitUntilSynced();
   await phone.setOffline(true);
@@ -96,7 +124,7 @@ test("electrical self-check", async ({ openPhone, server }) => {
   await phone.capture("self-check-06-readings");
   await tapOnItem(phone, 14, "Fixed on site");
   await phone.fill("Retest reading", ">200");
-  await providePhotos(phone, () => phone.tap(/^Add photo/), ["switchboard"]);
+  await providePhotos(phone, () => phone.tap("Choose from library"), ["switchboard"]);
   await phone.capture("self-check-07-fix");
   await phone.tap("Record the fix");
   await phone.capture("self-check-08-fixed");

@@ -30,7 +30,8 @@ export async function answerItem(phone, number, resultLabel, reading) {
 }
 
 export async function passItems(phone, firstNumber, lastNumber) {
-  for (let number = firstNumber; number <= lastNumber; number += 1) await answerItem(phone, number, "Pass");
+  for (let number = firstNumber; number <= lastNumber; number += 1)
+    await answerItem(phone, number, "Pass");
 }
 
 export async function writeNote(phone, number, text) {
@@ -41,14 +42,18 @@ export async function writeNote(phone, number, text) {
 /** Answers the photo picker that `openPicker` leads to with a drawn JPEG of each of `scenes`. */
 export async function providePhotos(phone, openPicker, scenes) {
   const files = await Promise.all(
-    scenes.map(async (scene, index) => ({ name: `photo-${index}.jpg`, mimeType: "image/jpeg", buffer: await drawSitePhoto(scene, { width: 2400, height: 1800 }) })),
+    scenes.map(async (scene, index) => ({
+      name: `photo-${index}.jpg`,
+      mimeType: "image/jpeg",
+      buffer: await drawSitePhoto(scene, { width: 2400, height: 1800 }),
+    })),
   );
-  await openPicker();
-  await phone.provideFiles(() => phone.tapOption("Choose from library"), files);
+  await phone.provideFiles(openPicker, files);
 }
 
 export async function addItemPhotos(phone, number, scenes) {
-  await providePhotos(phone, () => tapOnItem(phone, number, /^Photo$/), scenes);
+  await tapOnItem(phone, number, /^Photo$/);
+  await providePhotos(phone, () => phone.tapOption("Choose from library"), scenes);
   await expect(getItemCard(phone, number).locator("img")).toHaveCount(scenes.length);
 }
 
@@ -74,7 +79,11 @@ export async function addInstance(phone, addLabel, name, suggestions) {
 }
 
 /** `readings` are those of earth continuity, insulation resistance and fault-loop impedance. */
-export async function testCircuit(phone, [earth, insulation, faultLoop], insulationResult = "Pass") {
+export async function testCircuit(
+  phone,
+  [earth, insulation, faultLoop],
+  insulationResult = "Pass",
+) {
   await answerItem(phone, 13, "Pass", earth);
   await answerItem(phone, 14, insulationResult, insulation);
   await passItems(phone, 15, 16);

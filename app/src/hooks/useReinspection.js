@@ -24,7 +24,12 @@ export function useReinspection(inspection) {
   const { clock, view } = workspace;
 
   function createFollowUp(inspectorId, scheduledStart) {
-    return workspace.createRecord("inspection", { ...pickProperties(inspection, INHERITED_FIELDS), parentInspectionId: inspection.id, inspectorId, scheduledStart });
+    return workspace.createRecord("inspection", {
+      ...pickProperties(inspection, INHERITED_FIELDS),
+      parentInspectionId: inspection.id,
+      inspectorId,
+      scheduledStart,
+    });
   }
 
   async function bookLater() {
@@ -32,18 +37,41 @@ export function useReinspection(inspection) {
     const time = date && (await pickDate({ title: "Start time", mode: "time", value: date }));
     if (!time) return;
     const timeZone = view.getRecord("site", inspection.siteId)?.timeZone ?? clock.getTimeZone();
-    const scheduledStart = createInstant(format(date, "yyyy-MM-dd"), format(time, "HH:mm"), timeZone);
-    const isInspectorAvailable = view.listRecords("membership").some(({ userId, removedAt }) => userId === inspection.inspectorId && !removedAt);
-    const keepsInspector = isInspectorAvailable && canBookInspection(membership, { inspectorId: inspection.inspectorId, parentInspection: inspection });
-    await createFollowUp(keepsInspector ? inspection.inspectorId : membership.userId, scheduledStart);
+    const scheduledStart = createInstant(
+      format(date, "yyyy-MM-dd"),
+      format(time, "HH:mm"),
+      timeZone,
+    );
+    const isInspectorAvailable = view
+      .listRecords("membership")
+      .some(({ userId, removedAt }) => userId === inspection.inspectorId && !removedAt);
+    const keepsInspector =
+      isInspectorAvailable &&
+      canBookInspection(membership, {
+        inspectorId: inspection.inspectorId,
+        parentInspection: inspection,
+      });
+    await createFollowUp(
+      keepsInspector ? inspection.inspectorId : membership.userId,
+      scheduledStart,
+    );
     showToast(`Re-inspection booked for ${formatDateTime(scheduledStart, timeZone)}`);
   }
 
   const [reinspect] = useAction(async () => {
     const choice = await chooseOption({ title: "Re-inspect", options: TIMING_OPTIONS });
     if (choice?.value === "later") await bookLater();
-    if (choice?.value === "now") navigation.push("InspectionRun", { inspectionId: await createFollowUp(membership.userId, clock.now().toISOString()) });
+    if (choice?.value === "now")
+      navigation.push("InspectionRun", {
+        inspectionId: await createFollowUp(membership.userId, clock.now().toISOString()),
+      });
   });
 
-  return { canReinspect: canBookInspection(membership, { inspectorId: membership.userId, parentInspection: inspection }), reinspect };
+  return {
+    canReinspect: canBookInspection(membership, {
+      inspectorId: membership.userId,
+      parentInspection: inspection,
+    }),
+    reinspect,
+  };
 }

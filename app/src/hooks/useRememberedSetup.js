@@ -6,10 +6,15 @@ const NO_VALUES = {};
 export function useRememberedSetup() {
   const [valuesByFieldId, saveValues, isLoaded] = usePreference("run.setupValues", NO_VALUES);
   const pickRemembered = (fields, values) =>
-    Object.fromEntries((fields ?? []).filter(({ id, remembered }) => remembered && values[id]).map(({ id }) => [id, values[id]]));
+    Object.fromEntries(
+      (fields ?? [])
+        .filter(({ id, remembered }) => remembered && values[id])
+        .map(({ id }) => [id, values[id]]),
+    );
   return {
     isLoaded,
     recallValues: (fields) => pickRemembered(fields, valuesByFieldId),
-    rememberValues: (fields, values) => saveValues({ ...valuesByFieldId, ...pickRemembered(fields, values) }),
+    rememberValues: (fields, values) =>
+      saveValues({ ...valuesByFieldId, ...pickRemembered(fields, values) }),
   };
 }

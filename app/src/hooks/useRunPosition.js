@@ -9,7 +9,9 @@ export function useRunPosition(inspectionId) {
   const isCurrent = (position) => position.inspectionId === inspectionId;
   function savePosition(position) {
     const otherPositions = positions.filter((other) => !isCurrent(other));
-    return savePositions([{ inspectionId, ...position }, ...otherPositions].slice(0, MAX_SAVED_POSITIONS));
+    return savePositions(
+      [{ inspectionId, ...position }, ...otherPositions].slice(0, MAX_SAVED_POSITIONS),
+    );
   }
   return [positions.find(isCurrent), savePosition, isLoaded];
 }

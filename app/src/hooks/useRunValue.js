@@ -30,11 +30,15 @@ export function useRunActions() {
     readRunState,
     saveResults(entries, changes) {
       const runState = readRunState();
-      return workspace.saveEdits(entries.map((entry) => createResultEdit(runState, entry, changes)));
+      return workspace.saveEdits(
+        entries.map((entry) => createResultEdit(runState, entry, changes)),
+      );
     },
     /** Saves text that is still being typed. Resolves with false if any of it failed to save. */
     async flushDrafts() {
-      return (await Promise.all([...draftFlushers].map((flushDraft) => flushDraft()))).every(Boolean);
+      return (await Promise.all([...draftFlushers].map((flushDraft) => flushDraft()))).every(
+        Boolean,
+      );
     },
   };
 }

@@ -5,7 +5,10 @@ import { AppState } from "react-native";
 export function useSaveOnExit(save) {
   const handleExit = useEffectEvent(save);
   useEffect(() => {
-    const subscription = AppState.addEventListener("change", (appState) => appState !== "active" && handleExit());
+    const subscription = AppState.addEventListener(
+      "change",
+      (appState) => appState !== "active" && handleExit(),
+    );
     return () => {
       subscription.remove();
       handleExit();

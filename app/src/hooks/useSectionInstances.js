@@ -14,7 +14,8 @@ export function useSectionInstances(section) {
   const { inspectionId, isEditable } = useRun();
   const hasFixedEntries = useRunValue(({ inspection }) => Boolean(inspection.includedEntryKeys));
   const noun = getInstanceLabel(section).toLowerCase();
-  const openForm = (params) => navigation.navigate("RunSetupForm", { inspectionId, sectionId: section.id, ...params });
+  const openForm = (params) =>
+    navigation.navigate("RunSetupForm", { inspectionId, sectionId: section.id, ...params });
 
   function saveRemoved({ id, sectionId, name }, removed) {
     const payload = { sectionInstances: [{ id, sectionId, name, removed }] };
@@ -23,7 +24,10 @@ export function useSectionInstances(section) {
 
   async function removeInstance(instance) {
     await saveRemoved(instance, true);
-    showToast(`${instance.name} removed`, { label: "Undo", onPress: () => saveRemoved(instance, false).catch(showError) });
+    showToast(`${instance.name} removed`, {
+      label: "Undo",
+      onPress: () => saveRemoved(instance, false).catch(showError),
+    });
   }
 
   async function openInstanceActions(instance) {
@@ -31,8 +35,19 @@ export function useSectionInstances(section) {
       title: instance.name,
       options: [
         { value: "edit", label: "Edit name and details", icon: "create-outline" },
-        { value: "duplicate", label: "Duplicate", description: "Copies its details, not its results.", icon: "copy-outline" },
-        { value: "remove", label: `Remove ${noun}`, description: "Its results leave this check.", icon: "trash-outline", isDestructive: true },
+        {
+          value: "duplicate",
+          label: "Duplicate",
+          description: "Copies its details, not its results.",
+          icon: "copy-outline",
+        },
+        {
+          value: "remove",
+          label: `Remove ${noun}`,
+          description: "Its results leave this check.",
+          icon: "trash-outline",
+          isDestructive: true,
+        },
       ],
     });
     if (choice?.value === "edit") openForm({ instanceId: instance.id });
@@ -40,5 +55,10 @@ export function useSectionInstances(section) {
     if (choice?.value === "remove") await removeInstance(instance).catch(showError);
   }
 
-  return { noun, canEditInstances: isEditable && !hasFixedEntries, addInstance: () => openForm(), openInstanceActions };
+  return {
+    noun,
+    canEditInstances: isEditable && !hasFixedEntries,
+    addInstance: () => openForm(),
+    openInstanceActions,
+  };
 }

@@ -27,7 +27,7 @@ export default createResourceRoutes({
   payloadSchema,
   recordSchema: createRecordSchema("Inspection", payloadSchema.omit({ templateSaveOpId: true }), {
     templateName: z.string(),
-calendarEventId: z.string().nullable(),
+    calendarEventId: z.string().nullable(),
     templateVersion: z.int().nullable(),
     startedAt: instant.nullable(),
     completedAt: instant.nullable(),

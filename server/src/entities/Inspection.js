@@ -20,7 +20,7 @@ export default defineRecordEntity({
     durationMin: column.integer,
     recurrenceIntervalMonths: nullable(column.integer),
     calendarEventId: nullable(column.text),
-parentInspectionId: nullable(column.uuid),
+    parentInspectionId: nullable(column.uuid),
     /** The entries that a re-inspection holds; null means all. */
     includedEntryKeys: nullable(column.json),
     status: column.text,

@@ -5,7 +5,12 @@ import { isManager } from "@stringline/domain/permissions";
 import { useGateways } from "../../context/GatewayContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAction } from "../../hooks/useAction";
-import { useIsReadOnly, useMembership, useMembershipOfUser, useOrganisation } from "../../hooks/useMembership";
+import {
+  useIsReadOnly,
+  useMembership,
+  useMembershipOfUser,
+  useOrganisation,
+} from "../../hooks/useMembership";
 import { useCachedRecord, useRecords } from "../../hooks/useRecords";
 import { useReinspection } from "../../hooks/useReinspection";
 import { useTemplateVersion } from "../../hooks/useTemplateVersion";
@@ -31,13 +36,23 @@ export default function CompletedActions({ inspection }) {
   const inspectorName = useMembershipOfUser(inspection.inspectorId)?.name;
   const { template } = useTemplateVersion(inspection);
   const { canReinspect, reinspect } = useReinspection(inspection);
-  const followUps = useRecords("inspection").records.filter(({ parentInspectionId, status }) => parentInspectionId === inspection.id && status !== "cancelled");
+  const followUps = useRecords("inspection").records.filter(
+    ({ parentInspectionId, status }) =>
+      parentInspectionId === inspection.id && status !== "cancelled",
+  );
   const findingCount = listCurrentResults(inspection).filter(needsFollowUp).length;
-  const needsReinspection = followUps.length === 0 && (findingCount > 0 || inspection.outcome === "not_satisfactory");
+  const needsReinspection =
+    followUps.length === 0 && (findingCount > 0 || inspection.outcome === "not_satisfactory");
 
   const [shareSummary] = useAction(async () => {
     await workspace.cache.load("defect");
-    const summaryHtml = createSummaryHtml({ runState: getRunState(workspace.view, inspection.id), template, organisation, site, inspectorName });
+    const summaryHtml = createSummaryHtml({
+      runState: getRunState(workspace.view, inspection.id),
+      template,
+      organisation,
+      site,
+      inspectorName,
+    });
     await sharing.shareHtmlAsPdf(summaryHtml, { fileName: `${template.name} summary.pdf` });
   });
 
@@ -54,9 +69,25 @@ export default function CompletedActions({ inspection }) {
 
   return (
     <ListCard>
-      {template && <ListRow icon="share-outline" title="Share a summary" subtitle="One page. Works with no signal." onPress={shareSummary} />}
+      {template && (
+        <ListRow
+          icon="share-outline"
+          title="Share a summary"
+          subtitle="One page. Works with no signal."
+          onPress={shareSummary}
+        />
+      )}
       {needsReinspection && canReinspect && !isReadOnly && (
-        <ListRow icon="repeat" title="Re-inspect" subtitle={findingCount > 0 ? formatCount(findingCount, "failed or monitored item") : "The same items again"} onPress={reinspect} />
+        <ListRow
+          icon="repeat"
+          title="Re-inspect"
+          subtitle={
+            findingCount > 0
+              ? formatCount(findingCount, "failed or monitored item")
+              : "The same items again"
+          }
+          onPress={reinspect}
+        />
       )}
       {followUps.map(({ id, scheduledStart, status }) => (
         <ListRow
@@ -65,10 +96,22 @@ export default function CompletedActions({ inspection }) {
           title="Re-inspection"
           subtitle={formatDateTime(scheduledStart, site?.timeZone)}
           trailing={<StatusChip status={status} />}
-          onPress={() => navigation.push(status === "scheduled" ? "InspectionDetail" : "InspectionRun", { inspectionId: id })}
+          onPress={() =>
+            navigation.push(status === "scheduled" ? "InspectionDetail" : "InspectionRun", {
+              inspectionId: id,
+            })
+          }
         />
       ))}
-      {isManager(membership) && !isReadOnly && <ListRow icon="lock-open-outline" tone="amber" title="Reopen" subtitle="Unlock the results to correct them." onPress={reopenInspection} />}
+      {isManager(membership) && !isReadOnly && (
+        <ListRow
+          icon="lock-open-outline"
+          tone="amber"
+          title="Reopen"
+          subtitle="Unlock the results to correct them."
+          onPress={reopenInspection}
+        />
+      )}
     </ListCard>
   );
 }

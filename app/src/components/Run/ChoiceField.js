@@ -28,7 +28,13 @@ export default function ChoiceField({ name, label, options, children }) {
               title={option.label}
               titleColour={option.disabled ? "secondaryText" : "text"}
               subtitle={option.description}
-              trailing={<Icon name={option.disabled ? "lock-closed-outline" : radioIcon} size={24} colour={isSelected ? "primary" : "inputBorder"} />}
+              trailing={
+                <Icon
+                  name={option.disabled ? "lock-closed-outline" : radioIcon}
+                  size={24}
+                  colour={isSelected ? "primary" : "inputBorder"}
+                />
+              }
               onPress={() => field.onChange(option.value)}
             />
           );

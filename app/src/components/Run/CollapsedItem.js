@@ -12,26 +12,41 @@ import RecordedAnswer from "./ItemCard/RecordedAnswer";
 /** An answered entry on one line: a tinted card, or with `isNested` a row of its instance's card. */
 export default function CollapsedItem({ entry, isNested = false }) {
   const { dispatch } = useRun();
-  const { result, measuredValue, note, photos, voiceNotes } = useRunValue((runState) => runState.getEntryState(entry));
+  const { result, measuredValue, note, photos, voiceNotes } = useRunValue((runState) =>
+    runState.getEntryState(entry),
+  );
   const content = (
     <>
       <AppText weight={isNested ? "regular" : "medium"} numberOfLines={2} style={styles.text}>
         {(isNested && entry.item.measurement?.label) || entry.item.text}
       </AppText>
-      {(note !== "" || photos.length + voiceNotes.length > 0) && <Icon name="attach" size={18} colour="secondaryText" />}
+      {(note !== "" || photos.length + voiceNotes.length > 0) && (
+        <Icon name="attach" size={18} colour="secondaryText" />
+      )}
       <RecordedAnswer item={entry.item} result={result} measuredValue={measuredValue} />
     </>
   );
 
   if (isNested) {
     return (
-      <Touchable aria-expanded={false} style={styles.row} onPress={() => dispatch({ type: "showEntry", entry })}>
+      <Touchable
+        aria-expanded={false}
+        style={styles.row}
+        onPress={() => dispatch({ type: "showEntry", entry })}
+      >
         {content}
       </Touchable>
     );
   }
   return (
-    <Card aria-expanded={false} tone={TONE_BY_VALUE[result] ?? "grey"} isTinted gap="md" style={styles.row} onPress={() => dispatch({ type: "expand", keys: [entry.key] })}>
+    <Card
+      aria-expanded={false}
+      tone={TONE_BY_VALUE[result] ?? "grey"}
+      isTinted
+      gap="md"
+      style={styles.row}
+      onPress={() => dispatch({ type: "expand", keys: [entry.key] })}
+    >
       <ItemNumber number={entry.number} result={result} />
       {content}
     </Card>
@@ -39,6 +54,12 @@ export default function CollapsedItem({ entry, isNested = false }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.md },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
   text: { flex: 1 },
 });

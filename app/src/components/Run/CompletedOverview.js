@@ -6,7 +6,6 @@ import { formatDate, formatTime } from "../../utils/Date/dates";
 import CompletedActions from "../Inspection/CompletedActions";
 import OutcomeLabel from "../Inspection/OutcomeLabel";
 import MediaImage from "../Media/MediaImage";
-import InspectionReportButtons from "../Report/InspectionReportButtons";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Column from "../ui/Column";
@@ -21,9 +20,19 @@ function Declaration({ declaration }) {
       <Row>
         <Column fill>
           <AppText weight="medium">{`Signed by ${declaration.name}`}</AppText>
-          {declaration.licenceNumber ? <AppText variant="label" colour="secondaryText">{`Licence ${declaration.licenceNumber}`}</AppText> : null}
+          {declaration.licenceNumber ? (
+            <AppText
+              variant="label"
+              colour="secondaryText"
+            >{`Licence ${declaration.licenceNumber}`}</AppText>
+          ) : null}
         </Column>
-        <MediaImage url={declaration.signatureUrl} label="Signature" contentFit="contain" style={styles.signature} />
+        <MediaImage
+          url={declaration.signatureUrl}
+          label="Signature"
+          contentFit="contain"
+          style={styles.signature}
+        />
       </Row>
     </>
   );
@@ -38,7 +47,11 @@ export default function CompletedOverview({ inspectorName }) {
       <Card gap="md">
         <Column gap="xs">
           <Row wrap justify="space-between">
-            {outcome ? <OutcomeLabel outcome={outcome} variant="title" /> : <AppText variant="title">Condition recorded</AppText>}
+            {outcome ? (
+              <OutcomeLabel outcome={outcome} variant="title" />
+            ) : (
+              <AppText variant="title">Condition recorded</AppText>
+            )}
             <StatusChip status="completed" />
           </Row>
           <AppText variant="label" colour="secondaryText">
@@ -46,7 +59,6 @@ export default function CompletedOverview({ inspectorName }) {
           </AppText>
         </Column>
         {declaration && <Declaration declaration={declaration} />}
-        <InspectionReportButtons inspection={inspection} />
       </Card>
       <CompletedActions inspection={inspection} />
     </>

@@ -11,6 +11,7 @@ export default function InspectionLoader({ inspectionId, title, isReady = true, 
   const { record: inspection } = inspectionQuery;
   const templateQuery = useTemplateVersion(inspection);
   const areDefectsLoaded = useEntityLoad("defect");
-  if (inspection && templateQuery.template && areDefectsLoaded && isReady) return children(inspection, templateQuery.template);
+  if (inspection && templateQuery.template && areDefectsLoaded && isReady)
+    return children(inspection, templateQuery.template);
   return <RecordPlaceholder title={title} query={inspection ? templateQuery : inspectionQuery} />;
 }

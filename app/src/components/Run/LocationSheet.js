@@ -1,4 +1,8 @@
-import { formatCoordinates, hasCoordinates, parseCoordinates } from "@stringline/domain/coordinates";
+import {
+  formatCoordinates,
+  hasCoordinates,
+  parseCoordinates,
+} from "@stringline/domain/coordinates";
 import { useState } from "react";
 import { useGateways } from "../../context/GatewayContext";
 import { useAction } from "../../hooks/useAction";
@@ -11,7 +15,8 @@ import TextButton from "../ui/TextButton";
 
 const FAILURE_MESSAGES = {
   denied: "Stringline can't use your location. Enter the coordinates, or carry on without them.",
-  unavailable: "Your phone couldn't find its location. Enter the coordinates, or carry on without them.",
+  unavailable:
+    "Your phone couldn't find its location. Enter the coordinates, or carry on without them.",
 };
 
 /** Resolves with `{ lat, lng, accuracyM? }`. `initialFailure` is "denied" or "unavailable". */
@@ -34,7 +39,9 @@ export default function LocationSheet({ site, initialFailure, onSelect, onClose 
 
   return (
     <Sheet title="Site location" onClose={onClose}>
-      <AppText colour="secondaryText">{FAILURE_MESSAGES[failure] ?? "Use your phone's location, or enter the coordinates."}</AppText>
+      <AppText colour="secondaryText">
+        {FAILURE_MESSAGES[failure] ?? "Use your phone's location, or enter the coordinates."}
+      </AppText>
       <TextBox
         Input={SheetTextInput}
         label="Latitude and longitude"
@@ -47,8 +54,19 @@ export default function LocationSheet({ site, initialFailure, onSelect, onClose 
         onSubmitEditing={handleSubmit}
       />
       <Row wrap justify="space-between">
-        <TextButton icon="locate-outline" label={isLocating ? "Finding you…" : "Use my location"} disabled={isLocating} onPress={requestReading} />
-        {site && hasCoordinates(site) && <TextButton icon="location-outline" label="Use the site's pin" onPress={() => setText(formatCoordinates(site))} />}
+        <TextButton
+          icon="locate-outline"
+          label={isLocating ? "Finding you…" : "Use my location"}
+          disabled={isLocating}
+          onPress={requestReading}
+        />
+        {site && hasCoordinates(site) && (
+          <TextButton
+            icon="location-outline"
+            label="Use the site's pin"
+            onPress={() => setText(formatCoordinates(site))}
+          />
+        )}
       </Row>
       <Button label="Save location" onPress={handleSubmit} />
       <Button label="Not now" variant="secondary" onPress={onClose} />

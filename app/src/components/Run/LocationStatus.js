@@ -10,18 +10,34 @@ function describeLocation({ gpsLat, gpsAccuracyM }, isLocating) {
   if (typeof gpsLat !== "number") {
     return isLocating
       ? { icon: "locate-outline", text: "Finding your location…" }
-      : { icon: "warning", tone: "amber", text: "No location recorded", actionLabel: "Add location" };
+      : {
+          icon: "warning",
+          tone: "amber",
+          text: "No location recorded",
+          actionLabel: "Add location",
+        };
   }
-  if (typeof gpsAccuracyM !== "number") return { icon: "location", text: "Location entered by hand", actionLabel: "Change" };
+  if (typeof gpsAccuracyM !== "number")
+    return { icon: "location", text: "Location entered by hand", actionLabel: "Change" };
   const accuracy = `${Math.ceil(gpsAccuracyM)} m`;
   return gpsAccuracyM > MAX_GPS_ACCURACY_M
-    ? { icon: "warning", tone: "amber", text: `Location is only accurate to ${accuracy}`, actionLabel: "Improve" }
+    ? {
+        icon: "warning",
+        tone: "amber",
+        text: `Location is only accurate to ${accuracy}`,
+        actionLabel: "Improve",
+      }
     : { icon: "location", text: `Location recorded, within ${accuracy}` };
 }
 
 /** Keeps one height in every state, so that a late fix does not move the checklist. */
 export default function LocationStatus({ inspection, isLocating, onEdit }) {
-  const { icon, tone = "secondaryText", text, actionLabel } = describeLocation(inspection, isLocating);
+  const {
+    icon,
+    tone = "secondaryText",
+    text,
+    actionLabel,
+  } = describeLocation(inspection, isLocating);
   return (
     <Row gap="xs" style={styles.row}>
       <Icon name={icon} size={16} colour={tone} />

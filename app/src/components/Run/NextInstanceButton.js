@@ -8,7 +8,18 @@ export default function NextInstanceButton({ section, instances, instance }) {
   const { noun, canEditInstances, addInstance } = useSectionInstances(section);
   const nextInstance = instances[instances.indexOf(instance) + 1];
   if (nextInstance) {
-    return <Button variant="secondary" icon="arrow-forward" label={`Next: ${nextInstance.name}`} onPress={() => dispatch({ type: "showSection", section, instanceId: nextInstance.id })} />;
+    return (
+      <Button
+        variant="secondary"
+        icon="arrow-forward"
+        label={`Next: ${nextInstance.name}`}
+        onPress={() => dispatch({ type: "showSection", section, instanceId: nextInstance.id })}
+      />
+    );
   }
-  return canEditInstances && <Button variant="secondary" icon="add" label={`Add another ${noun}`} onPress={addInstance} />;
+  return (
+    canEditInstances && (
+      <Button variant="secondary" icon="add" label={`Add another ${noun}`} onPress={addInstance} />
+    )
+  );
 }

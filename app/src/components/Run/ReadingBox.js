@@ -1,7 +1,18 @@
-import { evaluateMeasurement, formatReading, toggleComparator } from "@stringline/domain/measurement";
+import {
+  evaluateMeasurement,
+  formatReading,
+  toggleComparator,
+} from "@stringline/domain/measurement";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { colours, fontWeights, MIN_TOUCH_SIZE, radii, tones, typography } from "../../styles/tokens";
+import {
+  colours,
+  fontWeights,
+  MIN_TOUCH_SIZE,
+  radii,
+  tones,
+  typography,
+} from "../../styles/tokens";
 import TextBox from "../Form/TextBox";
 import AppText from "../ui/AppText";
 import Touchable from "../ui/Touchable";
@@ -14,10 +25,13 @@ const LIMIT_PHRASES = { min: "Below the minimum", max: "Above the maximum" };
 function describeReading(measurement, readingText) {
   const { status, limit } = evaluateMeasurement(measurement, readingText);
   const isAwaitingDigits = /^[<>-]+$/.test(readingText);
-  if (status === "invalid" && !isAwaitingDigits) return { error: "Enter a number, like 0.5 or >200." };
+  if (status === "invalid" && !isAwaitingDigits)
+    return { error: "Enter a number, like 0.5 or >200." };
   if (status !== "outside") return {};
   const message = `${LIMIT_PHRASES[limit]} of ${formatReading(measurement, measurement[limit])}`;
-  return measurement.guidanceOnly ? { hint: `${message}, which is a guide only` } : { error: message };
+  return measurement.guidanceOnly
+    ? { hint: `${message}, which is a guide only` }
+    : { error: message };
 }
 
 /** A reading with its unit. The numeric keypad has no ">" or "<", so focusing it adds those keys. */
@@ -51,7 +65,9 @@ export default function ReadingBox({ measurement, value, error, onChangeText, ..
       value={value}
       hint={feedback.hint}
       error={feedback.error ?? error}
-      keyboardType={measurement.min < 0 || measurement.max < 0 ? "numbers-and-punctuation" : "decimal-pad"}
+      keyboardType={
+        measurement.min < 0 || measurement.max < 0 ? "numbers-and-punctuation" : "decimal-pad"
+      }
       returnKeyType="done"
       maxLength={MAX_READING_LENGTH}
       trailing={trailing}

@@ -17,12 +17,22 @@ const MAX_LISTED_FINDINGS = 30;
 
 export function ResultTotals({ runState, entries }) {
   const counts = runState.countResults(entries);
-  const totals = [formatCount(counts.total, "item"), formatCount(runState.inspection.photos.length, "photo"), formatCount(runState.defects.length, "defect")];
+  const totals = [
+    formatCount(counts.total, "item"),
+    formatCount(runState.inspection.photos.length, "photo"),
+    formatCount(runState.defects.length, "defect"),
+  ];
   return (
     <Card gap="md">
       <Row align="stretch">
         {RESULTS.map((result) => (
-          <Column key={result} accessible fill align="center" style={[styles.tile, { backgroundColor: tones[TONE_BY_VALUE[result]].tint }]}>
+          <Column
+            key={result}
+            accessible
+            fill
+            align="center"
+            style={[styles.tile, { backgroundColor: tones[TONE_BY_VALUE[result]].tint }]}
+          >
             <AppText variant="title" colour={TONE_BY_VALUE[result]}>
               {counts[result]}
             </AppText>
@@ -48,7 +58,10 @@ function describeDefects(defects, isFixed) {
 export function FindingList({ runState, entries }) {
   const findings = entries.filter(({ key }) => needsFollowUp(runState.resultsByKey.get(key)));
   if (findings.length === 0) return null;
-  const detail = findings.length > MAX_LISTED_FINDINGS ? `First ${MAX_LISTED_FINDINGS} of ${findings.length}` : null;
+  const detail =
+    findings.length > MAX_LISTED_FINDINGS
+      ? `First ${MAX_LISTED_FINDINGS} of ${findings.length}`
+      : null;
   return (
     <Column gap="sm">
       <SectionHeader title="Failed and monitored" detail={detail} />
@@ -60,7 +73,12 @@ export function FindingList({ runState, entries }) {
               key={entry.key}
               leading={<ItemNumber number={entry.number} result={result} />}
               title={entry.item.text}
-              subtitle={[entry.instance?.name, describeDefects(defects, runState.isFixed(entry)) ?? note].filter(Boolean).join(" · ")}
+              subtitle={[
+                entry.instance?.name,
+                describeDefects(defects, runState.isFixed(entry)) ?? note,
+              ]
+                .filter(Boolean)
+                .join(" · ")}
               trailing={<StatusChip status={result} />}
             />
           );

@@ -16,17 +16,35 @@ export default function RunBody({ completionError, filter, children }) {
   const filterName = filter?.name.toLowerCase();
   return (
     <>
-      {completionError && <Notice tone="red" title="This inspection wasn't completed" message={`${describeError(completionError)} Check it, then complete it again.`} style={styles.notice} />}
+      {completionError && (
+        <Notice
+          tone="red"
+          title="This inspection wasn't completed"
+          message={`${describeError(completionError)} Check it, then complete it again.`}
+          style={styles.notice}
+        />
+      )}
       {filter && (
         <Row style={styles.filterBar}>
           <Icon name="funnel" size={16} colour="blue" />
           <AppText variant="label" colour="blue" style={styles.filterText}>
             {formatCount(filter.keys.size, `${filterName} item`)}
           </AppText>
-          <TextButton label="Show all" onPress={() => dispatch({ type: "setFilter", filter: null })} />
+          <TextButton
+            label="Show all"
+            onPress={() => dispatch({ type: "setFilter", filter: null })}
+          />
         </Row>
       )}
-      {filter?.keys.size === 0 ? <EmptyState icon="checkmark-done" title={`No ${filterName} items`} message="Show all to go back to the whole checklist." /> : children}
+      {filter?.keys.size === 0 ? (
+        <EmptyState
+          icon="checkmark-done"
+          title={`No ${filterName} items`}
+          message="Show all to go back to the whole checklist."
+        />
+      ) : (
+        children
+      )}
     </>
   );
 }

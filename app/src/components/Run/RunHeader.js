@@ -31,7 +31,11 @@ export default function RunHeader({ inspection, template, entries, filter }) {
   }
 
   return (
-    <StackHeader title={template.name} subtitle={formatSubtitle(inspection, template, site)} actions={<IconButton icon="list" label="Sections and filters" onPress={handleOpenIndex} />}>
+    <StackHeader
+      title={template.name}
+      subtitle={formatSubtitle(inspection, template, site)}
+      actions={<IconButton icon="list" label="Sections and filters" onPress={handleOpenIndex} />}
+    >
       <RunProgress entries={entries} />
     </StackHeader>
   );

@@ -19,12 +19,21 @@ function GroupRow({ group, counts, onSelect }) {
   const trailing = (
     <Row>
       {counts.fail > 0 && <Chip label={`${counts.fail} failed`} tone="red" />}
-      <AppText variant="label" colour="secondaryText">{`${counts.answered} of ${counts.total}`}</AppText>
+      <AppText
+        variant="label"
+        colour="secondaryText"
+      >{`${counts.answered} of ${counts.total}`}</AppText>
     </Row>
   );
   return (
     <ListRow
-      leading={<Icon name={isAnswered ? "checkmark-circle" : "ellipse-outline"} size={22} colour={isAnswered ? "pass" : "inputBorder"} />}
+      leading={
+        <Icon
+          name={isAnswered ? "checkmark-circle" : "ellipse-outline"}
+          size={22}
+          colour={isAnswered ? "pass" : "inputBorder"}
+        />
+      }
       title={title}
       subtitle={instance && section.title}
       trailing={trailing}
@@ -37,22 +46,36 @@ function GroupRow({ group, counts, onSelect }) {
 export default function RunIndexSheet({ runState, entries, filter, onSelect, onClose }) {
   const filters = Object.entries(FILTER_RESULTS).map(([name, result]) => ({
     name,
-    keys: new Set(entries.filter((entry) => runState.getResult(entry) === result).map(({ key }) => key)),
+    keys: new Set(
+      entries.filter((entry) => runState.getResult(entry) === result).map(({ key }) => key),
+    ),
   }));
-  const options = [{ value: "All", label: "All" }, ...filters.map(({ name, keys }) => ({ value: name, label: `${name} ${keys.size}` }))];
+  const options = [
+    { value: "All", label: "All" },
+    ...filters.map(({ name, keys }) => ({ value: name, label: `${name} ${keys.size}` })),
+  ];
   return (
     <Sheet title="Sections" onClose={onClose}>
       <SegmentedControl
         label="Show"
         options={options}
         value={filter?.name ?? "All"}
-        onChange={(value) => onSelect({ type: "setFilter", filter: filters.find(({ name }) => name === value) ?? null })}
+        onChange={(value) =>
+          onSelect({
+            type: "setFilter",
+            filter: filters.find(({ name }) => name === value) ?? null,
+          })
+        }
       />
       <View>
         {listEntryGroups(entries).map((group, index) => (
           <Fragment key={group.instance?.id ?? getSectionRowId(group.section)}>
             {index > 0 && <Divider />}
-            <GroupRow group={group} counts={runState.countResults(group.entries)} onSelect={onSelect} />
+            <GroupRow
+              group={group}
+              counts={runState.countResults(group.entries)}
+              onSelect={onSelect}
+            />
           </Fragment>
         ))}
       </View>

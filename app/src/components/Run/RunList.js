@@ -10,7 +10,13 @@ import NextInstanceButton from "./NextInstanceButton";
 import RunSectionHeader from "./RunSectionHeader";
 import SectionInstances from "./SectionInstances";
 
-const ROW_COMPONENTS = { section: RunSectionHeader, entry: ItemCard, collapsedEntry: CollapsedItem, instances: SectionInstances, nextInstance: NextInstanceButton };
+const ROW_COMPONENTS = {
+  section: RunSectionHeader,
+  entry: ItemCard,
+  collapsedEntry: CollapsedItem,
+  instances: SectionInstances,
+  nextInstance: NextInstanceButton,
+};
 /** Scrolls just past a row's top edge, so that it, not the row above, counts as the first visible. */
 const SCROLL_OVERSHOOT = 2;
 /** Keeps a focused input clear of the footer, with its result buttons in view. */
@@ -27,7 +33,11 @@ function RunScrollView(props) {
 /** `rows` come from listRunRows, and `overview` is the element of the first. */
 export default function RunList({ listRef, rows, overview, scrollTarget, onScroll }) {
   const insets = useSafeAreaInsets();
-  const findRowIndex = ({ rowId }) => Math.max(rows.findIndex(({ id }) => id === rowId), 0);
+  const findRowIndex = ({ rowId }) =>
+    Math.max(
+      rows.findIndex(({ id }) => id === rowId),
+      0,
+    );
   const [initial] = useState(() => ({ scrollTarget, rowIndex: findRowIndex(scrollTarget) }));
 
   const scrollToTarget = useEffectEvent(() => {
@@ -42,7 +52,11 @@ export default function RunList({ listRef, rows, overview, scrollTarget, onScrol
   const renderRow = useCallback(
     ({ item: { id, type, ...props } }) => {
       const RowComponent = ROW_COMPONENTS[type];
-      return <View style={styles.row}>{type === "overview" ? overview : <RowComponent {...props} />}</View>;
+      return (
+        <View style={styles.row}>
+          {type === "overview" ? overview : <RowComponent {...props} />}
+        </View>
+      );
     },
     [overview],
   );

@@ -15,7 +15,8 @@ import LocationStatus from "./LocationStatus";
 import SetupDetails from "./SetupDetails";
 
 function describeReadOnlyReason({ status, cancellationReason }, inspectorName) {
-  if (status === "cancelled") return `This inspection was cancelled.${cancellationReason ? ` ${cancellationReason}` : ""}`;
+  if (status === "cancelled")
+    return `This inspection was cancelled.${cancellationReason ? ` ${cancellationReason}` : ""}`;
   if (status === "scheduled") return `${inspectorName} hasn't started this inspection yet.`;
   return `${inspectorName} is carrying out this inspection. You can view it but not change it.`;
 }
@@ -58,16 +59,35 @@ export default function RunOverview({ inspection, template, location }) {
   const project = useCachedRecord("project", inspection.projectId);
   const inspectorName = useMembershipOfUser(inspection.inspectorId)?.name ?? "The inspector";
   const isCompleted = inspection.status === "completed";
-  const editionsDiffer = Boolean(project?.nccEdition && template.nccEdition) && project.nccEdition !== template.nccEdition;
+  const editionsDiffer =
+    Boolean(project?.nccEdition && template.nccEdition) &&
+    project.nccEdition !== template.nccEdition;
   return (
     <Column gap="md">
       {isCompleted && <CompletedOverview inspectorName={inspectorName} />}
-      {!isCompleted && !isEditable && <Notice tone="grey" icon="lock-closed" message={describeReadOnlyReason(inspection, inspectorName)} />}
-      {inspection.startedAt ? <LocationStatus inspection={inspection} isLocating={location.isLocating} onEdit={isEditable && location.editLocation} /> : null}
-      {editionsDiffer && (
-        <Notice tone="amber" message={`This checklist cites ${template.nccEdition}, but the project is approved under ${project.nccEdition}. Check each clause against that edition.`} />
+      {!isCompleted && !isEditable && (
+        <Notice
+          tone="grey"
+          icon="lock-closed"
+          message={describeReadOnlyReason(inspection, inspectorName)}
+        />
       )}
-      {template.setupFields?.length > 0 && <SetupCard inspection={inspection} template={template} />}
+      {inspection.startedAt ? (
+        <LocationStatus
+          inspection={inspection}
+          isLocating={location.isLocating}
+          onEdit={isEditable && location.editLocation}
+        />
+      ) : null}
+      {editionsDiffer && (
+        <Notice
+          tone="amber"
+          message={`This checklist cites ${template.nccEdition}, but the project is approved under ${project.nccEdition}. Check each clause against that edition.`}
+        />
+      )}
+      {template.setupFields?.length > 0 && (
+        <SetupCard inspection={inspection} template={template} />
+      )}
     </Column>
   );
 }

@@ -16,10 +16,25 @@ import { showError, showToast } from "../ui/toasts";
 function listOptions(unansweredEntries) {
   const passableEntries = unansweredEntries.filter(({ item }) => canPassInBulk(item));
   const skippedCount = unansweredEntries.length - passableEntries.length;
-  const skipNote = skippedCount > 0 ? ` Leaves ${skippedCount} that ${skippedCount === 1 ? "is high risk or needs" : "are high risk or need"} a photo or reading.` : "";
+  const skipNote =
+    skippedCount > 0
+      ? ` Leaves ${skippedCount} that ${skippedCount === 1 ? "is high risk or needs" : "are high risk or need"} a photo or reading.`
+      : "";
   return [
-    { value: "pass", label: "Pass the rest", icon: "checkmark-done", description: `${formatCount(passableEntries.length, "item")}.${skipNote}`, entries: passableEntries },
-    { value: "na", label: "Mark the rest N/A", icon: "remove", description: `${formatCount(unansweredEntries.length, "item")}.`, entries: unansweredEntries },
+    {
+      value: "pass",
+      label: "Pass the rest",
+      icon: "checkmark-done",
+      description: `${formatCount(passableEntries.length, "item")}.${skipNote}`,
+      entries: passableEntries,
+    },
+    {
+      value: "na",
+      label: "Mark the rest N/A",
+      icon: "remove",
+      description: `${formatCount(unansweredEntries.length, "item")}.`,
+      entries: unansweredEntries,
+    },
   ].filter(({ entries }) => entries.length > 0);
 }
 
@@ -30,15 +45,20 @@ export default function RunSectionHeader({ title, entries }) {
   const { chooseOption } = useDialogs();
   const { readRunState, saveResults } = useRunActions();
   const answeredCount = useRunValue((runState) => runState.countResults(entries).answered);
-  const filterByResult = (candidates, result) => candidates.filter((entry) => readRunState().getResult(entry) === result);
+  const filterByResult = (candidates, result) =>
+    candidates.filter((entry) => readRunState().getResult(entry) === result);
 
   async function answerEntries(candidates, result) {
     const answeredEntries = filterByResult(candidates, null);
     await saveResults(answeredEntries, { result });
     haptics.playSelection();
     // Undo leaves an entry that has been given another result since.
-    const undoAnswers = () => saveResults(filterByResult(answeredEntries, result), { result: null }).catch(showError);
-    showToast(`${formatCount(answeredEntries.length, "item")} ${result === "pass" ? "passed" : "marked N/A"}`, { label: "Undo", onPress: undoAnswers });
+    const undoAnswers = () =>
+      saveResults(filterByResult(answeredEntries, result), { result: null }).catch(showError);
+    showToast(
+      `${formatCount(answeredEntries.length, "item")} ${result === "pass" ? "passed" : "marked N/A"}`,
+      { label: "Undo", onPress: undoAnswers },
+    );
   }
 
   async function handleOpenActions() {
@@ -56,9 +76,20 @@ export default function RunSectionHeader({ title, entries }) {
   return (
     <Row align="flex-end">
       <Column fill>
-        <SectionHeader title={title} detail={entries.length > 0 && `${answeredCount} of ${entries.length}`} />
+        <SectionHeader
+          title={title}
+          detail={entries.length > 0 && `${answeredCount} of ${entries.length}`}
+        />
       </Column>
-      {isEditable && entries.length > 0 && <IconButton icon="ellipsis-horizontal" label={`Actions for ${title}`} size={20} style={styles.actions} onPress={handleOpenActions} />}
+      {isEditable && entries.length > 0 && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Actions for ${title}`}
+          size={20}
+          style={styles.actions}
+          onPress={handleOpenActions}
+        />
+      )}
     </Row>
   );
 }

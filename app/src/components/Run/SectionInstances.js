@@ -21,7 +21,9 @@ function InstancePill({ section, instance, entries, isSelected }) {
   const { dispatch } = useRun();
   const { readRunState } = useRunActions();
   const { answered, total } = useRunValue((runState) => runState.countResults(entries));
- const hasFailure = useRunValue((runState) => entries.some((entry) => runState.getResult(entry) === "fail" && !runState.isFixed(entry)));
+  const hasFailure = useRunValue((runState) =>
+    entries.some((entry) => runState.getResult(entry) === "fail" && !runState.isFixed(entry)),
+  );
   const isAnswered = answered === total;
 
   function handlePress() {
@@ -42,14 +44,24 @@ function InstancePill({ section, instance, entries, isSelected }) {
 }
 
 /** A repeatable section: a pill for each instance, then the card of the selected one. */
-export default function SectionInstances({ section, instances, instance, entriesByInstanceId, collapsedEntries }) {
+export default function SectionInstances({
+  section,
+  instances,
+  instance,
+  entriesByInstanceId,
+  collapsedEntries,
+}) {
   const { showsBlockers } = useRun();
   const { noun, canEditInstances, addInstance, openInstanceActions } = useSectionInstances(section);
 
   if (!instance) {
     return (
       <Card tone={showsBlockers ? "amber" : undefined} isTinted={showsBlockers} gap="md">
-        <AppText colour="secondaryText">{canEditInstances ? `These checks are repeated for each ${noun}. Add at least one.` : "None added yet."}</AppText>
+        <AppText colour="secondaryText">
+          {canEditInstances
+            ? `These checks are repeated for each ${noun}. Add at least one.`
+            : "None added yet."}
+        </AppText>
         {canEditInstances && <Button icon="add" label={`Add ${noun}`} onPress={addInstance} />}
       </Card>
     );
@@ -58,9 +70,22 @@ export default function SectionInstances({ section, instances, instance, entries
     <>
       <Row wrap style={styles.pills}>
         {instances.map((candidate) => (
-          <InstancePill key={candidate.id} section={section} instance={candidate} entries={entriesByInstanceId.get(candidate.id)} isSelected={candidate === instance} />
+          <InstancePill
+            key={candidate.id}
+            section={section}
+            instance={candidate}
+            entries={entriesByInstanceId.get(candidate.id)}
+            isSelected={candidate === instance}
+          />
         ))}
-        {canEditInstances && <PillButton icon="add" iconColour="primary" aria-label={`Add ${noun}`} onPress={addInstance} />}
+        {canEditInstances && (
+          <PillButton
+            icon="add"
+            iconColour="primary"
+            aria-label={`Add ${noun}`}
+            onPress={addInstance}
+          />
+        )}
       </Row>
       <Card gap="md">
         <Row>
@@ -72,7 +97,15 @@ export default function SectionInstances({ section, instances, instance, entries
               {`${getInstanceLabel(section)} ${instances.indexOf(instance) + 1} of ${instances.length}`}
             </AppText>
           </Column>
-          {canEditInstances && <IconButton icon="create-outline" label={`Edit ${instance.name}`} size={22} style={styles.edit} onPress={() => openInstanceActions(instance)} />}
+          {canEditInstances && (
+            <IconButton
+              icon="create-outline"
+              label={`Edit ${instance.name}`}
+              size={22}
+              style={styles.edit}
+              onPress={() => openInstanceActions(instance)}
+            />
+          )}
         </Row>
         <SetupDetails fields={section.setupFields} values={instance.setupValues} />
         {collapsedEntries.length > 0 && (

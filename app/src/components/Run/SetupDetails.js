@@ -9,6 +9,9 @@ function formatValue({ type }, value = "") {
 
 /** The filled set-up `fields` of an inspection or a section instance. */
 export default function SetupDetails({ fields, values }) {
-  const details = (fields ?? []).map((field) => ({ label: field.label, value: formatValue(field, values?.[field.id]) }));
+  const details = (fields ?? []).map((field) => ({
+    label: field.label,
+    value: formatValue(field, values?.[field.id]),
+  }));
   return details.some(({ value }) => value) && <DetailGrid details={details} />;
 }

@@ -11,7 +11,12 @@ function Suggestions({ name, suggestions }) {
   return (
     <PillBar style={styles.suggestions}>
       {suggestions.map((suggestion) => (
-        <PillButton key={suggestion} label={suggestion} isSelected={suggestion === field.value} onPress={() => field.onChange(suggestion)} />
+        <PillButton
+          key={suggestion}
+          label={suggestion}
+          isSelected={suggestion === field.value}
+          onPress={() => field.onChange(suggestion)}
+        />
       ))}
     </PillBar>
   );

@@ -4,4 +4,10 @@ import InspectionRun from "../../pages/Run/InspectionRun";
 import RunSetupForm from "../../pages/Run/RunSetupForm";
 import SelfCheckStart from "../../pages/Run/SelfCheckStart";
 
-export const runScreens = { InspectionRun, InspectionCompletion, RunSetupForm, FixedOnSite, SelfCheckStart };
+export const runScreens = {
+  InspectionRun,
+  InspectionCompletion,
+  RunSetupForm,
+  FixedOnSite,
+  SelfCheckStart,
+};

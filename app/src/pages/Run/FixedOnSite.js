@@ -39,7 +39,10 @@ function createSchema({ measurement }) {
   return z.object({
     comment: longText.trim(),
     photos: z.array(z.any()).min(1, "Add a photo of the finished work."),
-    retestValue: shortText.refine((text) => !measurement || isPassingRetest(measurement, text), "Enter the reading after the fix."),
+    retestValue: shortText.refine(
+      (text) => !measurement || isPassingRetest(measurement, text),
+      "Enter the reading after the fix.",
+    ),
   });
 }
 
@@ -48,7 +51,9 @@ function FixForm({ navigation, inspection, entry }) {
   const membership = useMembership();
   const { haptics } = useGateways();
   const { createPhotoEdits } = usePhotos();
-  const { note, measuredValue, photos, defects } = useInspectionValue(inspection.id, (runState) => runState.getEntryState(entry));
+  const { note, measuredValue, photos, defects } = useInspectionValue(inspection.id, (runState) =>
+    runState.getEntryState(entry),
+  );
   const { item, number, instance } = entry;
   const limit = item.measurement && formatLimit(item.measurement);
 
@@ -108,7 +113,13 @@ function FixForm({ navigation, inspection, entry }) {
           </FieldFrame>
         )}
       />
-      <TextField name="comment" label="What you did" isOptional multiline hint="The failed result stays on the record, with this fix beside it." />
+      <TextField
+        name="comment"
+        label="What you did"
+        isOptional
+        multiline
+        hint="The failed result stays on the record, with this fix beside it."
+      />
     </FormScreen>
   );
 }
@@ -117,8 +128,14 @@ export default function FixedOnSite({ navigation, route: { params } }) {
   return (
     <InspectionLoader inspectionId={params.inspectionId} title={TITLE}>
       {(inspection, template) => {
-        const entry = listChecklistEntries(template, inspection).find(({ key }) => key === params.entryKey);
-        return entry ? <FixForm navigation={navigation} inspection={inspection} entry={entry} /> : <RecordPlaceholder title={TITLE} query={{ error: { code: "not_found" } }} />;
+        const entry = listChecklistEntries(template, inspection).find(
+          ({ key }) => key === params.entryKey,
+        );
+        return entry ? (
+          <FixForm navigation={navigation} inspection={inspection} entry={entry} />
+        ) : (
+          <RecordPlaceholder title={TITLE} query={{ error: { code: "not_found" } }} />
+        );
       }}
     </InspectionLoader>
   );

@@ -24,7 +24,8 @@ import { AppError } from "../../utils/Errors/AppError";
 import { getRunState } from "../../utils/Run/runState";
 import { formatSiteLine } from "../../utils/Sites/formatSiteLine";
 
-const DECLARATION_TEXT = "I carried out the checks and tests in this record, and the results and readings are true and correct.";
+const DECLARATION_TEXT =
+  "I carried out the checks and tests in this record, and the results and readings are true and correct.";
 const BLOCKER_DESCRIPTIONS = {
   unresolved_failure: "Not available until every failed item is fixed.",
   all_not_applicable: "Not available when every item is N/A.",
@@ -40,23 +41,43 @@ function createSchema({ selfCheck, discipline }, { hasOutcome }) {
     ...(hasOutcome && { outcome: z.enum(OUTCOMES, "Choose the outcome.") }),
     ...(selfCheck && {
       name: createRequiredText("Enter your name."),
-      licenceNumber: LICENSED_DISCIPLINES.includes(discipline) ? createRequiredText("Enter your licence number.") : shortText,
+      licenceNumber: LICENSED_DISCIPLINES.includes(discipline)
+        ? createRequiredText("Enter your licence number.")
+        : shortText,
     }),
   });
 }
 
 function listOutcomeOptions(blocker) {
   return [
-    { value: "satisfactory", icon: "checkmark-circle", tone: "green", description: BLOCKER_DESCRIPTIONS[blocker] ?? "The work inspected is acceptable.", disabled: Boolean(blocker) },
-    { value: "not_satisfactory", icon: "close-circle", tone: "red", description: "Work is needed before it is accepted." },
+    {
+      value: "satisfactory",
+      icon: "checkmark-circle",
+      tone: "green",
+      description: BLOCKER_DESCRIPTIONS[blocker] ?? "The work inspected is acceptable.",
+      disabled: Boolean(blocker),
+    },
+    {
+      value: "not_satisfactory",
+      icon: "close-circle",
+      tone: "red",
+      description: "Work is needed before it is accepted.",
+    },
   ].map((option) => ({ ...option, label: OUTCOME_LABELS[option.value] }));
 }
 
 function findLicenceNumber({ licences }, discipline) {
-  return (licences.find(({ type }) => LICENCE_TYPE_PATTERNS[discipline]?.test(type)) ?? licences[0])?.number;
+  return (licences.find(({ type }) => LICENCE_TYPE_PATTERNS[discipline]?.test(type)) ?? licences[0])
+    ?.number;
 }
 
-function CompletionForm({ navigation, inspection, template, lastLicenceNumber, onLicenceNumberUsed }) {
+function CompletionForm({
+  navigation,
+  inspection,
+  template,
+  lastLicenceNumber,
+  onLicenceNumberUsed,
+}) {
   const workspace = useWorkspace();
   const { haptics, clock } = useGateways();
   const membership = useMembership();
@@ -65,7 +86,9 @@ function CompletionForm({ navigation, inspection, template, lastLicenceNumber, o
   const signaturePadRef = useRef(null);
   const { id: inspectionId, selfCheck, discipline } = inspection;
   const entries = listChecklistEntries(template, inspection);
-  const reinspections = workspace.view.listRecords("inspection").filter((other) => other.parentInspectionId === inspectionId);
+  const reinspections = workspace.view
+    .listRecords("inspection")
+    .filter((other) => other.parentInspectionId === inspectionId);
   const blocker = getSatisfactoryBlocker({ inspection, defects: runState.defects, reinspections });
 
   async function saveCompletion({ outcome, name, licenceNumber }) {
@@ -76,7 +99,13 @@ function CompletionForm({ navigation, inspection, template, lastLicenceNumber, o
       const signature = await signaturePadRef.current.saveSignature();
       if (!signature) throw new AppError("signature_required", "signature pad is empty");
       await onLicenceNumberUsed(licenceNumber);
-      payload.declaration = { text: DECLARATION_TEXT, name, licenceNumber, signatureUrl: signature.url, signedAt: completedAt };
+      payload.declaration = {
+        text: DECLARATION_TEXT,
+        name,
+        licenceNumber,
+        signatureUrl: signature.url,
+        signedAt: completedAt,
+      };
       uploads.push({ ...signature, label: "Your signature" });
     }
     await workspace.saveEdits([{ entity: "inspection", recordId: inspectionId, payload }], uploads);
@@ -88,7 +117,12 @@ function CompletionForm({ navigation, inspection, template, lastLicenceNumber, o
 
   const form = useAppForm({
     schema: createSchema(inspection, template),
-    defaultValues: { outcome: null, name: membership.name, licenceNumber: findLicenceNumber(membership, discipline) ?? lastLicenceNumber, signature: null },
+    defaultValues: {
+      outcome: null,
+      name: membership.name,
+      licenceNumber: findLicenceNumber(membership, discipline) ?? lastLicenceNumber,
+      signature: null,
+    },
     fieldsByErrorCode: { signature_required: "signature" },
     messagesByCode: { signature_required: "Sign in the box to finish." },
     onSubmit: saveCompletion,
@@ -103,7 +137,9 @@ function CompletionForm({ navigation, inspection, template, lastLicenceNumber, o
       guardsDiscard={selfCheck}
     >
       <ResultTotals runState={runState} entries={entries} />
-      {template.hasOutcome && <ChoiceField name="outcome" label="Outcome" options={listOutcomeOptions(blocker)} />}
+      {template.hasOutcome && (
+        <ChoiceField name="outcome" label="Outcome" options={listOutcomeOptions(blocker)} />
+      )}
       <FindingList runState={runState} entries={entries} />
       {selfCheck && (
         <Card gap="lg">
@@ -111,8 +147,20 @@ function CompletionForm({ navigation, inspection, template, lastLicenceNumber, o
             Declaration
           </AppText>
           <AppText>{DECLARATION_TEXT}</AppText>
-          <TextField name="name" label="Your name" autoCapitalize="words" autoComplete="name" nextName="licenceNumber" />
-          <TextField name="licenceNumber" label="Licence number" isOptional={!LICENSED_DISCIPLINES.includes(discipline)} autoCapitalize="characters" autoCorrect={false} />
+          <TextField
+            name="name"
+            label="Your name"
+            autoCapitalize="words"
+            autoComplete="name"
+            nextName="licenceNumber"
+          />
+          <TextField
+            name="licenceNumber"
+            label="Licence number"
+            isOptional={!LICENSED_DISCIPLINES.includes(discipline)}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
           <SignaturePad ref={signaturePadRef} error={form.formState.errors.signature?.message} />
         </Card>
       )}
@@ -127,7 +175,15 @@ export default function InspectionCompletion({ navigation, route: { params } }) 
   const [lastLicenceNumber, saveLicenceNumber, isLoaded] = usePreference("run.licenceNumber", "");
   return (
     <InspectionLoader inspectionId={params.inspectionId} title="Complete" isReady={isLoaded}>
-      {(inspection, template) => <CompletionForm navigation={navigation} inspection={inspection} template={template} lastLicenceNumber={lastLicenceNumber} onLicenceNumberUsed={saveLicenceNumber} />}
+      {(inspection, template) => (
+        <CompletionForm
+          navigation={navigation}
+          inspection={inspection}
+          template={template}
+          lastLicenceNumber={lastLicenceNumber}
+          onLicenceNumberUsed={saveLicenceNumber}
+        />
+      )}
     </InspectionLoader>
   );
 }

@@ -24,19 +24,33 @@ function Run({ params, inspection, template }) {
   useRecord("inspection", inspection.parentInspectionId);
   useOlderRecords("defect", { inspectionId: id }, { enabled: status === "completed" });
 
-  const canStart = status === "scheduled" && !isReadOnly && isAssignedInspector(membership, inspection);
+  const canStart =
+    status === "scheduled" && !isReadOnly && isAssignedInspector(membership, inspection);
   const [shouldStart] = useState(canStart);
   const { mutate: startInspection, error } = useMutation({
-    mutationFn: () => workspace.saveEdits([{ entity: "inspection", recordId: id, payload: createStartPayload(inspection) }]),
+    mutationFn: () =>
+      workspace.saveEdits([
+        { entity: "inspection", recordId: id, payload: createStartPayload(inspection) },
+      ]),
   });
   useEffect(() => {
     if (shouldStart) startInspection();
   }, [shouldStart, startInspection]);
 
-  if (shouldStart && canStart) return <RecordPlaceholder title={TITLE} query={{ error, refetch: startInspection }} />;
-  const isEditable = status === "in_progress" && !isReadOnly && canRecordResults(membership, inspection);
+  if (shouldStart && canStart)
+    return <RecordPlaceholder title={TITLE} query={{ error, refetch: startInspection }} />;
+  const isEditable =
+    status === "in_progress" && !isReadOnly && canRecordResults(membership, inspection);
   // The key returns the list to its top on completion and on reopening.
-  return <RunScreen key={status} params={params} template={template} isEditable={isEditable} isStarting={isEditable && (shouldStart || params.isNew === true)} />;
+  return (
+    <RunScreen
+      key={status}
+      params={params}
+      template={template}
+      isEditable={isEditable}
+      isStarting={isEditable && (shouldStart || params.isNew === true)}
+    />
+  );
 }
 
 /** Params: `inspectionId`; `entryKey` or `instanceId` to show; `isNew` when the caller just started it. */
@@ -44,8 +58,14 @@ export default function InspectionRun({ route: { params } }) {
   const [, , isPositionLoaded] = useRunPosition(params.inspectionId);
   const isSetupLoaded = useRememberedSetup().isLoaded;
   return (
-    <InspectionLoader inspectionId={params.inspectionId} title={TITLE} isReady={isPositionLoaded && isSetupLoaded}>
-      {(inspection, template) => <Run key={inspection.id} params={params} inspection={inspection} template={template} />}
+    <InspectionLoader
+      inspectionId={params.inspectionId}
+      title={TITLE}
+      isReady={isPositionLoaded && isSetupLoaded}
+    >
+      {(inspection, template) => (
+        <Run key={inspection.id} params={params} inspection={inspection} template={template} />
+      )}
     </InspectionLoader>
   );
 }

@@ -20,7 +20,8 @@ function SetupForm({ navigation, params, inspection, template }) {
   const { recallValues, rememberValues } = useRememberedSetup();
   const section = params.sectionId && template.sections.find(({ id }) => id === params.sectionId);
   const fields = (section || template).setupFields ?? [];
-  const findInstance = (instanceId) => inspection.sectionInstances.find(({ id }) => id === instanceId);
+  const findInstance = (instanceId) =>
+    inspection.sectionInstances.find(({ id }) => id === instanceId);
   const instance = findInstance(params.instanceId);
   const source = section ? (instance ?? findInstance(params.copiedInstanceId)) : inspection;
   const initialValues = { ...recallValues(fields), ...source?.setupValues };
@@ -29,13 +30,17 @@ function SetupForm({ navigation, params, inspection, template }) {
   const form = useAppForm({
     schema: section ? instanceSchema : setupSchema,
     defaultValues: {
-      name: instance?.name ?? (section ? `${label} ${listSectionInstances(inspection, section).length + 1}` : ""),
+      name:
+        instance?.name ??
+        (section ? `${label} ${listSectionInstances(inspection, section).length + 1}` : ""),
       values: fields.map(({ id }) => initialValues[id] ?? ""),
     },
     async onSubmit({ name, values }) {
       const setupValues = Object.fromEntries(fields.map(({ id }, index) => [id, values[index]]));
       const instanceId = instance?.id ?? workspace.createId();
-      const payload = section ? { sectionInstances: [{ id: instanceId, sectionId: section.id, name, setupValues }] } : { setupValues };
+      const payload = section
+        ? { sectionInstances: [{ id: instanceId, sectionId: section.id, name, setupValues }] }
+        : { setupValues };
       await rememberValues(fields, setupValues);
       await workspace.saveEdits([{ entity: "inspection", recordId: inspection.id, payload }]);
       if (section) navigation.popTo("InspectionRun", { inspectionId: inspection.id, instanceId });
@@ -46,8 +51,15 @@ function SetupForm({ navigation, params, inspection, template }) {
   const noun = label.toLowerCase();
   const isNewInstance = section && !instance;
   return (
-    <FormScreen form={form} title={`${isNewInstance ? "New" : "Edit"} ${noun}`} subtitle={template.name} submitLabel={`Save ${noun}`}>
-      {section ? <TextField name="name" label="Name" autoFocus={isNewInstance} selectTextOnFocus /> : null}
+    <FormScreen
+      form={form}
+      title={`${isNewInstance ? "New" : "Edit"} ${noun}`}
+      subtitle={template.name}
+      submitLabel={`Save ${noun}`}
+    >
+      {section ? (
+        <TextField name="name" label="Name" autoFocus={isNewInstance} selectTextOnFocus />
+      ) : null}
       {fields.map((field, index) => (
         <SetupField key={field.id} name={`values.${index}`} field={field} />
       ))}
@@ -59,7 +71,14 @@ function SetupForm({ navigation, params, inspection, template }) {
 export default function RunSetupForm({ navigation, route: { params } }) {
   return (
     <InspectionLoader inspectionId={params.inspectionId} title="Set-up">
-      {(inspection, template) => <SetupForm navigation={navigation} params={params} inspection={inspection} template={template} />}
+      {(inspection, template) => (
+        <SetupForm
+          navigation={navigation}
+          params={params}
+          inspection={inspection}
+          template={template}
+        />
+      )}
     </InspectionLoader>
   );
 }

@@ -16,7 +16,13 @@ function listClosingTransitions(status) {
 /** The defect among an entry's `defects` that `membership` may take all the way to closed. */
 export function findFixableDefect(defects, membership, inspection) {
   const canClose = (defect) =>
-    listClosingTransitions(defect.status).every(({ from, to }) => canTransitionDefect({ ...defect, ...pickProperties(inspection, ["inspectorId"]), status: from }, to, membership));
+    listClosingTransitions(defect.status).every(({ from, to }) =>
+      canTransitionDefect(
+        { ...defect, ...pickProperties(inspection, ["inspectorId"]), status: from },
+        to,
+        membership,
+      ),
+    );
   return defects.find((defect) => defect.status !== "closed" && canClose(defect));
 }
 
@@ -25,22 +31,40 @@ export function findFixableDefect(defects, membership, inspection) {
  * The result stays failed and keeps its first reading. `fix` is `{ comment, retestValue, photos }`,
  * and `failurePhotos` are drafts of the entry's own photos.
  */
-export function createFixEdits({ workspace, createPhotoEdits, runState, entry, defect, failurePhotos, fix }) {
+export function createFixEdits({
+  workspace,
+  createPhotoEdits,
+  runState,
+  entry,
+  defect,
+  failurePhotos,
+  fix,
+}) {
   const defectId = defect?.id ?? workspace.createId();
   const edits = [];
   if (!defect) {
     const defaults = createDefectDefaults(runState, entry);
     const { priority } = getSeverityDefaults(defaults.severity, workspace.clock.now());
     const trade = defaults.trade || TRADES_BY_DISCIPLINE[defaults.discipline] || "Builder";
-    edits.push({ entity: "defect", recordId: defectId, isCreate: true, payload: { ...defaults, priority, trade } });
+    edits.push({
+      entity: "defect",
+      recordId: defectId,
+      isCreate: true,
+      payload: { ...defaults, priority, trade },
+    });
     edits.push(...createPhotoEdits(failurePhotos, createDefectOwnerRef(defectId)).edits);
   }
   const evidence = createPhotoEdits(fix.photos, createEvidenceOwnerRef(defectId));
   edits.push(...evidence.edits);
   const comments = { pending_review: fix.comment || null, closed: "Fixed on site." };
   for (const { from, to } of listClosingTransitions(defect?.status ?? "open")) {
-    edits.push({ entity: "defectTransition", recordId: defectId, payload: { from, to, comment: comments[to] ?? null } });
+    edits.push({
+      entity: "defectTransition",
+      recordId: defectId,
+      payload: { from, to, comment: comments[to] ?? null },
+    });
   }
-  if (fix.retestValue) edits.push(createResultEdit(runState, entry, { retestValue: fix.retestValue }));
+  if (fix.retestValue)
+    edits.push(createResultEdit(runState, entry, { retestValue: fix.retestValue }));
   return { edits, uploads: evidence.uploads };
 }

@@ -6,7 +6,11 @@ import { getSectionRowId } from "./runRows";
 /** The keys of the entries that passed or do not apply, and need nothing more. */
 export function listSettledKeys(runState, entries) {
   return entries
-    .filter((entry) => ["pass", "na"].includes(runState.getResult(entry)) && !runState.getEntryState(entry).blocker)
+    .filter(
+      (entry) =>
+        ["pass", "na"].includes(runState.getResult(entry)) &&
+        !runState.getEntryState(entry).blocker,
+    )
     .map(({ key }) => key);
 }
 
@@ -21,7 +25,10 @@ export function reduceListState(state, action) {
       return { ...state, collapsedKeys: new Set([...state.collapsedKeys, ...action.keys]) };
     case "expand": {
       const expandedKeys = new Set(action.keys);
-      return { ...state, collapsedKeys: new Set([...state.collapsedKeys].filter((key) => !expandedKeys.has(key))) };
+      return {
+        ...state,
+        collapsedKeys: new Set([...state.collapsedKeys].filter((key) => !expandedKeys.has(key))),
+      };
     }
     case "selectInstance":
       return { ...state, instanceIds: selectInstance(state, action.section, action.instanceId) };
@@ -61,7 +68,12 @@ export function createListState({ runState, entries, requestedKey, savedPosition
     showsBlockers: false,
     scrollTarget: { rowId: savedPosition?.rowId ?? null },
   };
-  const isResuming = !savedPosition && runState.inspection.status === "in_progress" && runState.countResults(entries).answered > 0;
-  const entry = entries.find(({ key }) => key === requestedKey) ?? (isResuming && entries.find((candidate) => !runState.getResult(candidate)));
+  const isResuming =
+    !savedPosition &&
+    runState.inspection.status === "in_progress" &&
+    runState.countResults(entries).answered > 0;
+  const entry =
+    entries.find(({ key }) => key === requestedKey) ??
+    (isResuming && entries.find((candidate) => !runState.getResult(candidate)));
   return entry ? reduceListState(state, { type: "showEntry", entry }) : state;
 }

@@ -10,7 +10,14 @@ export function createResultEdit(runState, { key, itemId, instanceId }, changes)
     entity: "itemResult",
     recordId: runState.inspection.id,
     baseVersion: current.version ?? 0,
-    payload: { itemId, instanceId, result: null, note: "", ...pickProperties(current, RESULT_FIELDS), ...changes },
+    payload: {
+      itemId,
+      instanceId,
+      result: null,
+      note: "",
+      ...pickProperties(current, RESULT_FIELDS),
+      ...changes,
+    },
   };
 }
 

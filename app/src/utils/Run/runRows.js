@@ -15,7 +15,13 @@ export function listEntryGroups(entries) {
   const groups = groupBy(entries, ({ section, instance }) => instance ?? section);
   return [...groups.values()].map((groupEntries) => {
     const [{ key, section, instance }] = groupEntries;
-    return { id: `group/${key}`, title: instance?.name ?? section.title, section, instance, entries: groupEntries };
+    return {
+      id: `group/${key}`,
+      title: instance?.name ?? section.title,
+      section,
+      instance,
+      entries: groupEntries,
+    };
   });
 }
 
@@ -26,14 +32,22 @@ function createEntryRow(entry, isCollapsed = false) {
 /** One instance shows at a time; its collapsed entries are listed inside its card. */
 function listRepeatableRows(section, sectionEntries, inspection, listState) {
   const entriesByInstanceId = groupBy(sectionEntries, (entry) => entry.instanceId);
-  const instances = listSectionInstances(inspection, section).filter(({ id }) => entriesByInstanceId.has(id));
-  const instance = instances.find(({ id }) => id === listState.instanceIds[section.id]) ?? instances[0];
+  const instances = listSectionInstances(inspection, section).filter(({ id }) =>
+    entriesByInstanceId.has(id),
+  );
+  const instance =
+    instances.find(({ id }) => id === listState.instanceIds[section.id]) ?? instances[0];
   const entries = entriesByInstanceId.get(instance?.id) ?? [];
   const isCollapsed = ({ key }) => listState.collapsedKeys.has(key);
   const shared = { section, instances, instance, entries, entriesByInstanceId };
   return [
     { id: getSectionRowId(section), type: "section", title: section.title, entries },
-    { id: `instances/${section.id}`, type: "instances", ...shared, collapsedEntries: entries.filter(isCollapsed) },
+    {
+      id: `instances/${section.id}`,
+      type: "instances",
+      ...shared,
+      collapsedEntries: entries.filter(isCollapsed),
+    },
     ...entries.filter((entry) => !isCollapsed(entry)).map((entry) => createEntryRow(entry)),
     ...(instance ? [{ id: `next/${section.id}`, type: "nextInstance", ...shared }] : []),
   ];
@@ -41,7 +55,10 @@ function listRepeatableRows(section, sectionEntries, inspection, listState) {
 
 function listFilteredRows(entries, { keys }) {
   const groups = listEntryGroups(entries.filter(({ key }) => keys.has(key)));
-  return groups.flatMap((group) => [{ ...group, type: "section" }, ...group.entries.map((entry) => createEntryRow(entry))]);
+  return groups.flatMap((group) => [
+    { ...group, type: "section" },
+    ...group.entries.map((entry) => createEntryRow(entry)),
+  ]);
 }
 
 /** Flattens a run into list rows. They hold no result, so answering an item leaves them unchanged. */
@@ -52,10 +69,18 @@ export function listRunRows({ template, inspection, entries, listState }) {
     const sectionEntries = entriesBySection.get(section) ?? [];
     const acceptsInstances = section.repeatable && !inspection.includedEntryKeys;
     if (sectionEntries.length === 0 && !acceptsInstances) return [];
-    if (section.repeatable) return listRepeatableRows(section, sectionEntries, inspection, listState);
+    if (section.repeatable)
+      return listRepeatableRows(section, sectionEntries, inspection, listState);
     return [
-      { id: getSectionRowId(section), type: "section", title: section.title, entries: sectionEntries },
-      ...sectionEntries.map((entry) => createEntryRow(entry, listState.collapsedKeys.has(entry.key))),
+      {
+        id: getSectionRowId(section),
+        type: "section",
+        title: section.title,
+        entries: sectionEntries,
+      },
+      ...sectionEntries.map((entry) =>
+        createEntryRow(entry, listState.collapsedKeys.has(entry.key)),
+      ),
     ];
   });
   return [{ id: "overview", type: "overview" }, ...sectionRows];

@@ -48,7 +48,12 @@ class RunState {
       photos,
       voiceNotes: this.voiceNotesByKey.get(key) ?? NO_RECORDS,
       defects,
-      blocker: getEntryBlocker({ item, itemResult, hasDefect: defects.length > 0, hasPhoto: photos.length > 0 }),
+      blocker: getEntryBlocker({
+        item,
+        itemResult,
+        hasDefect: defects.length > 0,
+        hasPhoto: photos.length > 0,
+      }),
     };
   }
 }
@@ -58,6 +63,7 @@ export function getRunState(view, inspectionId) {
   const inspection = view.getRecord("inspection", inspectionId);
   if (!inspection) return undefined;
   const allDefects = view.listRecords("defect");
-  if (statesByInspection.get(inspection)?.allDefects !== allDefects) statesByInspection.set(inspection, new RunState(inspection, allDefects));
+  if (statesByInspection.get(inspection)?.allDefects !== allDefects)
+    statesByInspection.set(inspection, new RunState(inspection, allDefects));
   return statesByInspection.get(inspection);
 }

@@ -12,7 +12,14 @@ import RecordedAnswer from "./RecordedAnswer";
 
 /** In a re-inspection: what the parent inspection found for this entry. */
 export default function EarlierResult({ parentInspectionId, entry }) {
-  const earlier = useInspectionValue(parentInspectionId, (runState) => runState && { ...runState.getEntryState(entry), completedAt: runState.inspection.completedAt });
+  const earlier = useInspectionValue(
+    parentInspectionId,
+    (runState) =>
+      runState && {
+        ...runState.getEntryState(entry),
+        completedAt: runState.inspection.completedAt,
+      },
+  );
   if (!earlier?.result) return null;
   return (
     <Column gap="sm" style={styles.panel}>
@@ -20,10 +27,20 @@ export default function EarlierResult({ parentInspectionId, entry }) {
         <AppText variant="label" weight="bold" colour="grey">
           {earlier.completedAt ? `Last visit, ${formatDate(earlier.completedAt)}` : "Last visit"}
         </AppText>
-        <RecordedAnswer item={entry.item} result={earlier.result} measuredValue={earlier.measuredValue} />
+        <RecordedAnswer
+          item={entry.item}
+          result={earlier.result}
+          measuredValue={earlier.measuredValue}
+        />
       </Row>
       {earlier.note ? <AppText variant="label">{earlier.note}</AppText> : null}
-      {earlier.photos.length > 0 && <PhotoStrip ownerRef={createItemOwnerRef(parentInspectionId, entry)} photos={earlier.photos} isEditable={false} />}
+      {earlier.photos.length > 0 && (
+        <PhotoStrip
+          ownerRef={createItemOwnerRef(parentInspectionId, entry)}
+          photos={earlier.photos}
+          isEditable={false}
+        />
+      )}
       <ItemDefects defects={earlier.defects} />
     </Column>
   );

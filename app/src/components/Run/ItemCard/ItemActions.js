@@ -9,7 +9,6 @@ import { useVoiceNotes } from "../../../hooks/useVoiceNotes";
 import { spacing } from "../../../styles/tokens";
 import { findFixableDefect } from "../../../utils/Run/fixOnSite";
 import { createDefectDefaults } from "../../../utils/Run/runEdits";
-import LinkedDocumentButtons from "../../Document/LinkedDocumentButtons";
 import Row from "../../ui/Row";
 import TextButton from "../../ui/TextButton";
 
@@ -18,21 +17,30 @@ export default function ItemActions({ entry, entryState, ownerRef, onEditNote })
   const navigation = useNavigation();
   const { inspectionId, isEditable } = useRun();
   const membership = useMembership();
-const inspection = useRunValue((runState) => pickProperties(runState.inspection, ["projectId", "templateId", "inspectorId", "selfCheck"]));
+  const inspection = useRunValue((runState) =>
+    pickProperties(runState.inspection, ["projectId", "templateId", "inspectorId", "selfCheck"]),
+  );
   const { readRunState, flushDrafts } = useRunActions();
   const { addPhotos } = usePhotos();
   const { recordVoiceNote } = useVoiceNotes();
   const { result, photos, defects } = entryState;
-  const documentButtons = <LinkedDocumentButtons projectId={inspection.projectId} templateId={inspection.templateId} itemId={entry.itemId} />;
+  const documentButtons = null;
   if (!isEditable) return documentButtons;
-const canFix = inspection.selfCheck && (defects.length === 0 || Boolean(findFixableDefect(defects, membership, inspection)));
+  const canFix =
+    inspection.selfCheck &&
+    (defects.length === 0 || Boolean(findFixableDefect(defects, membership, inspection)));
 
   async function handleAddDefect() {
-    if (await flushDrafts()) navigation.navigate("DefectForm", { defaults: createDefectDefaults(readRunState(), entry), copiedPhotos: photos });
+    if (await flushDrafts())
+      navigation.navigate("DefectForm", {
+        defaults: createDefectDefaults(readRunState(), entry),
+        copiedPhotos: photos,
+      });
   }
 
   async function handleFix() {
-    if (await flushDrafts()) navigation.navigate("FixedOnSite", { inspectionId, entryKey: entry.key });
+    if (await flushDrafts())
+      navigation.navigate("FixedOnSite", { inspectionId, entryKey: entry.key });
   }
 
   /** The system may end the app while the camera is open. */
@@ -44,11 +52,28 @@ const canFix = inspection.selfCheck && (defects.length === 0 || Boolean(findFixa
   return (
     <Row wrap style={styles.row}>
       <TextButton icon="create-outline" label="Note" onPress={onEditNote} />
-      {photos.length === 0 && <TextButton icon="camera-outline" label="Photo" onPress={handleAddPhotos} />}
-      <TextButton icon="mic-outline" label="Voice" aria-label="Voice note" onPress={() => recordVoiceNote(ownerRef)} />
+      {photos.length === 0 && (
+        <TextButton icon="camera-outline" label="Photo" onPress={handleAddPhotos} />
+      )}
+      <TextButton
+        icon="mic-outline"
+        label="Voice"
+        aria-label="Voice note"
+        onPress={() => recordVoiceNote(ownerRef)}
+      />
       {documentButtons}
-      {result === "fail" && <TextButton icon="warning" label="Add defect" colour="red" style={styles.trailing} onPress={handleAddDefect} />}
-      {result === "fail" && canFix && <TextButton icon="build" label="Fixed on site" colour="green" onPress={handleFix} />}
+      {result === "fail" && (
+        <TextButton
+          icon="warning"
+          label="Add defect"
+          colour="red"
+          style={styles.trailing}
+          onPress={handleAddDefect}
+        />
+      )}
+      {result === "fail" && canFix && (
+        <TextButton icon="build" label="Fixed on site" colour="green" onPress={handleFix} />
+      )}
     </Row>
   );
 }

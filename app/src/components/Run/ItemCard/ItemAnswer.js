@@ -9,7 +9,9 @@ import ResultButtons from "./ResultButtons";
 function MeasuredAnswer({ entry, entryState, onSelect }) {
   const { measurement } = entry.item;
   const { saveResults } = useRunActions();
-  const inputProps = useDraftText(entryState.measuredValue, (text) => saveResults([entry], { measuredValue: text.trim() || null }));
+  const inputProps = useDraftText(entryState.measuredValue, (text) =>
+    saveResults([entry], { measuredValue: text.trim() || null }),
+  );
 
   function handleSelect(result) {
     inputProps.onBlur();
@@ -19,7 +21,11 @@ function MeasuredAnswer({ entry, entryState, onSelect }) {
   return (
     <>
       <ReadingBox aria-label="Reading" measurement={measurement} {...inputProps} />
-      <ResultButtons result={entryState.result} suggestedResult={isLimitBreached(measurement, inputProps.value) ? "fail" : null} onSelect={handleSelect} />
+      <ResultButtons
+        result={entryState.result}
+        suggestedResult={isLimitBreached(measurement, inputProps.value) ? "fail" : null}
+        onSelect={handleSelect}
+      />
     </>
   );
 }
@@ -34,7 +40,10 @@ export default function ItemAnswer({ entry, entryState }) {
     saveResults([entry], { result }).catch(showError);
   }
 
-  if (!entry.item.measurement) return <ResultButtons result={entryState.result} onSelect={handleSelect} />;
+  if (!entry.item.measurement)
+    return <ResultButtons result={entryState.result} onSelect={handleSelect} />;
   // The key flushes and drops a draft when the list recycles this card for another entry.
-  return <MeasuredAnswer key={entry.key} entry={entry} entryState={entryState} onSelect={handleSelect} />;
+  return (
+    <MeasuredAnswer key={entry.key} entry={entry} entryState={entryState} onSelect={handleSelect} />
+  );
 }

@@ -37,9 +37,11 @@ export default function ItemCard({ entry }) {
   const [isEditingNote, setIsEditingNote] = useRecyclingState(false, [entry.key]);
   const noteInputRef = useRef(null);
   const { key, item, number } = entry;
-  const { result, note, measuredValue, retestValue, photos, voiceNotes, defects, blocker } = entryState;
+  const { result, note, measuredValue, retestValue, photos, voiceNotes, defects, blocker } =
+    entryState;
   const ownerRef = createItemOwnerRef(inspectionId, entry);
-  const isHighlighted = isEditable && Boolean(blocker) && (showsBlockers || IMMEDIATE_BLOCKERS.includes(blocker));
+  const isHighlighted =
+    isEditable && Boolean(blocker) && (showsBlockers || IMMEDIATE_BLOCKERS.includes(blocker));
 
   function handleEditNote() {
     setIsEditingNote(true);
@@ -47,20 +49,55 @@ export default function ItemCard({ entry }) {
   }
 
   return (
-    <Card role="group" aria-label={`Item ${number}: ${item.text}`} tone={TONE_BY_VALUE[result]} gap="md" style={isHighlighted && styles.highlighted}>
-      <ItemHeading entry={entry} result={result} onCollapse={result && (() => dispatch({ type: "collapse", keys: [key] }))} />
-      {parentInspectionId ? <EarlierResult parentInspectionId={parentInspectionId} entry={entry} /> : null}
-      {isEditable ? <ItemAnswer entry={entry} entryState={entryState} /> : <RecordedAnswer item={item} result={result} measuredValue={measuredValue} />}
+    <Card
+      role="group"
+      aria-label={`Item ${number}: ${item.text}`}
+      tone={TONE_BY_VALUE[result]}
+      gap="md"
+      style={isHighlighted && styles.highlighted}
+    >
+      <ItemHeading
+        entry={entry}
+        result={result}
+        onCollapse={result && (() => dispatch({ type: "collapse", keys: [key] }))}
+      />
+      {parentInspectionId ? (
+        <EarlierResult parentInspectionId={parentInspectionId} entry={entry} />
+      ) : null}
+      {isEditable ? (
+        <ItemAnswer entry={entry} entryState={entryState} />
+      ) : (
+        <RecordedAnswer item={item} result={result} measuredValue={measuredValue} />
+      )}
       {isEditable && isEditingNote ? (
         <NoteInput key={key} ref={noteInputRef} entry={entry} note={note} />
       ) : (
         note !== "" && <AppText onPress={isEditable ? handleEditNote : undefined}>{note}</AppText>
       )}
-      {photos.length > 0 && <PhotoStrip ownerRef={ownerRef} photos={photos} isEditable={isEditable} />}
-      {voiceNotes.length > 0 && <VoiceNotes key={ownerRef} ownerRef={ownerRef} voiceNotes={voiceNotes} isEditable={isEditable} />}
-      {item.measurement && retestValue ? <Notice tone="green" message={`Retested at ${formatReading(item.measurement, retestValue)}`} /> : null}
+      {photos.length > 0 && (
+        <PhotoStrip ownerRef={ownerRef} photos={photos} isEditable={isEditable} />
+      )}
+      {voiceNotes.length > 0 && (
+        <VoiceNotes
+          key={ownerRef}
+          ownerRef={ownerRef}
+          voiceNotes={voiceNotes}
+          isEditable={isEditable}
+        />
+      )}
+      {item.measurement && retestValue ? (
+        <Notice
+          tone="green"
+          message={`Retested at ${formatReading(item.measurement, retestValue)}`}
+        />
+      ) : null}
       {defects.length > 0 && <ItemDefects defects={defects} />}
-      <ItemActions entry={entry} entryState={entryState} ownerRef={ownerRef} onEditNote={handleEditNote} />
+      <ItemActions
+        entry={entry}
+        entryState={entryState}
+        ownerRef={ownerRef}
+        onEditNote={handleEditNote}
+      />
       {isHighlighted && <Notice tone="amber" message={BLOCKER_MESSAGES[blocker]} />}
     </Card>
   );

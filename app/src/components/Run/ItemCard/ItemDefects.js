@@ -11,8 +11,16 @@ import Touchable from "../../ui/Touchable";
 export default function ItemDefects({ defects }) {
   const navigation = useNavigation();
   return defects.map(({ id, sequenceNumber, title, status }) => (
-    <Touchable key={id} style={styles.row} onPress={() => navigation.navigate("DefectDetail", { defectId: id })}>
-      <Icon name={status === "closed" ? "checkmark-circle" : "warning"} size={18} colour={TONE_BY_VALUE[status]} />
+    <Touchable
+      key={id}
+      style={styles.row}
+      onPress={() => navigation.navigate("DefectDetail", { defectId: id })}
+    >
+      <Icon
+        name={status === "closed" ? "checkmark-circle" : "warning"}
+        size={18}
+        colour={TONE_BY_VALUE[status]}
+      />
       <AppText variant="label" weight="medium" numberOfLines={2} style={styles.title}>
         {sequenceNumber ? `${formatDefectNumber(sequenceNumber)} ${title}` : title}
       </AppText>

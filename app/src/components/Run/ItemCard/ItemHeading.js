@@ -14,14 +14,20 @@ import ItemNumber from "./ItemNumber";
 
 function describeLimit(measurement) {
   const limit = formatLimit(measurement);
-  return [limit && (measurement.guidanceOnly ? `Guide: ${limit}` : limit), measurement.optional && "Reading optional"];
+  return [
+    limit && (measurement.guidanceOnly ? `Guide: ${limit}` : limit),
+    measurement.optional && "Reading optional",
+  ];
 }
 
 /** With `onCollapse`, tapping the text collapses the card. */
 export default function ItemHeading({ entry, result, onCollapse }) {
   const { key, number, item } = entry;
   const [showsGuidance, setShowsGuidance] = useRecyclingState(false, [key]);
-  const details = [item.codeRef, ...(item.measurement ? describeLimit(item.measurement) : [])].filter(Boolean);
+  const details = [
+    item.codeRef,
+    ...(item.measurement ? describeLimit(item.measurement) : []),
+  ].filter(Boolean);
   const text = <AppText weight="medium">{item.text}</AppText>;
   return (
     <>
@@ -66,5 +72,9 @@ export default function ItemHeading({ entry, result, onCollapse }) {
 const styles = StyleSheet.create({
   details: { flex: 1, rowGap: spacing.xs },
   reference: { flexShrink: 1 },
-  guidanceButton: { marginVertical: -spacing.lg, marginHorizontal: -spacing.card, marginLeft: -spacing.md },
+  guidanceButton: {
+    marginVertical: -spacing.lg,
+    marginHorizontal: -spacing.card,
+    marginLeft: -spacing.md,
+  },
 });

@@ -13,5 +13,12 @@ export default function ItemNumber({ number, result }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { minWidth: 24, minHeight: 24, alignItems: "center", justifyContent: "center", paddingHorizontal: 4, borderRadius: radii.round },
+  badge: {
+    minWidth: 24,
+    minHeight: 24,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 4,
+    borderRadius: radii.round,
+  },
 });

@@ -8,7 +8,16 @@ export default function NoteInput({ ref, entry, note }) {
   const { saveResults } = useRunActions();
   const inputProps = useDraftText(note, (text) => saveResults([entry], { note: text }));
   return (
-    <TextBox ref={ref} aria-label="Note text" placeholder="What did you find, and where?" multiline autoFocus maxLength={MAX_NOTE_LENGTH} inputStyle={styles.input} {...inputProps} />
+    <TextBox
+      ref={ref}
+      aria-label="Note text"
+      placeholder="What did you find, and where?"
+      multiline
+      autoFocus
+      maxLength={MAX_NOTE_LENGTH}
+      inputStyle={styles.input}
+      {...inputProps}
+    />
   );
 }
 

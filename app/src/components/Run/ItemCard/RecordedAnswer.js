@@ -8,7 +8,9 @@ import StatusChip from "../../ui/StatusChip";
 export default function RecordedAnswer({ item, result, measuredValue }) {
   return (
     <Row gap="lg">
-      {item.measurement && measuredValue ? <AppText weight="bold">{formatReading(item.measurement, measuredValue)}</AppText> : null}
+      {item.measurement && measuredValue ? (
+        <AppText weight="bold">{formatReading(item.measurement, measuredValue)}</AppText>
+      ) : null}
       {result ? <StatusChip status={result} /> : <Chip label="Not answered" />}
     </Row>
   );

@@ -15,7 +15,13 @@ const MAX_SINGLE_ROW_FONT_SCALE = 1.25;
 export default function ResultButtons({ result, suggestedResult, onSelect }) {
   const isStacked = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   return (
-    <Row role="radiogroup" aria-label="Result" wrap={isStacked} align="stretch" style={styles.group}>
+    <Row
+      role="radiogroup"
+      aria-label="Result"
+      wrap={isStacked}
+      align="stretch"
+      style={styles.group}
+    >
       {RESULTS.map((value) => {
         const tone = TONE_BY_VALUE[value];
         const { solid, tint } = tones[tone];
@@ -37,7 +43,11 @@ export default function ResultButtons({ result, suggestedResult, onSelect }) {
             onPress={() => isSelected || onSelect(value)}
           >
             {isSelected && <Icon name={RESULT_ICONS[value]} size={16} colour="inverseText" />}
-            <AppText weight={isSelected ? "bold" : "medium"} colour={isSelected ? "inverseText" : isSuggested ? tone : "text"} style={styles.label}>
+            <AppText
+              weight={isSelected ? "bold" : "medium"}
+              colour={isSelected ? "inverseText" : isSuggested ? tone : "text"}
+              style={styles.label}
+            >
               {label}
             </AppText>
           </Touchable>
