@@ -1,7 +1,8 @@
-import { DEFECT_STATUSES } from "@stringline/domain/enums";
+import { DEFECT_STATUSES, DISCIPLINES, SEVERITIES } from "@stringline/domain/enums";
 import { createDefectSchema } from "@stringline/domain/schemas/defect";
 import { z } from "zod";
 import { createRecordSchema, createResourceRoutes } from "../http/resourceRoutes.js";
+import { exportDefectRegister } from "../services/defects/defectRegister.js";
 import { fieldSchemas } from "../validation.js";
 import { attachmentListsShape } from "./inspectionController.js";
 
@@ -18,21 +19,48 @@ const historyEntrySchema = z.object({
   byName: z.string(),
   at: instant,
   comment: z.string().nullable(),
+  contractorName: z.string().nullish(),
 });
 
-export default createResourceRoutes({
-  entity: "defect",
-  path: "/defects",
-  payloadSchema,
-  recordSchema: createRecordSchema("Defect", payloadSchema, {
-    sequenceNumber: z.int(),
-    projectId: id,
-    status: statusSchema,
-    history: z.array(historyEntrySchema),
-    evidencePhotoIds: z.array(id),
-    ...attachmentListsShape,
+const filterShape = {
+  projectId: id,
+  siteId: id,
+  inspectionId: id,
+  status: z.enum([...DEFECT_STATUSES, "not_closed"]),
+  severity: z.enum(SEVERITIES),
+  contractorMembershipId: z.union([id, z.literal("none")]),
+  discipline: z.string().transform((text) => text.split(",")).pipe(z.array(z.enum(DISCIPLINES))).meta({ description: "One or more disciplines, separated by commas" }),
+  overdue: z.stringbool(),
+  search: z.string().trim().max(100).meta({ description: "Words that must all occur in the defect, its site or its contractor's name" }),
+};
+
+export default [
+  ...createResourceRoutes({
+    entity: "defect",
+    path: "/defects",
+    payloadSchema,
+    recordSchema: createRecordSchema("Defect", payloadSchema, {
+      sequenceNumber: z.int(),
+      projectId: id,
+      status: statusSchema,
+      planPosition: payloadSchema.shape.planPosition.unwrap().unwrap().extend({ cropUrl: z.string().nullish(), planTitle: z.string().nullish() }).nullable(),
+      history: z.array(historyEntrySchema),
+      evidencePhotoIds: z.array(id),
+      ...attachmentListsShape,
+    }),
+    filterShape,
+    readAccess: "anyMember",
+    actions: ["list", "read", "create", "update", "delete"],
   }),
-  filterShape: { projectId: id, siteId: id, inspectionId: id, status: statusSchema },
-  readAccess: "anyMember",
-  actions: ["list", "read", "create", "update", "delete"],
-});
+  {
+    method: "get",
+    path: "/defects/export",
+    summary: "Download the defect register as CSV or XLSX",
+    query: z.object(filterShape).partial().extend({ format: z.enum(["csv", "xlsx"]) }),
+    contentType: "application/octet-stream",
+    async handle({ context, query, response }) {
+      const content = await exportDefectRegister(context, query);
+      response.attachment(`Defect register.${query.format}`).send(content);
+    },
+  },
+];

@@ -23,7 +23,11 @@ export default defineRecordEntity({
     /** Membership ids; the feed tells each of them that the defect is gone. */
     formerContractorIds: column.json,
     assignedByUserId: nullable(column.uuid),
+    /** The time of an assignment that the contractor has not been emailed about yet. */
+    unemailedAssignmentAt: nullable(column.instant),
     dueDate: nullable(column.date),
+    /** The due date whose deadline alert has been sent. */
+    alertedDueDate: nullable(column.date),
     status: column.text,
     /** Append-only. Entry types: created, transition, comment, assignment. */
     history: column.json,
@@ -41,5 +45,6 @@ export default defineRecordEntity({
     { columns: ["orgId", "siteId"] },
     { columns: ["orgId", "inspectionId"] },
     { columns: ["orgId", "contractorMembershipId"] },
+    { columns: ["dueDate"], where: "status IN ('open', 'in_progress')" },
   ],
 });

@@ -5,6 +5,7 @@ import {
   validateDefectTransition,
 } from "@stringline/domain/defectRules";
 import { createEvidenceOwnerRef } from "@stringline/domain/ownerRef";
+import { isContractor } from "@stringline/domain/permissions";
 import {
   createDefectCommentSchema,
   createDefectTransitionSchema,
@@ -12,6 +13,7 @@ import {
 import { z } from "zod";
 import { ApiError } from "../../errors.js";
 import { addConflict } from "../sync/conflicts.js";
+import { findMembershipOfUser } from "../team/memberships.js";
 import { createHistoryEvent, findWritableDefect } from "./defectAccess.js";
 
 function getTarget(batch, op) {
@@ -30,6 +32,12 @@ function addTransitionInputs(batch, defect) {
   };
 }
 
+/** A conflict notice holds the losing comment, so it never goes to a contractor who did not write it. */
+function getNoticeUserId(batch, transition) {
+  const membership = transition && findMembershipOfUser(batch, transition.byUserId);
+  return membership && !isContractor(membership) ? membership.userId : undefined;
+}
+
 const transitionHandler = {
   entity: "defectTransition",
   allowsContractor: true,
@@ -43,6 +51,7 @@ const transitionHandler = {
       defects.map(({ inspectionId }) => inspectionId),
     );
     await batch.loadBy("attachment", "parentId", ids);
+    await batch.loadBy("membership", "userId", defects.map((defect) => listTransitions(defect).at(-1)?.byUserId));
   },
   applyUpsert(batch, op) {
     const storedDefect = findWritableDefect(batch, op);
@@ -56,7 +65,7 @@ const transitionHandler = {
     if (isStale) {
       addConflict(batch, op, {
         kind: "transition",
-        kept: { userId: latestTransition?.byUserId, values: { to: storedDefect.status } },
+        kept: { userId: getNoticeUserId(batch, latestTransition), values: { to: storedDefect.status } },
       });
       return;
     }

@@ -33,6 +33,7 @@ function recordAssignment(batch, op, defect, previousContractorId) {
   };
   batch.update("defect", defect.id, {
     assignedByUserId: batch.userId,
+    unemailedAssignmentAt: contractor && defect.status !== "closed" ? batch.now : null,
     formerContractorIds: [
       ...new Set([...defect.formerContractorIds, previousContractorId].filter(Boolean)),
     ],

@@ -2,14 +2,34 @@ import { pickProperties } from "@stringline/domain/collections";
 import { createEvidenceOwnerRef } from "@stringline/domain/ownerRef";
 import { isContractor } from "@stringline/domain/permissions";
 import { loadAttachments } from "../attachments/attachmentRecordType.js";
+import { defectFilters } from "./defectFilters.js";
 
 /** A contractor receives no site records, so each of their defects carries these. */
-const CONTRACTOR_SITE_PROPERTIES = ["id", "name", "address", "accessNotes", "timeZone"];
+export const CONTRACTOR_SITE_PROPERTIES = ["id", "name", "address", "accessNotes", "timeZone"];
+
+/** Hides which other contractors the organisation gave the defect to. */
+function redactHistory(history, membership) {
+  return history.map((entry) =>
+    entry.contractorMembershipId && entry.contractorMembershipId !== membership.id
+      ? { ...entry, contractorMembershipId: null, contractorName: "another contractor" }
+      : entry,
+  );
+}
+
+async function adaptForContractor(recordSet, defects) {
+  await recordSet.load("site", defects.map(({ siteId }) => siteId));
+  return defects.map((defect) => ({
+    ...defect,
+    history: redactHistory(defect.history, recordSet.membership),
+    site: pickProperties(recordSet.get("site", defect.siteId), CONTRACTOR_SITE_PROPERTIES),
+  }));
+}
 
 export default {
   entity: "defect",
   feedOrder: 50,
   firstPullCondition: "record.status <> 'closed' OR record.updatedAt > :cutoff",
+  filters: defectFilters,
   getVisibility: (membership) =>
     !isContractor(membership) || {
       sql: "record.contractorMembershipId = :viewerId",
@@ -20,26 +40,13 @@ export default {
       sql: "record.formerContractorIds @> :viewerIds",
       parameters: { viewerIds: JSON.stringify([membership.id]) },
     },
-  async serialize(recordSet, defects) {
-    const includesSite = recordSet.membership && isContractor(recordSet.membership);
-    const getAttachments = await loadAttachments(recordSet, defects);
-    if (includesSite)
-      await recordSet.load(
-        "site",
-        defects.map(({ siteId }) => siteId),
-      );
-    return defects.map(({ formerContractorIds, ...defect }) => {
+  async serialize(recordSet, records) {
+    const getAttachments = await loadAttachments(recordSet, records);
+    const defects = records.map(({ formerContractorIds, unemailedAssignmentAt, alertedDueDate, ...defect }) => {
       const { photos, voiceNotes } = getAttachments(defect.id);
-      const evidencePhotoIds = photos
-        .filter(({ ownerRef }) => ownerRef === createEvidenceOwnerRef(defect.id))
-        .map(({ id }) => id);
-      const data = { ...defect, photos, voiceNotes, evidencePhotoIds };
-      return includesSite
-        ? {
-            ...data,
-            site: pickProperties(recordSet.get("site", defect.siteId), CONTRACTOR_SITE_PROPERTIES),
-          }
-        : data;
+      const evidencePhotoIds = photos.filter(({ ownerRef }) => ownerRef === createEvidenceOwnerRef(defect.id)).map(({ id }) => id);
+      return { ...defect, photos, voiceNotes, evidencePhotoIds };
     });
+    return recordSet.membership && isContractor(recordSet.membership) ? adaptForContractor(recordSet, defects) : defects;
   },
 };

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { IsNull, Not } from "typeorm";
+import { IsNull, MoreThan, Not } from "typeorm";
 import { enqueueEmail } from "../email/emails.js";
 
 export const SEND_PUSH_JOB = "send-push";
@@ -43,8 +43,8 @@ export function notifyMember(batch, membership, { type, title, body, target, ema
   }
 }
 
-export async function deliverPush({ dataSource, pushSender }, { userId, message }) {
-  const sessions = await dataSource.manager.findBy("session", { userId, pushToken: Not(IsNull()) });
+export async function deliverPush({ dataSource, pushSender, clock }, { userId, message }) {
+  const sessions = await dataSource.manager.findBy("session", { userId, pushToken: Not(IsNull()), expiresAt: MoreThan(clock.now()) });
   for (const pushToken of new Set(sessions.map((session) => session.pushToken)))
     await pushSender.send(pushToken, message);
 }

@@ -1,0 +1,103 @@
+import { isDefectOverdue } from "@stringline/domain/defectDates";
+import { DISCIPLINE_LABELS, formatDefectNumber, SEVERITY_LABELS, STATUS_LABELS } from "@stringline/domain/labels";
+import { stringify } from "csv-stringify/sync";
+import writeExcelFile from "write-excel-file/node";
+import { formatInZone } from "../../dates.js";
+import { applyFilters, createVisibleQuery } from "../records/readRecords.js";
+import { RecordSet } from "../records/RecordSet.js";
+import { defectFilters } from "./defectFilters.js";
+
+const PAGE_SIZE = 1000;
+const FORMULA_PREFIX = /^\s*[=+\-@＝＋－＠]/;
+
+function formatSiteDate(instant, site) {
+  return instant && formatInZone(instant, site.timeZone, "yyyy-MM-dd");
+}
+
+function findClosure({ status, history }) {
+  return status === "closed" ? history.findLast(({ type }) => type === "transition") : undefined;
+}
+
+/** `getValue` takes `{ defect, site, project, contractor, now }`. A date is a calendar date. */
+const COLUMNS = [
+  { header: "Number", width: 10, getValue: ({ defect }) => formatDefectNumber(defect.sequenceNumber) },
+  { header: "Title", width: 44, getValue: ({ defect }) => defect.title },
+  { header: "Status", width: 16, getValue: ({ defect }) => STATUS_LABELS[defect.status] },
+  { header: "Severity", width: 10, getValue: ({ defect }) => SEVERITY_LABELS[defect.severity] },
+  { header: "Priority", width: 9, getValue: ({ defect }) => defect.priority },
+  { header: "Project", width: 28, getValue: ({ project }) => project.name },
+  { header: "Site", width: 18, getValue: ({ site }) => site.name },
+  { header: "Address", width: 34, getValue: ({ site }) => site.address },
+  { header: "Location", width: 24, getValue: ({ defect }) => defect.locationDescription },
+  { header: "Discipline", width: 12, getValue: ({ defect }) => DISCIPLINE_LABELS[defect.discipline] },
+  { header: "Trade", width: 16, getValue: ({ defect }) => defect.trade },
+  { header: "Contractor", width: 24, getValue: ({ contractor }) => contractor?.company || contractor?.name },
+  { header: "Code reference", width: 20, getValue: ({ defect }) => defect.codeRef },
+  { header: "Due", width: 13, isDate: true, getValue: ({ defect }) => defect.dueDate },
+  { header: "Overdue", width: 10, getValue: ({ defect, site, now }) => (isDefectOverdue(defect, now, site.timeZone) ? "Yes" : "No") },
+  { header: "Raised", width: 13, isDate: true, getValue: ({ defect, site }) => formatSiteDate(defect.createdAt, site) },
+  { header: "Raised by", width: 20, getValue: ({ defect }) => defect.history[0]?.byName },
+  { header: "Closed", width: 13, isDate: true, getValue: ({ defect, site }) => formatSiteDate(findClosure(defect)?.at, site) },
+  { header: "Closed by", width: 20, getValue: ({ defect }) => findClosure(defect)?.byName },
+  { header: "Description", width: 60, getValue: ({ defect }) => defect.description },
+];
+
+async function createRows(recordSet, defects, now) {
+  await recordSet.load("site", defects.map(({ siteId }) => siteId));
+  await recordSet.load("project", defects.map(({ projectId }) => projectId));
+  await recordSet.load("membership", defects.map(({ contractorMembershipId }) => contractorMembershipId));
+  return defects.map((defect) => {
+    const source = {
+      defect,
+      now,
+      site: recordSet.get("site", defect.siteId),
+      project: recordSet.get("project", defect.projectId),
+      contractor: recordSet.get("membership", defect.contractorMembershipId),
+    };
+    return COLUMNS.map(({ getValue }) => getValue(source) || null);
+  });
+}
+
+/** Reads in pages, so that only the rows, not every defect's history, are held at once. */
+async function readRows(context, filterValues) {
+  const recordSet = new RecordSet(context);
+  const rows = [];
+  for (let lastNumber = 0; lastNumber !== undefined; ) {
+    const query = createVisibleQuery(recordSet, "defect").andWhere("record.sequenceNumber > :lastNumber", { lastNumber });
+    applyFilters(query, defectFilters, filterValues, context);
+    const defects = await query.orderBy("record.sequenceNumber").limit(PAGE_SIZE).getMany();
+    rows.push(...(await createRows(recordSet, defects, context.clock.now())));
+    lastNumber = defects[PAGE_SIZE - 1]?.sequenceNumber;
+  }
+  return rows;
+}
+
+/** Excel needs the BOM to read UTF-8. A leading tab, which it does not show, keeps a formula as text. */
+function writeCsv(rows) {
+  return stringify([COLUMNS.map(({ header }) => header), ...rows], {
+    bom: true,
+    record_delimiter: "windows",
+    quoted_string: true,
+    cast: { string: (text) => (FORMULA_PREFIX.test(text) ? `\t${text}` : text) },
+  });
+}
+
+function createCell(value, columnIndex) {
+  if (value === null) return null;
+  return COLUMNS[columnIndex].isDate ? { type: Date, value: new Date(value), format: "d mmm yyyy", align: "left" } : { type: String, value };
+}
+
+function writeXlsx(rows) {
+  const headerRow = COLUMNS.map(({ header }) => ({ value: header, fontWeight: "bold" }));
+  return writeExcelFile([headerRow, ...rows.map((row) => row.map(createCell))], {
+    sheet: "Defects",
+    stickyRowsCount: 1,
+    columns: COLUMNS.map(({ width }) => ({ width })),
+  }).toBuffer();
+}
+
+/** Returns the content of the register, in number order. `format` is "csv" or "xlsx". */
+export async function exportDefectRegister(context, { format, ...filterValues }) {
+  const rows = await readRows(context, filterValues);
+  return format === "csv" ? writeCsv(rows) : writeXlsx(rows);
+}
