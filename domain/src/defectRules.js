@@ -98,3 +98,27 @@ export function appendComment(defect, comment, event) {
 export function createInitialHistory(event) {
   return [{ ...event, type: "created", from: null, to: "open", comment: null }];
 }
+
+export function getContractorName(membership) {
+  return membership.company || membership.name;
+}
+
+/** The history entry of giving `defect` to the membership `contractor`, or of taking it over. */
+export function createAssignmentEntry(defect, contractor, event) {
+  return {
+    ...event,
+    id: `${event.id}:assignment`,
+    type: "assignment",
+    from: defect.status,
+    to: defect.status,
+    comment: null,
+    contractorMembershipId: contractor?.id ?? null,
+    contractorName: contractor ? getContractorName(contractor) : null,
+  };
+}
+
+/** Returns the rejection or reopen that the defect's current work answers, if there is one. */
+export function findReworkRequest(defect) {
+  if (defect.status !== "open" && defect.status !== "in_progress") return undefined;
+  return listTransitions(defect).findLast(({ from, to }) => to === "open" || isRejection(from, to));
+}

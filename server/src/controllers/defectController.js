@@ -29,9 +29,19 @@ const filterShape = {
   status: z.enum([...DEFECT_STATUSES, "not_closed"]),
   severity: z.enum(SEVERITIES),
   contractorMembershipId: z.union([id, z.literal("none")]),
-  discipline: z.string().transform((text) => text.split(",")).pipe(z.array(z.enum(DISCIPLINES))).meta({ description: "One or more disciplines, separated by commas" }),
+  discipline: z
+    .string()
+    .transform((text) => text.split(","))
+    .pipe(z.array(z.enum(DISCIPLINES)))
+    .meta({ description: "One or more disciplines, separated by commas" }),
   overdue: z.stringbool(),
-  search: z.string().trim().max(100).meta({ description: "Words that must all occur in the defect, its site or its contractor's name" }),
+  search: z
+    .string()
+    .trim()
+    .max(100)
+    .meta({
+      description: "Words that must all occur in the defect, its site or its contractor's name",
+    }),
 };
 
 export default [
@@ -43,7 +53,11 @@ export default [
       sequenceNumber: z.int(),
       projectId: id,
       status: statusSchema,
-      planPosition: payloadSchema.shape.planPosition.unwrap().unwrap().extend({ cropUrl: z.string().nullish(), planTitle: z.string().nullish() }).nullable(),
+      planPosition: payloadSchema.shape.planPosition
+        .unwrap()
+        .unwrap()
+        .extend({ cropUrl: z.string().nullish(), planTitle: z.string().nullish() })
+        .nullable(),
       history: z.array(historyEntrySchema),
       evidencePhotoIds: z.array(id),
       ...attachmentListsShape,
@@ -56,7 +70,10 @@ export default [
     method: "get",
     path: "/defects/export",
     summary: "Download the defect register as CSV or XLSX",
-    query: z.object(filterShape).partial().extend({ format: z.enum(["csv", "xlsx"]) }),
+    query: z
+      .object(filterShape)
+      .partial()
+      .extend({ format: z.enum(["csv", "xlsx"]) }),
     contentType: "application/octet-stream",
     async handle({ context, query, response }) {
       const content = await exportDefectRegister(context, query);

@@ -1,3 +1,6 @@
-import { PREPARE_ASSIGNMENT_EMAIL_JOB, prepareAssignmentEmail } from "../services/defects/assignmentEmails.js";
+import {
+  PREPARE_ASSIGNMENT_EMAIL_JOB,
+  prepareAssignmentEmail,
+} from "../services/defects/assignmentEmails.js";
 
 export default { name: PREPARE_ASSIGNMENT_EMAIL_JOB, handle: prepareAssignmentEmail };

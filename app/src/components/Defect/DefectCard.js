@@ -1,16 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { isRejection, listTransitions } from "@stringline/domain/defectRules";
+import { findReworkRequest, getContractorName } from "@stringline/domain/defectRules";
 import { StyleSheet } from "react-native";
 import { useGateways } from "../../context/GatewayContext";
 import { useDefectSite } from "../../hooks/useDefectSite";
 import { useCachedRecord } from "../../hooks/useRecords";
 import { DISCIPLINE_ICONS } from "../../styles/icons";
 import { listFoundPhotos } from "../../utils/Defects/defectPhotos";
-import {
-  describeDueDate,
-  formatContractorName,
-  formatDefectReference,
-} from "../../utils/Defects/defectText";
+import { describeDueDate, formatDefectReference } from "../../utils/Defects/defectText";
 import MediaImage from "../Media/MediaImage";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
@@ -24,11 +20,6 @@ import StatusChip from "../ui/StatusChip";
 
 const THUMBNAIL_SIZE = 64;
 
-function wasSentBack(defect) {
-  const transition = listTransitions(defect).at(-1);
-  return Boolean(transition) && isRejection(transition.from, transition.to);
-}
-
 /** Opens the defect when pressed. With a boolean `isSelected` it is a checkbox that calls `onToggle`. */
 export default function DefectCard({ defect, isSelected, onToggle }) {
   const navigation = useNavigation();
@@ -41,7 +32,7 @@ export default function DefectCard({ defect, isSelected, onToggle }) {
   // The portal lists a contractor's own defects under their site.
   const details = defect.site
     ? [defect.locationDescription]
-    : [site?.name, formatContractorName(contractor)];
+    : [site?.name, contractor && getContractorName(contractor)];
 
   return (
     <Card
@@ -87,7 +78,7 @@ export default function DefectCard({ defect, isSelected, onToggle }) {
       </Row>
       <Row wrap style={styles.chips}>
         <SeverityChip severity={defect.severity} />
-        {wasSentBack(defect) ? (
+        {findReworkRequest(defect)?.from === "pending_review" && defect.status === "in_progress" ? (
           <Chip label="Sent back" icon="arrow-undo" tone="amber" />
         ) : (
           <StatusChip status={defect.status} />

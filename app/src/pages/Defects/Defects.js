@@ -1,6 +1,7 @@
-import Screen from "../../components/Screen/Screen";
+import DefectRegister from "../../components/Defect/DefectRegister";
 import TabHeader from "../../components/Screen/TabHeader";
+import { useDisciplineFilter } from "../../hooks/useDisciplineFilter";
 
 export default function Defects() {
-  return <Screen header={<TabHeader title="Defects" />} />;
+  return <DefectRegister Header={TabHeader} disciplineFilter={useDisciplineFilter("defects")} />;
 }

@@ -1,6 +1,7 @@
 import {
   appendComment,
   appendTransition,
+  createAssignmentEntry,
   createInitialHistory,
 } from "@stringline/domain/defectRules";
 import { isRejected } from "../opStates";
@@ -10,11 +11,11 @@ function createHistoryEvent(op, { userId, userName }) {
   return { id: op.id, byUserId: userId, byName: userName, at: op.updatedAt };
 }
 
-function isInHistory(defect, op) {
-  return defect.history.some((entry) => entry.id === op.id);
+function isInHistory(defect, { id }) {
+  return defect.history.some((entry) => entry.id === id);
 }
 
-const projectDefect = createMergeProjection((op, context) => ({
+const mergeDefect = createMergeProjection((op, context) => ({
   sequenceNumber: null,
   projectId: context.getRecord("site", op.payload.siteId)?.projectId,
   status: "open",
@@ -24,6 +25,18 @@ const projectDefect = createMergeProjection((op, context) => ({
   voiceNotes: [],
   evidencePhotoIds: [],
 }));
+
+function projectDefect(record, op, context) {
+  const defect = mergeDefect(record, op, context);
+  const contractorId = defect?.contractorMembershipId ?? null;
+  if (!defect || contractorId === (record?.contractorMembershipId ?? null)) return defect;
+  const entry = createAssignmentEntry(
+    defect,
+    context.getRecord("membership", contractorId),
+    createHistoryEvent(op, context),
+  );
+  return isInHistory(defect, entry) ? defect : { ...defect, history: [...defect.history, entry] };
+}
 
 function projectTransition(defect, op, context) {
   if (!defect || isRejected(op) || isInHistory(defect, op) || defect.status !== op.payload.from)

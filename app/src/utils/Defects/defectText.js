@@ -9,10 +9,6 @@ export function formatDefectReference({ sequenceNumber }) {
   return sequenceNumber ? formatDefectNumber(sequenceNumber) : "New";
 }
 
-export function formatContractorName(membership) {
-  return membership && (membership.company || membership.name);
-}
-
 /** Returns `{ label, isOverdue }`, or null when no deadline applies. */
 export function describeDueDate(defect, now, timeZone) {
   if (!defect.dueDate || defect.status === "closed") return null;

@@ -17,14 +17,20 @@ const MAX_EMAILED_PHOTOS = 10;
 /** The queue runs in real time, so the delay does not use the injected clock. */
 export function enqueueAssignmentEmail(batch, membershipId, checkCount = 0) {
   const delayMs = checkCount === 0 ? COLLECTION_DELAY_MS : PHOTO_CHECK_INTERVAL_MS;
-  batch.enqueueJob(PREPARE_ASSIGNMENT_EMAIL_JOB, { orgId: batch.orgId, membershipId, checkCount }, { startAfter: new Date(Date.now() + delayMs) });
+  batch.enqueueJob(
+    PREPARE_ASSIGNMENT_EMAIL_JOB,
+    { orgId: batch.orgId, membershipId, checkCount },
+    { startAfter: new Date(Date.now() + delayMs) },
+  );
 }
 
 async function loadUnemailedDefects(batch, membershipId) {
   const defects = await batch
     .createQuery("defect")
     .andWhere("record.contractorMembershipId = :membershipId", { membershipId })
-    .andWhere("record.unemailedAssignmentAt IS NOT NULL AND record.status <> 'closed' AND NOT record.deleted")
+    .andWhere(
+      "record.unemailedAssignmentAt IS NOT NULL AND record.status <> 'closed' AND NOT record.deleted",
+    )
     .orderBy("record.sequenceNumber")
     .getMany();
   batch.addLoaded("defect", defects);
@@ -35,7 +41,10 @@ async function loadUnemailedDefects(batch, membershipId) {
 async function listLeadPhotos(batch, defects) {
   const getAttachments = await loadAttachments(batch, defects);
   return defects
-    .map(({ id }) => [id, getAttachments(id).photos.find(({ ownerRef }) => ownerRef === createDefectOwnerRef(id))])
+    .map(({ id }) => [
+      id,
+      getAttachments(id).photos.find(({ ownerRef }) => ownerRef === createDefectOwnerRef(id)),
+    ])
     .filter(([, photo]) => photo)
     .slice(0, MAX_EMAILED_PHOTOS);
 }
@@ -43,17 +52,26 @@ async function listLeadPhotos(batch, defects) {
 function createAssignmentEmail(batch, contractor, defects, leadPhotos) {
   const isSingle = defects.length === 1;
   const assignerName = defects.at(-1).history.findLast(({ type }) => type === "assignment").byName;
-  const heading = isSingle ? "A defect needs your attention" : `${formatCount(defects.length, "defect")} need your attention`;
-  const imageUrls = new Map(leadPhotos.map(([defectId, photo]) => [defectId, photo.annotatedUrl ?? photo.originalUrl]));
+  const heading = isSingle
+    ? "A defect needs your attention"
+    : `${formatCount(defects.length, "defect")} need your attention`;
+  const imageUrls = new Map(
+    leadPhotos.map(([defectId, photo]) => [defectId, photo.annotatedUrl ?? photo.originalUrl]),
+  );
   return {
     to: contractor.email,
-    subject: isSingle ? `Defect assigned: ${formatDefectTitle(defects[0])}` : `${formatCount(defects.length, "defect")} assigned by ${batch.context.organisation.name}`,
+    subject: isSingle
+      ? `Defect assigned: ${formatDefectTitle(defects[0])}`
+      : `${formatCount(defects.length, "defect")} assigned by ${batch.context.organisation.name}`,
     heading,
     blocks: [
       `${assignerName} assigned ${isSingle ? "this defect" : "these defects"} to you. When the work is done, add a photo in the app and send it for review.`,
       ...createDefectListBlocks(batch, defects, imageUrls),
     ],
-    action: { label: isSingle ? "Open the defect" : "Open your defects", url: createRecordLink(batch.context, getDefectsTarget(defects)) },
+    action: {
+      label: isSingle ? "Open the defect" : "Open your defects",
+      url: createRecordLink(batch.context, getDefectsTarget(defects)),
+    },
   };
 }
 
@@ -66,9 +84,13 @@ async function stageAssignmentEmail(batch, { membershipId, checkCount }) {
     return;
   }
   const [contractor] = await batch.load("membership", [membershipId]);
-  await batch.load("site", defects.map(({ siteId }) => siteId));
+  await batch.load(
+    "site",
+    defects.map(({ siteId }) => siteId),
+  );
   for (const { id } of defects) batch.update("defect", id, { unemailedAssignmentAt: null });
-  if (!contractor.removedAt) enqueueEmail(batch, createAssignmentEmail(batch, contractor, defects, leadPhotos));
+  if (!contractor.removedAt)
+    enqueueEmail(batch, createAssignmentEmail(batch, contractor, defects, leadPhotos));
 }
 
 /**
@@ -77,5 +99,8 @@ async function stageAssignmentEmail(batch, { membershipId, checkCount }) {
  */
 export async function prepareAssignmentEmail(dependencies, { orgId, ...request }) {
   const context = await createSystemContext(dependencies, orgId);
-  if (context) await runWriteBatch(context, (batch) => stageAssignmentEmail(batch, request), { allowLapsed: true });
+  if (context)
+    await runWriteBatch(context, (batch) => stageAssignmentEmail(batch, request), {
+      allowLapsed: true,
+    });
 }

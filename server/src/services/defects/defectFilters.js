@@ -10,8 +10,10 @@ function foldText(expression) {
 }
 
 function createWordCondition(parameterName) {
-  const containsWord = (expression) => `strpos(${foldText(expression)}, ${foldText(`CAST(:${parameterName} AS text)`)}) > 0`;
-  const number = "'D-' || lpad(CAST(record.sequenceNumber AS text), greatest(4, length(CAST(record.sequenceNumber AS text))), '0')";
+  const containsWord = (expression) =>
+    `strpos(${foldText(expression)}, ${foldText(`CAST(:${parameterName} AS text)`)}) > 0`;
+  const number =
+    "'D-' || lpad(CAST(record.sequenceNumber AS text), greatest(4, length(CAST(record.sequenceNumber AS text))), '0')";
   const textProperties = ["title", "description", "locationDescription", "trade", "codeRef"];
   return `(${textProperties.map((property) => containsWord(`record.${property} `)).join(" OR ")}
     OR strpos(${number}, upper(:${parameterName})) > 0
@@ -22,8 +24,12 @@ function createWordCondition(parameterName) {
 /** The conditions of the list and export routes that are not a plain equality; see listRecords. */
 export const defectFilters = {
   status: (status) => (status === "not_closed" ? { sql: "record.status <> 'closed'" } : undefined),
-  contractorMembershipId: (id) => (id === "none" ? { sql: "record.contractorMembershipId IS NULL" } : undefined),
-  discipline: (disciplines) => ({ sql: "record.discipline = ANY(:disciplines)", parameters: { disciplines } }),
+  contractorMembershipId: (id) =>
+    id === "none" ? { sql: "record.contractorMembershipId IS NULL" } : undefined,
+  discipline: (disciplines) => ({
+    sql: "record.discipline = ANY(:disciplines)",
+    parameters: { disciplines },
+  }),
   overdue: (isOverdue, { clock }) => ({
     sql: `${isOverdue ? "" : "NOT"} (record.status <> 'closed' AND EXISTS (
       SELECT FROM sites WHERE sites.org_id = record.orgId AND sites.id = record.siteId AND ${DUE_INSTANT_SQL} <= :now))`,
@@ -31,6 +37,9 @@ export const defectFilters = {
   }),
   search(searchText) {
     const words = searchText.split(/\s+/).map((word, index) => [`searchWord${index}`, word]);
-    return { sql: words.map(([name]) => createWordCondition(name)).join(" AND "), parameters: Object.fromEntries(words) };
+    return {
+      sql: words.map(([name]) => createWordCondition(name)).join(" AND "),
+      parameters: Object.fromEntries(words),
+    };
   },
 };

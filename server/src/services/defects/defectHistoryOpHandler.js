@@ -51,7 +51,11 @@ const transitionHandler = {
       defects.map(({ inspectionId }) => inspectionId),
     );
     await batch.loadBy("attachment", "parentId", ids);
-    await batch.loadBy("membership", "userId", defects.map((defect) => listTransitions(defect).at(-1)?.byUserId));
+    await batch.loadBy(
+      "membership",
+      "userId",
+      defects.map((defect) => listTransitions(defect).at(-1)?.byUserId),
+    );
   },
   applyUpsert(batch, op) {
     const storedDefect = findWritableDefect(batch, op);
@@ -65,7 +69,10 @@ const transitionHandler = {
     if (isStale) {
       addConflict(batch, op, {
         kind: "transition",
-        kept: { userId: getNoticeUserId(batch, latestTransition), values: { to: storedDefect.status } },
+        kept: {
+          userId: getNoticeUserId(batch, latestTransition),
+          values: { to: storedDefect.status },
+        },
       });
       return;
     }

@@ -23,7 +23,9 @@ export function summariseDefects(defects) {
 }
 
 export function getDefectsTarget(defects) {
-  return defects.length === 1 ? { entity: "defect", id: defects[0].id } : { entity: "defectList", id: defects[0].orgId };
+  return defects.length === 1
+    ? { entity: "defect", id: defects[0].id }
+    : { entity: "defectList", id: defects[0].orgId };
 }
 
 /** The member who follows a defect up: its assigner, or else its author. Both must be loaded. */
@@ -35,8 +37,15 @@ export function findResponsibleMember(recordSet, { assignedByUserId, createdByUs
 
 /** Loads the contractor, assigner and author of each of `defects`. */
 export async function loadDefectMembers(recordSet, defects) {
-  await recordSet.load("membership", defects.map(({ contractorMembershipId }) => contractorMembershipId));
-  await recordSet.loadBy("membership", "userId", defects.flatMap(({ assignedByUserId, createdByUserId }) => [assignedByUserId, createdByUserId]));
+  await recordSet.load(
+    "membership",
+    defects.map(({ contractorMembershipId }) => contractorMembershipId),
+  );
+  await recordSet.loadBy(
+    "membership",
+    "userId",
+    defects.flatMap(({ assignedByUserId, createdByUserId }) => [assignedByUserId, createdByUserId]),
+  );
 }
 
 function createDefectBlocks(defect, site, imageUrl, isOnlyDefect) {
@@ -45,7 +54,13 @@ function createDefectBlocks(defect, site, imageUrl, isOnlyDefect) {
     ["Location", defect.locationDescription],
     ["Severity", `${SEVERITY_LABELS[defect.severity]} · ${defect.priority}`],
     ["Due", defect.dueDate && `${formatDueDate(defect)}, 5 pm`],
-    ...(isOnlyDefect ? [["Trade", defect.trade], ["Code reference", defect.codeRef], ["Site access", site.accessNotes]] : []),
+    ...(isOnlyDefect
+      ? [
+          ["Trade", defect.trade],
+          ["Code reference", defect.codeRef],
+          ["Site access", site.accessNotes],
+        ]
+      : []),
   ];
   return [
     { heading: formatDefectTitle(defect) },
@@ -59,7 +74,16 @@ function createDefectBlocks(defect, site, imageUrl, isOnlyDefect) {
 export function createDefectListBlocks(recordSet, defects, imageUrlsByDefectId = new Map()) {
   const blocks = defects
     .slice(0, MAX_EMAILED_DEFECTS)
-    .flatMap((defect) => createDefectBlocks(defect, recordSet.get("site", defect.siteId), imageUrlsByDefectId.get(defect.id), defects.length === 1));
+    .flatMap((defect) =>
+      createDefectBlocks(
+        defect,
+        recordSet.get("site", defect.siteId),
+        imageUrlsByDefectId.get(defect.id),
+        defects.length === 1,
+      ),
+    );
   const omittedCount = defects.length - MAX_EMAILED_DEFECTS;
-  return omittedCount > 0 ? [...blocks, `The app lists ${formatCount(omittedCount, "more defect")}.`] : blocks;
+  return omittedCount > 0
+    ? [...blocks, `The app lists ${formatCount(omittedCount, "more defect")}.`]
+    : blocks;
 }

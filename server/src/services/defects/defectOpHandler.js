@@ -1,4 +1,4 @@
-import { createInitialHistory } from "@stringline/domain/defectRules";
+import { createAssignmentEntry, createInitialHistory } from "@stringline/domain/defectRules";
 import { isContractor, isManager } from "@stringline/domain/permissions";
 import { createDefectSchema } from "@stringline/domain/schemas/defect";
 import { z } from "zod";
@@ -21,16 +21,7 @@ function requireContractor(batch, membershipId) {
 function recordAssignment(batch, op, defect, previousContractorId) {
   const contractor =
     defect.contractorMembershipId && requireContractor(batch, defect.contractorMembershipId);
-  const entry = {
-    ...createHistoryEvent(batch, op),
-    id: `${op.id}:assignment`,
-    type: "assignment",
-    from: defect.status,
-    to: defect.status,
-    comment: null,
-    contractorMembershipId: defect.contractorMembershipId,
-    contractorName: contractor ? contractor.company || contractor.name : null,
-  };
+  const entry = createAssignmentEntry(defect, contractor, createHistoryEvent(batch, op));
   batch.update("defect", defect.id, {
     assignedByUserId: batch.userId,
     unemailedAssignmentAt: contractor && defect.status !== "closed" ? batch.now : null,

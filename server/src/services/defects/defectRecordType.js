@@ -17,7 +17,10 @@ function redactHistory(history, membership) {
 }
 
 async function adaptForContractor(recordSet, defects) {
-  await recordSet.load("site", defects.map(({ siteId }) => siteId));
+  await recordSet.load(
+    "site",
+    defects.map(({ siteId }) => siteId),
+  );
   return defects.map((defect) => ({
     ...defect,
     history: redactHistory(defect.history, recordSet.membership),
@@ -42,11 +45,17 @@ export default {
     },
   async serialize(recordSet, records) {
     const getAttachments = await loadAttachments(recordSet, records);
-    const defects = records.map(({ formerContractorIds, unemailedAssignmentAt, alertedDueDate, ...defect }) => {
-      const { photos, voiceNotes } = getAttachments(defect.id);
-      const evidencePhotoIds = photos.filter(({ ownerRef }) => ownerRef === createEvidenceOwnerRef(defect.id)).map(({ id }) => id);
-      return { ...defect, photos, voiceNotes, evidencePhotoIds };
-    });
-    return recordSet.membership && isContractor(recordSet.membership) ? adaptForContractor(recordSet, defects) : defects;
+    const defects = records.map(
+      ({ formerContractorIds, unemailedAssignmentAt, alertedDueDate, ...defect }) => {
+        const { photos, voiceNotes } = getAttachments(defect.id);
+        const evidencePhotoIds = photos
+          .filter(({ ownerRef }) => ownerRef === createEvidenceOwnerRef(defect.id))
+          .map(({ id }) => id);
+        return { ...defect, photos, voiceNotes, evidencePhotoIds };
+      },
+    );
+    return recordSet.membership && isContractor(recordSet.membership)
+      ? adaptForContractor(recordSet, defects)
+      : defects;
   },
 };

@@ -1,5 +1,11 @@
 import { isDefectOverdue } from "@stringline/domain/defectDates";
-import { DISCIPLINE_LABELS, formatDefectNumber, SEVERITY_LABELS, STATUS_LABELS } from "@stringline/domain/labels";
+import { getContractorName } from "@stringline/domain/defectRules";
+import {
+  DISCIPLINE_LABELS,
+  formatDefectNumber,
+  SEVERITY_LABELS,
+  STATUS_LABELS,
+} from "@stringline/domain/labels";
 import { stringify } from "csv-stringify/sync";
 import writeExcelFile from "write-excel-file/node";
 import { formatInZone } from "../../dates.js";
@@ -20,7 +26,11 @@ function findClosure({ status, history }) {
 
 /** `getValue` takes `{ defect, site, project, contractor, now }`. A date is a calendar date. */
 const COLUMNS = [
-  { header: "Number", width: 10, getValue: ({ defect }) => formatDefectNumber(defect.sequenceNumber) },
+  {
+    header: "Number",
+    width: 10,
+    getValue: ({ defect }) => formatDefectNumber(defect.sequenceNumber),
+  },
   { header: "Title", width: 44, getValue: ({ defect }) => defect.title },
   { header: "Status", width: 16, getValue: ({ defect }) => STATUS_LABELS[defect.status] },
   { header: "Severity", width: 10, getValue: ({ defect }) => SEVERITY_LABELS[defect.severity] },
@@ -29,23 +39,55 @@ const COLUMNS = [
   { header: "Site", width: 18, getValue: ({ site }) => site.name },
   { header: "Address", width: 34, getValue: ({ site }) => site.address },
   { header: "Location", width: 24, getValue: ({ defect }) => defect.locationDescription },
-  { header: "Discipline", width: 12, getValue: ({ defect }) => DISCIPLINE_LABELS[defect.discipline] },
+  {
+    header: "Discipline",
+    width: 12,
+    getValue: ({ defect }) => DISCIPLINE_LABELS[defect.discipline],
+  },
   { header: "Trade", width: 16, getValue: ({ defect }) => defect.trade },
-  { header: "Contractor", width: 24, getValue: ({ contractor }) => contractor?.company || contractor?.name },
+  {
+    header: "Contractor",
+    width: 24,
+    getValue: ({ contractor }) => contractor && getContractorName(contractor),
+  },
   { header: "Code reference", width: 20, getValue: ({ defect }) => defect.codeRef },
   { header: "Due", width: 13, isDate: true, getValue: ({ defect }) => defect.dueDate },
-  { header: "Overdue", width: 10, getValue: ({ defect, site, now }) => (isDefectOverdue(defect, now, site.timeZone) ? "Yes" : "No") },
-  { header: "Raised", width: 13, isDate: true, getValue: ({ defect, site }) => formatSiteDate(defect.createdAt, site) },
+  {
+    header: "Overdue",
+    width: 10,
+    getValue: ({ defect, site, now }) =>
+      isDefectOverdue(defect, now, site.timeZone) ? "Yes" : "No",
+  },
+  {
+    header: "Raised",
+    width: 13,
+    isDate: true,
+    getValue: ({ defect, site }) => formatSiteDate(defect.createdAt, site),
+  },
   { header: "Raised by", width: 20, getValue: ({ defect }) => defect.history[0]?.byName },
-  { header: "Closed", width: 13, isDate: true, getValue: ({ defect, site }) => formatSiteDate(findClosure(defect)?.at, site) },
+  {
+    header: "Closed",
+    width: 13,
+    isDate: true,
+    getValue: ({ defect, site }) => formatSiteDate(findClosure(defect)?.at, site),
+  },
   { header: "Closed by", width: 20, getValue: ({ defect }) => findClosure(defect)?.byName },
   { header: "Description", width: 60, getValue: ({ defect }) => defect.description },
 ];
 
 async function createRows(recordSet, defects, now) {
-  await recordSet.load("site", defects.map(({ siteId }) => siteId));
-  await recordSet.load("project", defects.map(({ projectId }) => projectId));
-  await recordSet.load("membership", defects.map(({ contractorMembershipId }) => contractorMembershipId));
+  await recordSet.load(
+    "site",
+    defects.map(({ siteId }) => siteId),
+  );
+  await recordSet.load(
+    "project",
+    defects.map(({ projectId }) => projectId),
+  );
+  await recordSet.load(
+    "membership",
+    defects.map(({ contractorMembershipId }) => contractorMembershipId),
+  );
   return defects.map((defect) => {
     const source = {
       defect,
@@ -62,8 +104,11 @@ async function createRows(recordSet, defects, now) {
 async function readRows(context, filterValues) {
   const recordSet = new RecordSet(context);
   const rows = [];
-  for (let lastNumber = 0; lastNumber !== undefined; ) {
-    const query = createVisibleQuery(recordSet, "defect").andWhere("record.sequenceNumber > :lastNumber", { lastNumber });
+  for (let lastNumber = 0; lastNumber !== undefined;) {
+    const query = createVisibleQuery(recordSet, "defect").andWhere(
+      "record.sequenceNumber > :lastNumber",
+      { lastNumber },
+    );
     applyFilters(query, defectFilters, filterValues, context);
     const defects = await query.orderBy("record.sequenceNumber").limit(PAGE_SIZE).getMany();
     rows.push(...(await createRows(recordSet, defects, context.clock.now())));
@@ -84,7 +129,9 @@ function writeCsv(rows) {
 
 function createCell(value, columnIndex) {
   if (value === null) return null;
-  return COLUMNS[columnIndex].isDate ? { type: Date, value: new Date(value), format: "d mmm yyyy", align: "left" } : { type: String, value };
+  return COLUMNS[columnIndex].isDate
+    ? { type: Date, value: new Date(value), format: "d mmm yyyy", align: "left" }
+    : { type: String, value };
 }
 
 function writeXlsx(rows) {

@@ -44,7 +44,11 @@ export function notifyMember(batch, membership, { type, title, body, target, ema
 }
 
 export async function deliverPush({ dataSource, pushSender, clock }, { userId, message }) {
-  const sessions = await dataSource.manager.findBy("session", { userId, pushToken: Not(IsNull()), expiresAt: MoreThan(clock.now()) });
+  const sessions = await dataSource.manager.findBy("session", {
+    userId,
+    pushToken: Not(IsNull()),
+    expiresAt: MoreThan(clock.now()),
+  });
   for (const pushToken of new Set(sessions.map((session) => session.pushToken)))
     await pushSender.send(pushToken, message);
 }

@@ -1,0 +1,3 @@
+export function putPushToken(client, token) {
+  return client.put("/me/push-token", { token });
+}

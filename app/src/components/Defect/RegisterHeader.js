@@ -1,0 +1,80 @@
+import { useState } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { useDefectExport } from "../../hooks/useDefectExport";
+import { colours, MIN_TOUCH_SIZE, spacing } from "../../styles/tokens";
+import { NOT_CLOSED } from "../../utils/Defects/selectDefects";
+import IconButton from "../ui/IconButton";
+import Row from "../ui/Row";
+import SearchField from "../ui/SearchField";
+import CountTiles from "./CountTiles";
+
+const MAX_SEARCH_LENGTH = 100;
+const TILES = [
+  {
+    label: "Not closed",
+    countName: "notClosed",
+    colour: "text",
+    status: NOT_CLOSED,
+    overdue: false,
+  },
+  { label: "Overdue", countName: "overdue", colour: "red", status: NOT_CLOSED, overdue: true },
+  {
+    label: "To review",
+    countName: "toReview",
+    colour: "purple",
+    status: "pending_review",
+    overdue: false,
+  },
+];
+
+/** Fills `Header`, a TabHeader or StackHeader, with the counts, search and export of a defect list. */
+export default function RegisterHeader({ Header, subtitle, filters, counts, onChange }) {
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [exportRegister, isExporting] = useDefectExport(filters);
+
+  function handleToggleSearch() {
+    if (isSearchOpen) onChange({ search: "" });
+    setIsSearchOpen(!isSearchOpen);
+  }
+
+  const actions = (
+    <Row style={[styles.actions, !subtitle && styles.tabActions]}>
+      <IconButton
+        icon={isSearchOpen ? "close" : "search"}
+        label={isSearchOpen ? "Close search" : "Search"}
+        onPress={handleToggleSearch}
+      />
+      {isExporting ? (
+        <ActivityIndicator aria-label="Exporting" color={colours.primary} style={styles.spinner} />
+      ) : (
+        <IconButton icon="share-outline" label="Export" onPress={exportRegister} />
+      )}
+    </Row>
+  );
+  const tiles = TILES.map(({ countName, status, overdue, ...tile }) => ({
+    ...tile,
+    count: counts[countName],
+    isSelected: filters.status === status && filters.overdue === overdue,
+    onPress: () => onChange({ status, overdue }),
+  }));
+  return (
+    <Header title="Defects" subtitle={subtitle} actions={actions}>
+      {isSearchOpen && (
+        <SearchField
+          label="Search defects"
+          autoFocus
+          maxLength={MAX_SEARCH_LENGTH}
+          value={filters.search}
+          onChangeText={(search) => onChange({ search })}
+        />
+      )}
+      <CountTiles tiles={tiles} />
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: 0 },
+  tabActions: { marginRight: -spacing.lg },
+  spinner: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,121 @@
+import { useNavigation } from "@react-navigation/native";
+import { listTransitions } from "@stringline/domain/defectRules";
+import { useDialogs } from "../components/Modal/DialogProvider";
+import { showToast } from "../components/ui/toasts";
+import { useGateways } from "../context/GatewayContext";
+import { useWorkspace } from "../context/WorkspaceContext";
+import { useAction } from "./useAction";
+
+/** `prompt` asks for the transition's comment; without it the transition is one tap. */
+const TRANSITIONS = {
+  start: { to: "in_progress", toast: "Work started" },
+  sendForReview: {
+    to: "pending_review",
+    toast: "Sent for review",
+    prompt: {
+      title: "Send for review",
+      label: "What was done",
+      isOptional: true,
+      submitLabel: "Send",
+    },
+  },
+  sendBack: {
+    to: "in_progress",
+    toast: "Sent back",
+    prompt: {
+      title: "Send back",
+      label: "What still needs to be done",
+      requiredMessage: "Say what still needs to be done.",
+      submitLabel: "Send back",
+    },
+  },
+  close: { to: "closed", toast: "Defect closed" },
+  reopen: {
+    to: "open",
+    toast: "Defect reopened",
+    prompt: {
+      title: "Reopen this defect?",
+      message: "It will need a new photo before it can be reviewed again.",
+      label: "Reason",
+      isOptional: true,
+      submitLabel: "Reopen",
+    },
+  },
+};
+
+/** Returns the actions of Defect detail. Each asks what it needs, saves offline first and shows a failure. */
+export function useDefectActions(defect) {
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+  const { haptics } = useGateways();
+  const { confirm, promptText } = useDialogs();
+  const saveOp = (entity, payload) =>
+    workspace.saveEdits([{ entity, recordId: defect.id, payload }]);
+
+  /** Takes a key of TRANSITIONS. */
+  const [applyTransition] = useAction(async (name) => {
+    const { to, toast, prompt } = TRANSITIONS[name];
+    const comment = prompt ? await promptText({ ...prompt, multiline: true }) : "";
+    if (comment === null) return;
+    await saveOp("defectTransition", {
+      from: defect.status,
+      to,
+      comment: comment || null,
+      previousTransitionId: listTransitions(defect).at(-1)?.id ?? null,
+    });
+    haptics.playSuccess();
+    showToast(toast);
+  });
+
+  const [addComment] = useAction(async () => {
+    const comment = await promptText({
+      title: "Add a comment",
+      label: "Comment",
+      requiredMessage: "Write a comment.",
+      submitLabel: "Add comment",
+      multiline: true,
+    });
+    if (comment) await saveOp("defectComment", { comment });
+  });
+
+  const [disputeAssignment] = useAction(async () => {
+    const reason = await promptText({
+      title: "Not my work",
+      message:
+        "This tells the person who assigned it. It stays on your list until they reassign it.",
+      label: "Whose work is it?",
+      isOptional: true,
+      submitLabel: "Send",
+    });
+    if (reason === null) return;
+    await saveOp("defectComment", { comment: `Not my work. ${reason}`.trim() });
+    showToast("Message sent");
+  });
+
+  const [takeOver] = useAction(async () => {
+    const message =
+      "It becomes your organisation's own work, so you can add the evidence and close it. The history keeps who was assigned.";
+    if (!(await confirm({ title: "Take this defect over?", message, confirmLabel: "Take over" })))
+      return;
+    await workspace.updateRecord("defect", defect.id, { contractorMembershipId: null });
+    showToast("Defect taken over");
+  });
+
+  const [deleteDefect] = useAction(async () => {
+    const message = "Its photos and history go with it. This can't be undone.";
+    if (
+      !(await confirm({
+        title: "Delete this defect?",
+        message,
+        confirmLabel: "Delete defect",
+        isDestructive: true,
+      }))
+    )
+      return;
+    await workspace.deleteRecord("defect", defect.id);
+    navigation.goBack();
+    showToast("Defect deleted");
+  });
+
+  return { applyTransition, addComment, disputeAssignment, takeOver, deleteDefect };
+}

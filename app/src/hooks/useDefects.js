@@ -1,0 +1,48 @@
+import { indexBy } from "@stringline/domain/collections";
+import { useMemo } from "react";
+import { useGateways } from "../context/GatewayContext";
+import {
+  ALL_STATUSES,
+  DEFECT_COMPARATORS,
+  selectDefects,
+  toDefectQuery,
+} from "../utils/Defects/selectDefects";
+import { useOlderRecords, useRecords } from "./useRecords";
+import { useIsOnline } from "./useSyncStatus";
+
+/**
+ * Returns `{ matches, counts, totalCount, isLoading, error, loadMore }` for `filters`, in the order
+ * `sortKey`. Defects closed before the first pull's window are paged in from the server.
+ */
+export function useDefects(filters, sortKey) {
+  const { clock } = useGateways();
+  const isOnline = useIsOnline();
+  const { records: defects, isLoading, error } = useRecords("defect");
+  const { records: sites } = useRecords("site");
+  const { records: memberships } = useRecords("membership");
+  const includesClosed = !filters.overdue && [ALL_STATUSES, "closed"].includes(filters.status);
+  const olderPages = useOlderRecords("defect", toDefectQuery({ ...filters, status: "closed" }), {
+    enabled: includesClosed && isOnline,
+  });
+
+  const sortedDefects = useMemo(
+    () => [...defects].sort(DEFECT_COMPARATORS[sortKey]),
+    [defects, sortKey],
+  );
+  const lookups = useMemo(
+    () => ({ sitesById: indexBy(sites), membershipsById: indexBy(memberships) }),
+    [sites, memberships],
+  );
+  const { matches, counts } = selectDefects(sortedDefects, filters, {
+    ...lookups,
+    now: clock.now(),
+  });
+  return {
+    matches,
+    counts,
+    totalCount: defects.length,
+    isLoading: isLoading || (matches.length === 0 && olderPages.isLoading),
+    error: error ?? (includesClosed ? olderPages.error : null),
+    loadMore: includesClosed ? olderPages.loadMore : undefined,
+  };
+}
