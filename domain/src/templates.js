@@ -26,3 +26,8 @@ export function hasTemplateContent(payload) {
 export function countTemplateItems({ sections }) {
   return sections.reduce((itemCount, section) => itemCount + section.items.length, 0);
 }
+
+export function summariseTemplateVersion(template) {
+  const { version, name, savedAt = null, savedByUserId = null } = template;
+  return { version, name, savedAt, savedByUserId, itemCount: countTemplateItems(template) };
+}

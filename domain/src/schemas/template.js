@@ -24,6 +24,10 @@ export function createTemplateItemSchema(z) {
         /** Heading of this reading's column in a schedule of test results. */
         label: shortText.optional(),
       })
+      .refine(({ min, max }) => (min ?? -Infinity) <= (max ?? Infinity), {
+        path: ["max"],
+        error: "The maximum can't be below the minimum.",
+      })
       .nullish(),
     suggestedDefect: z.object({ title: shortText, trade: shortText }).nullish(),
   });
@@ -72,13 +76,18 @@ export function createTemplateSchema(z) {
         (sections) => listItemIds(sections).length <= MAX_TEMPLATE_ITEMS,
         `A checklist can have up to ${formatInteger(MAX_TEMPLATE_ITEMS)} items.`,
       )
+      .refine((sections) => areUnique(listItemIds(sections)), "Two items have the same id.")
       .refine(
-        (sections) => new Set(listItemIds(sections)).size === listItemIds(sections).length,
-        "Two items have the same id.",
+        (sections) => areUnique(sections.flatMap(({ id }) => id ?? [])),
+        "Two sections have the same id.",
       ),
   });
 }
 
 function listItemIds(sections) {
   return sections.flatMap((section) => section.items.map((item) => item.id));
+}
+
+function areUnique(values) {
+  return new Set(values).size === values.length;
 }

@@ -1,11 +1,36 @@
+import { MAX_SPREADSHEET_BYTES } from "@stringline/domain/limits";
+import { hasPermission } from "@stringline/domain/permissions";
 import { createTemplateSchema } from "@stringline/domain/schemas/template";
 import { z } from "zod";
+import { assertAllowed } from "../errors.js";
 import { createListSchema } from "../http/resourceRoutes.js";
-import { listTemplates, readTemplate } from "../services/templates/readTemplates.js";
+import { SPREADSHEET_FORMATS } from "../services/spreadsheets/writeSpreadsheet.js";
+import { applySingleOp } from "../services/sync/applyOps.js";
+import { exportTemplate } from "../services/templates/exportTemplate.js";
+import { importChecklist } from "../services/templates/import/importChecklist.js";
+import {
+  listTemplates,
+  listTemplateVersions,
+  readTemplate,
+} from "../services/templates/readTemplates.js";
+import { fieldSchemas } from "../validation.js";
 
-const templateSchema = createTemplateSchema(z)
-  .extend({ id: z.uuid(), orgId: z.uuid().nullable(), version: z.int(), builtIn: z.boolean() })
+const { id, instant, positiveInteger } = fieldSchemas;
+const payloadSchema = createTemplateSchema(z);
+const versionShape = { version: z.int(), savedAt: instant.nullish(), savedByUserId: id.nullish() };
+const templateSchema = payloadSchema
+  .extend({ id, orgId: id.nullable(), builtIn: z.boolean(), ...versionShape })
   .meta({ id: "Template" });
+const versionQuerySchema = z.object({ version: z.coerce.number().int().min(1).optional() });
+
+function readRequestedVersion({ context, params, query }) {
+  return readTemplate(context, { templateId: params.id, templateVersion: query.version });
+}
+
+async function saveTemplate(context, templateId, { baseVersion, ...payload }) {
+  await applySingleOp(context, { entity: "template", recordId: templateId, payload, baseVersion });
+  return readTemplate(context, { templateId });
+}
 
 export default [
   {
@@ -16,12 +41,70 @@ export default [
     handle: async ({ context }) => ({ items: await listTemplates(context), nextCursor: null }),
   },
   {
+    method: "post",
+    path: "/templates",
+    summary: "Create a template at version 1",
+    status: 201,
+    body: payloadSchema.extend({ id }),
+    response: templateSchema,
+    handle: ({ context, body: { id: templateId, ...payload } }) =>
+      saveTemplate(context, templateId, payload),
+  },
+  {
     method: "get",
     path: "/templates/{id}",
     summary: "Read one version of a template; by default the latest",
-    query: z.object({ version: z.coerce.number().int().min(1).optional() }),
+    query: versionQuerySchema,
     response: templateSchema,
-    handle: ({ context, params, query }) =>
-      readTemplate(context, { templateId: params.id, templateVersion: query.version }),
+    handle: readRequestedVersion,
+  },
+  {
+    method: "patch",
+    path: "/templates/{id}",
+    summary: "Save the next version of a template, or archive it",
+    body: payloadSchema.partial().extend({ baseVersion: positiveInteger.optional() }),
+    response: templateSchema,
+    async handle({ context, params, body }) {
+      await readTemplate(context, { templateId: params.id });
+      return saveTemplate(context, params.id, body);
+    },
+  },
+  {
+    method: "get",
+    path: "/templates/{id}/versions",
+    summary: "List the versions of a template, the latest first",
+    response: createListSchema(z.object({ ...versionShape, name: z.string(), itemCount: z.int() })),
+    handle: async ({ context, params }) => ({
+      items: await listTemplateVersions(context, params.id),
+      nextCursor: null,
+    }),
+  },
+  {
+    method: "get",
+    path: "/templates/{id}/export",
+    summary: "Download a template in the form that the import reads",
+    query: versionQuerySchema.extend({ format: z.enum(SPREADSHEET_FORMATS) }),
+    contentType: "application/octet-stream",
+    async handle(call) {
+      const { format } = call.query;
+      const template = await readRequestedVersion(call);
+      const content = await exportTemplate(template, format);
+      call.response.attachment(`${template.name.replace(/[/\\]/g, "-")}.${format}`).send(content);
+    },
+  },
+  {
+    method: "post",
+    path: "/templates/import",
+    summary: "Read a checklist from a CSV or XLSX file, without saving it",
+    maxFileBytes: MAX_SPREADSHEET_BYTES,
+    body: z.object({}),
+    response: z.object({
+      sections: payloadSchema.shape.sections,
+      warnings: z.array(z.object({ row: z.int().nullable(), message: z.string() })),
+    }),
+    handle({ context, file }) {
+      assertAllowed(hasPermission(context.membership, "editTemplates"), "import templates");
+      return importChecklist(file.path);
+    },
   },
 ];

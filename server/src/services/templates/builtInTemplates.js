@@ -27,6 +27,11 @@ export function findBuiltInTemplate(id, version) {
   return version ? versions?.find((template) => template.version === version) : versions?.at(-1);
 }
 
+/** Returns undefined if `id` is not a built-in template. */
+export function listBuiltInVersions(id) {
+  return versionsById.get(id);
+}
+
 export function listBuiltInTemplates() {
   return [...versionsById.values()].map((versions) => versions.at(-1));
 }

@@ -1,6 +1,7 @@
+import { summariseTemplateVersion } from "@stringline/domain/templates";
 import { createVisibleQuery, omitBookkeeping, serializeRecords } from "../records/readRecords.js";
 import { RecordSet } from "../records/RecordSet.js";
-import { listBuiltInTemplates } from "./builtInTemplates.js";
+import { listBuiltInTemplates, listBuiltInVersions } from "./builtInTemplates.js";
 import { loadTemplates, requireTemplate } from "./templateLookup.js";
 
 export async function listTemplates(context) {
@@ -18,4 +19,31 @@ export async function readTemplate(context, reference) {
   const recordSet = new RecordSet(context);
   await loadTemplates(recordSet, [reference]);
   return { builtIn: false, ...omitBookkeeping(requireTemplate(recordSet, reference)) };
+}
+
+function listSupersededSummaries(context, templateId) {
+  return new RecordSet(context)
+    .createQuery("templateVersion")
+    .select("record.version", "version")
+    .addSelect("record.name", "name")
+    .addSelect("record.savedAt", "savedAt")
+    .addSelect("record.savedByUserId", "savedByUserId")
+    .addSelect(
+      "jsonb_array_length(jsonb_path_query_array(record.sections, '$[*].items[*].id'))",
+      "itemCount",
+    )
+    .andWhere("record.templateId = :templateId", { templateId })
+    .orderBy("record.version", "DESC")
+    .getRawMany();
+}
+
+/** Returns a summary of each version, the latest first. */
+export async function listTemplateVersions(context, templateId) {
+  const builtInVersions = listBuiltInVersions(templateId);
+  if (builtInVersions) return builtInVersions.map(summariseTemplateVersion).reverse();
+  const current = await readTemplate(context, { templateId });
+  return [
+    summariseTemplateVersion(current),
+    ...(await listSupersededSummaries(context, templateId)),
+  ];
 }
