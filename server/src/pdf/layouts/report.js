@@ -1,0 +1,28 @@
+import { formatReportNumber } from "@stringline/domain/labels";
+import { createBrandedDocument } from "../brandedDocument.js";
+import { layOutCertificate } from "../reports/certificate.js";
+import { layOutComplianceReport } from "../reports/complianceReport.js";
+import { layOutOpenDefects, layOutResolvedDefects } from "../reports/defectReports.js";
+import { formatLongDate, formatScope } from "../reports/formats.js";
+import { layOutInspectionReport } from "../reports/inspectionReport.js";
+
+/** Each takes `{ content, signOff, blockers, images }` and returns `{ title, content, hasTitle? }`. */
+const LAYOUTS = { inspection: layOutInspectionReport, open_defects: layOutOpenDefects, resolved_defects: layOutResolvedDefects, certificate: layOutCertificate, compliance: layOutComplianceReport };
+
+export default function createReportDefinition(data, images) {
+  const { content, signOff } = data;
+  const number = formatReportNumber(content.sequenceNumber);
+  const createdAt = signOff.issuedAt ?? content.capturedAt;
+  const date = formatLongDate(createdAt, content.timeZone);
+  return createBrandedDocument({
+    branding: content.branding,
+    images,
+    subtitle: formatScope(content),
+    reference: `Report ${number}`,
+    dateLine: signOff.issuedAt ? `Issued ${date}` : `DRAFT · ${date}`,
+    pageLabel: number,
+    isDraft: !signOff.issuedAt,
+    createdAt,
+    ...LAYOUTS[content.type]({ ...data, images }),
+  });
+}

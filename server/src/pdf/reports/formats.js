@@ -1,0 +1,72 @@
+import { formatDefectNumber, formatReportNumber, STATUS_LABELS } from "@stringline/domain/labels";
+import { differenceInCalendarDays, parseISO } from "date-fns";
+import { formatDateTime, formatInZone, formatZone } from "../../dates.js";
+
+export const EMPTY_CELL = "–";
+
+export const formatDate = (instant, timeZone) => formatInZone(instant, timeZone, "d MMM yyyy");
+export const formatLongDate = (instant, timeZone) => formatInZone(instant, timeZone, "d MMMM yyyy");
+export const formatLocalTime = (instant, timeZone) => formatInZone(instant, timeZone, "d MMM yyyy, h:mm aaa");
+
+export function countCalendarDays(fromInstant, toInstant, timeZone) {
+  const [from, to] = [fromInstant, toInstant].map((instant) => parseISO(formatInZone(instant, timeZone, "yyyy-MM-dd")));
+  return Math.max(0, differenceInCalendarDays(to, from));
+}
+
+/** "12 Jan 2027, 9:17–10:20 am AEDT" */
+export function formatPeriod(startedAt, completedAt, timeZone) {
+  if (!completedAt) return `Started ${formatDateTime(startedAt, timeZone)}`;
+  const [start, end] = [startedAt, completedAt].map((instant) => formatInZone(instant, timeZone, "h:mm aaa"));
+  const date = formatDate(startedAt, timeZone);
+  if (date !== formatDate(completedAt, timeZone)) return `${formatLocalTime(startedAt, timeZone)} to ${formatDateTime(completedAt, timeZone)}`;
+  if (start === end) return formatDateTime(completedAt, timeZone);
+  return `${date}, ${start.slice(-2) === end.slice(-2) ? start.slice(0, -3) : start}–${end} ${formatZone(completedAt, timeZone)}`;
+}
+
+export function formatSite({ name, address }) {
+  return address.startsWith(name) ? address : `${name}, ${address}`;
+}
+
+export function formatScope({ site, project }) {
+  return site ? formatSite(site) : project.name;
+}
+
+export function formatInspectionName({ template, isReinspection }) {
+  return isReinspection ? `${template.name} re-inspection` : template.name;
+}
+
+export function formatLicences({ inspector, declaration }) {
+  const licences = inspector.licences.map(({ state, number }) => [state, number].filter(Boolean).join(" "));
+  return declaration?.licenceNumber || licences.join(", ");
+}
+
+/** "D-0142, closed", one line per defect of a checklist entry. */
+export function formatEntryDefects({ defects }) {
+  return defects.map(({ sequenceNumber, status }) => `${formatDefectNumber(sequenceNumber)}, ${STATUS_LABELS[status].toLowerCase()}`).join("\n") || EMPTY_CELL;
+}
+
+export function formatEntryText({ text, instanceName }) {
+  return instanceName ? `${instanceName}: ${text}` : text;
+}
+
+export function listEntries(inspection) {
+  return inspection.sections.flatMap(({ entries }) => entries);
+}
+
+/** The `[label, value]` pairs that open every report. */
+export function listProjectDetails({ project }) {
+  if (project.holdsSelfChecks) return [];
+  return [
+    ["Project", project.reference ? `${project.name} (${project.reference})` : project.name],
+    ["Client", project.client],
+    ["Approval", project.approvalNumbers.join(", ")],
+  ];
+}
+
+/** The `[label, value]` pairs that cite other documents. */
+export function listReferenceDetails({ statutoryReference, supersededSequenceNumber }) {
+  return [
+    ["Statutory certificate (issued separately)", statutoryReference],
+    ["Supersedes", supersededSequenceNumber && `Report ${formatReportNumber(supersededSequenceNumber)}`],
+  ];
+}

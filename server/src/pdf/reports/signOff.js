@@ -1,0 +1,60 @@
+import { CONTACT_ROLE_LABELS, STATUTORY_DISCLAIMER } from "@stringline/domain/reportRules";
+import { formatDateTime } from "../../dates.js";
+import { chunkItems, createHeading, createRule, keepTogether } from "../blocks.js";
+import { fitImage } from "../pictures.js";
+import { COLOURS, CONTENT_WIDTH, TEXT } from "../theme.js";
+
+const QR_COLUMN_WIDTH = 76;
+const GAP = 14;
+const BLOCK_WIDTH = (CONTENT_WIDTH - QR_COLUMN_WIDTH - 2 * GAP) / 2;
+const SIGNATURE_HEIGHT = 30;
+
+function createMark(image, text) {
+  if (!image) return { text, ...TEXT.value, margin: [0, SIGNATURE_HEIGHT - 13.3, 0, 3] };
+  const { width, height } = fitImage(image, BLOCK_WIDTH, SIGNATURE_HEIGHT);
+  return { image: image.path, width, height, margin: [0, SIGNATURE_HEIGHT - height, 0, 3] };
+}
+
+/** A ruled line with `image`, or else `markText`, above it and the person below it. */
+export function createSignatureBlock({ image, markText = " ", name, role, detail }) {
+  return {
+    width: BLOCK_WIDTH,
+    stack: [createMark(image, markText), createRule(BLOCK_WIDTH), { text: [{ text: name, bold: true }, role ? `, ${role}` : ""], margin: [0, 5, 0, 0] }, { text: detail, ...TEXT.caption }],
+  };
+}
+
+function listBlocks({ content, signOff, images }) {
+  const { requiredSigners, signatures, approval } = signOff;
+  const unsigned = requiredSigners.filter((signer) => !signatures.some(({ userId }) => userId === signer.userId));
+  return [
+    ...signatures.map(({ name, role, imageUrl, at }) => ({
+      image: images.get(imageUrl),
+      markText: "Signed electronically",
+      name,
+      role: CONTACT_ROLE_LABELS[role]?.toLowerCase() ?? role,
+      detail: `Signed ${formatDateTime(at, content.timeZone)}`,
+    })),
+    ...unsigned.map(({ name, role }) => ({ name, role, detail: "Not signed yet" })),
+    approval ? { markText: "Report approved for issue by", name: approval.name, role: approval.role, detail: formatDateTime(approval.at, content.timeZone) } : { name: "Approver", detail: "Not approved yet" },
+  ].map(createSignatureBlock);
+}
+
+function createQrColumn(verificationUrl) {
+  return {
+    width: QR_COLUMN_WIDTH,
+    alignment: "center",
+    stack: [{ qr: verificationUrl, fit: 70, eccLevel: "L", foreground: COLOURS.text }, { text: "Verify this report", ...TEXT.label, fontSize: 7.5, link: verificationUrl, margin: [0, 3, 0, 0] }],
+  };
+}
+
+/** The signatures, the approval, the QR code and the statement that the report is not statutory. */
+export function createSignOff(report) {
+  const { content, signOff } = report;
+  const rows = chunkItems(listBlocks(report), 2).map((blocks, index) => ({
+    columns: [blocks[0], blocks[1] ?? { width: BLOCK_WIDTH, text: "" }, ...(index === 0 && signOff.verificationUrl ? [createQrColumn(signOff.verificationUrl)] : [])],
+    columnGap: GAP,
+    margin: [0, 0, 0, 8],
+  }));
+  const declarations = [...new Set(signOff.signatures.filter(({ userId }) => userId).map(({ declaration }) => `Declared on signing: “${declaration}”`))];
+  return keepTogether(createHeading("Sign-off", content.branding), ...rows, { text: STATUTORY_DISCLAIMER, ...TEXT.caption }, { text: declarations.join("\n"), ...TEXT.label, fontSize: 7, margin: [0, 3, 0, 0] });
+}

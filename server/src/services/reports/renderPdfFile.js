@@ -1,0 +1,33 @@
+import { rm } from "node:fs/promises";
+import { pickProperties } from "@stringline/domain/collections";
+import { createMediaUrl, getMediaId } from "@stringline/domain/ownerRef";
+import { runRenderProcess } from "../../pdf/runRenderProcess.js";
+import { RecordSet } from "../records/RecordSet.js";
+
+export function getBranding(organisation) {
+  return pickProperties(organisation, ["name", "abn", "colour", "footer", "logoUrl"]);
+}
+
+/**
+ * Renders pdf/layouts/<layout>.js in a child process, and returns a temporary file of the media
+ * store, `{ path, sha256, sizeBytes }`. The layout receives `data`, and an image for each of
+ * `imageUrls` whose file has arrived and for each key of `extraImagePaths`.
+ */
+export async function renderPdfFile(context, { layout, data, imageUrls, extraImagePaths = {} }) {
+  const { mediaStore } = context;
+  const mediaRows = await new RecordSet(context).load("media", imageUrls.filter(Boolean).map(getMediaId));
+  const imageSources = [
+    ...mediaRows.filter(({ sha256 }) => sha256).map((media) => ({ key: createMediaUrl(media.id), kind: media.kind, path: mediaStore.getPath(media) })),
+    ...Object.entries(extraImagePaths).map(([key, path]) => ({ key, kind: "printReady", path })),
+  ];
+  let file;
+  try {
+    await runRenderProcess({ layout, data, imageSources }, async (pdfStream) => {
+      file = await mediaStore.writeTemporaryFile(pdfStream);
+    });
+    return file;
+  } catch (error) {
+    if (file) await rm(file.path, { force: true });
+    throw error;
+  }
+}
