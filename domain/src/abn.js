@@ -4,7 +4,10 @@ const CHECKSUM_MODULUS = 89;
 /** Checks the length and checksum of an ABN without spaces. It does not prove registration. */
 export function isValidAbn(digits) {
   if (!/^[1-9]\d{10}$/.test(digits)) return false;
-  const sum = DIGIT_WEIGHTS.reduce((total, weight, index) => total + weight * (Number(digits[index]) - (index === 0 ? 1 : 0)), 0);
+  const sum = DIGIT_WEIGHTS.reduce(
+    (total, weight, index) => total + weight * (Number(digits[index]) - (index === 0 ? 1 : 0)),
+    0,
+  );
   return sum % CHECKSUM_MODULUS === 0;
 }
 

@@ -10,8 +10,12 @@ export function getCertificateBlocker({ inspection, defects, reinspections }) {
   if (failureCount > 0) return { reason: "failure_unresolved", count: failureCount };
   if (isAllNotApplicable(inspection)) return { reason: "all_not_applicable" };
   const hasFailure = listCurrentResults(inspection).some(({ result }) => result === "fail");
-  const isCleared = reinspections.some(({ status, outcome }) => status === "completed" && outcome === "satisfactory");
-  return inspection.outcome === "not_satisfactory" && !hasFailure && !isCleared ? { reason: "not_satisfactory" } : null;
+  const isCleared = reinspections.some(
+    ({ status, outcome }) => status === "completed" && outcome === "satisfactory",
+  );
+  return inspection.outcome === "not_satisfactory" && !hasFailure && !isCleared
+    ? { reason: "not_satisfactory" }
+    : null;
 }
 
 /** Applies to every defect at a certificate's sites, whichever inspection raised it. */

@@ -12,7 +12,10 @@ export function createOrganisationSchema(z) {
     logoUrl: mediaUrl.nullable(),
     abn: shortText
       .overwrite((value) => value.replace(/\s/g, ""))
-      .refine((digits) => digits === "" || isValidAbn(digits), "That isn’t a valid ABN. Check all 11 digits.")
+      .refine(
+        (digits) => digits === "" || isValidAbn(digits),
+        "That isn’t a valid ABN. Check all 11 digits.",
+      )
       .nullable(),
   });
 }

@@ -14,7 +14,11 @@ function createScopeSchema(z) {
       /** Narrows a defect report. */
       discipline: z.enum(DISCIPLINES).optional(),
     })
-    .refine(({ inspectionId, siteId, projectId }) => [inspectionId, siteId, projectId].filter(Boolean).length === 1, "Choose one inspection, site or project.");
+    .refine(
+      ({ inspectionId, siteId, projectId }) =>
+        [inspectionId, siteId, projectId].filter(Boolean).length === 1,
+      "Choose one inspection, site or project.",
+    );
 }
 
 export function createReportSchema(z) {

@@ -1,13 +1,29 @@
 import { REPORT_STATES, REPORT_TYPES, RESULTS } from "@stringline/domain/enums";
 import { formatReportNumber } from "@stringline/domain/labels";
-import { createRejectionSchema, createReportSchema, createReviewSchema, createSignatureSchema } from "@stringline/domain/schemas/report";
+import {
+  createRejectionSchema,
+  createReportSchema,
+  createReviewSchema,
+  createSignatureSchema,
+} from "@stringline/domain/schemas/report";
 import { z } from "zod";
 import { createRecordSchema, createResourceRoutes } from "../http/resourceRoutes.js";
 import { sendPdf } from "../http/sendPdf.js";
-import { createReport, deleteDraft, readReadiness, submitReport, updateDraft } from "../services/reports/reportDrafts.js";
+import {
+  createReport,
+  deleteDraft,
+  readReadiness,
+  submitReport,
+  updateDraft,
+} from "../services/reports/reportDrafts.js";
 import { requestIssue } from "../services/reports/reportIssue.js";
 import { renderPreview } from "../services/reports/reportPdf.js";
-import { approveReport, rejectReport, reviseReport, signReport } from "../services/reports/reportReview.js";
+import {
+  approveReport,
+  rejectReport,
+  reviseReport,
+  signReport,
+} from "../services/reports/reportReview.js";
 import { fieldSchemas } from "../validation.js";
 
 const { id, instant } = fieldSchemas;
@@ -40,7 +56,18 @@ const reportSchema = createRecordSchema("Report", payloadSchema, {
   state: z.enum(REPORT_STATES),
   submittedAt: instant.nullable(),
   snapshotSha256: text.nullable(),
-  signatures: z.array(z.object({ userId: id.nullable(), collectedByUserId: id, name: text, role: text, imageUrl: text, at: instant, declaration: text, snapshotSha256: text })),
+  signatures: z.array(
+    z.object({
+      userId: id.nullable(),
+      collectedByUserId: id,
+      name: text,
+      role: text,
+      imageUrl: text,
+      at: instant,
+      declaration: text,
+      snapshotSha256: text,
+    }),
+  ),
   approverId: id.nullable(),
   approval: z.object({ name: text, role: text, at: instant, snapshotSha256: text }).nullable(),
   rejection: z.object({ name: text, comment: text, at: instant }).nullable(),
@@ -52,10 +79,24 @@ const reportSchema = createRecordSchema("Report", payloadSchema, {
   supersededByReportId: id.nullable(),
 });
 
-const issueListSchema = z.array(z.object({ reason: text, label: text.optional(), count: z.int().optional(), target: z.object({ entity: text, id }).optional() }));
+const issueListSchema = z.array(
+  z.object({
+    reason: text,
+    label: text.optional(),
+    count: z.int().optional(),
+    target: z.object({ entity: text, id }).optional(),
+  }),
+);
 
 function createStepRoute(step, summary, applyStep, body) {
-  return { method: "post", path: `/reports/{id}/${step}`, summary, body, response: reportSchema, handle: (request) => applyStep(request.context, request.params.id, request.body) };
+  return {
+    method: "post",
+    path: `/reports/{id}/${step}`,
+    summary,
+    body,
+    response: reportSchema,
+    handle: (request) => applyStep(request.context, request.params.id, request.body),
+  };
 }
 
 export default [
@@ -63,7 +104,13 @@ export default [
     entity: "report",
     path: "/reports",
     recordSchema: reportSchema,
-    filterShape: { type: z.enum(REPORT_TYPES), state: z.enum(REPORT_STATES), projectId: id, siteId: id, inspectionId: id },
+    filterShape: {
+      type: z.enum(REPORT_TYPES),
+      state: z.enum(REPORT_STATES),
+      projectId: id,
+      siteId: id,
+      inspectionId: id,
+    },
     actions: ["list", "read"],
   }),
   {
@@ -83,7 +130,12 @@ export default [
     response: reportSchema,
     handle: ({ context, params, body }) => updateDraft(context, params.id, body),
   },
-  { method: "delete", path: "/reports/{id}", summary: "Delete a draft or rejected report", handle: ({ context, params }) => deleteDraft(context, params.id) },
+  {
+    method: "delete",
+    path: "/reports/{id}",
+    summary: "Delete a draft or rejected report",
+    handle: ({ context, params }) => deleteDraft(context, params.id),
+  },
   {
     method: "get",
     path: "/reports/{id}/readiness",
@@ -102,9 +154,22 @@ export default [
     },
   },
   createStepRoute("submit", "Freeze a draft's content and send it for signing", submitReport),
-  createStepRoute("signatures", "Sign a report, or add a contact's signature", signReport, createSignatureSchema(z)),
+  createStepRoute(
+    "signatures",
+    "Sign a report, or add a contact's signature",
+    signReport,
+    createSignatureSchema(z),
+  ),
   createStepRoute("approve", "Approve a signed report", approveReport, createReviewSchema(z)),
   createStepRoute("reject", "Reject a report", rejectReport, createRejectionSchema(z)),
-  createStepRoute("revise", "Return a report to draft, clearing its signatures and approval", reviseReport),
-  createStepRoute("issue", "Issue an approved report; the state becomes issued once its PDF is stored", requestIssue),
+  createStepRoute(
+    "revise",
+    "Return a report to draft, clearing its signatures and approval",
+    reviseReport,
+  ),
+  createStepRoute(
+    "issue",
+    "Issue an approved report; the state becomes issued once its PDF is stored",
+    requestIssue,
+  ),
 ];

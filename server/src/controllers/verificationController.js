@@ -5,12 +5,17 @@ import { formatDateTime } from "../dates.js";
 import { sendPublicPage } from "../http/publicPage.js";
 import { findVerification } from "../services/reports/reportIssue.js";
 
-function sendVerification(response, { sequenceNumber, issuerName, issuedAt, timeZone, pdfSha256, isSuperseded }) {
+function sendVerification(
+  response,
+  { sequenceNumber, issuerName, issuedAt, timeZone, pdfSha256, isSuperseded },
+) {
   const number = formatReportNumber(sequenceNumber);
   sendPublicPage(
     response,
     isSuperseded ? `Report ${number} has been superseded` : `Report ${number} is current`,
-    html`<p>${isSuperseded ? "A corrected report replaces it. Ask the issuer for the current one." : "It has not been superseded."}</p>
+    html`<p>
+        ${isSuperseded ? "A corrected report replaces it. Ask the issuer for the current one." : "It has not been superseded."}
+      </p>
       <dl>
         <dt>Issued by</dt>
         <dd>${issuerName}</dd>
@@ -34,7 +39,12 @@ export default [
     async handle({ context, params, response }) {
       const verification = await findVerification(context, params.token);
       if (verification) sendVerification(response, verification);
-      else sendPublicPage(response.status(404), "Report not found", html`<p>No issued report has this address. Scan the code again, or ask the issuer.</p>`);
+      else
+        sendPublicPage(
+          response.status(404),
+          "Report not found",
+          html`<p>No issued report has this address. Scan the code again, or ask the issuer.</p>`,
+        );
     },
   },
 ];

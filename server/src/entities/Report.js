@@ -39,7 +39,12 @@ export default defineRecordEntity({
     supersededReportId: nullable(column.uuid),
     supersededByReportId: nullable(column.uuid),
   },
-  references: { projectId: "project", siteId: "site", inspectionId: "inspection", supersededReportId: "report" },
+  references: {
+    projectId: "project",
+    siteId: "site",
+    inspectionId: "inspection",
+    supersededReportId: "report",
+  },
   indices: [
     { columns: ["orgId", "sequenceNumber"], unique: true },
     { columns: ["orgId", "createdAt", "id"] },

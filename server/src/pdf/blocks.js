@@ -8,11 +8,15 @@ const TILE_HEIGHT = 52;
 const CELL_PADDING_Y = 5;
 
 export function chunkItems(items, size) {
-  return Array.from({ length: Math.ceil(items.length / size) }, (value, index) => items.slice(index * size, (index + 1) * size));
+  return Array.from({ length: Math.ceil(items.length / size) }, (value, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
 }
 
 export function createRule(width, colour = COLOURS.rule, lineWidth = 0.6) {
-  return { canvas: [{ type: "line", x1: 0, y1: 0, x2: width, y2: 0, lineColor: colour, lineWidth }] };
+  return {
+    canvas: [{ type: "line", x1: 0, y1: 0, x2: width, y2: 0, lineColor: colour, lineWidth }],
+  };
 }
 
 /** Keeps `nodes` on one page, unless together they are taller than a page. */
@@ -23,14 +27,24 @@ export function keepTogether(...nodes) {
 /** Pass the result to keepTogether or createTable, so that it is never the last thing on a page. */
 export function createHeading(text, branding) {
   return {
-    stack: [{ text, ...TEXT.heading, color: darkenForText(branding.colour), margin: [0, 0, 0, 3] }, createRule(CONTENT_WIDTH, branding.colour, 1.3)],
+    stack: [
+      { text, ...TEXT.heading, color: darkenForText(branding.colour), margin: [0, 0, 0, 3] },
+      createRule(CONTENT_WIDTH, branding.colour, 1.3),
+    ],
     margin: [0, 16, 0, 8],
   };
 }
 
 /** `details` are `[label, value]` pairs; one without a value is left out. */
 export function createDetailGrid(details, columnCount = 3) {
-  const cells = details.filter(([, value]) => value).map(([label, value]) => ({ stack: [{ text: label, ...TEXT.label }, { text: value, ...TEXT.value, margin: [0, 1, 0, 0] }] }));
+  const cells = details
+    .filter(([, value]) => value)
+    .map(([label, value]) => ({
+      stack: [
+        { text: label, ...TEXT.label },
+        { text: value, ...TEXT.value, margin: [0, 1, 0, 0] },
+      ],
+    }));
   return chunkItems(cells, columnCount).map((row) => ({
     columns: Array.from({ length: columnCount }, (value, index) => row[index] ?? { text: "" }),
     columnGap: 12,
@@ -45,8 +59,26 @@ export function createCountTiles(tiles) {
   const createTile = ({ count, label, tone }) => ({
     color: tone.text,
     stack: [
-      { canvas: [{ type: "rect", x: 0, y: 0, w: width, h: TILE_HEIGHT, r: CORNER_RADIUS, color: tone.tint }] },
-      { text: formatInteger(count), fontSize: 20, bold: true, lineHeight: 1.2, margin: [10, 7 - TILE_HEIGHT, 0, 0] },
+      {
+        canvas: [
+          {
+            type: "rect",
+            x: 0,
+            y: 0,
+            w: width,
+            h: TILE_HEIGHT,
+            r: CORNER_RADIUS,
+            color: tone.tint,
+          },
+        ],
+      },
+      {
+        text: formatInteger(count),
+        fontSize: 20,
+        bold: true,
+        lineHeight: 1.2,
+        margin: [10, 7 - TILE_HEIGHT, 0, 0],
+      },
       { text: label, ...TEXT.value, margin: [10, 0, 0, 8] },
     ],
   });
@@ -58,16 +90,42 @@ export function createHeadlineCard({ title, detail, tone, icon }) {
   const radius = CORNER_RADIUS;
   const right = CONTENT_WIDTH - 0.4;
   const createCap = (sideY, edgeY) => ({
-    canvas: [{ type: "path", d: `M0.4 ${sideY} Q0.4 ${edgeY} ${radius} ${edgeY} H${right - radius} Q${right} ${edgeY} ${right} ${sideY}`, lineColor: tone.text, lineWidth: 0.8 }],
+    canvas: [
+      {
+        type: "path",
+        d: `M0.4 ${sideY} Q0.4 ${edgeY} ${radius} ${edgeY} H${right - radius} Q${right} ${edgeY} ${right} ${sideY}`,
+        lineColor: tone.text,
+        lineWidth: 0.8,
+      },
+    ],
   });
-  const badge = { canvas: [{ type: "ellipse", x: 9, y: 18, r1: 9, r2: 9, color: tone.text }, ...drawIcon(icon, { x: 4.5, y: 13.5, size: 9, colour: COLOURS.page })] };
-  const body = { columns: [{ ...badge, width: 27 }, { stack: [{ text: title, fontSize: 13.5, bold: true, color: tone.text }, detail] }], margin: [12, 2, 12, 3] };
+  const badge = {
+    canvas: [
+      { type: "ellipse", x: 9, y: 18, r1: 9, r2: 9, color: tone.text },
+      ...drawIcon(icon, { x: 4.5, y: 13.5, size: 9, colour: COLOURS.page }),
+    ],
+  };
+  const body = {
+    columns: [
+      { ...badge, width: 27 },
+      { stack: [{ text: title, fontSize: 13.5, bold: true, color: tone.text }, detail] },
+    ],
+    margin: [12, 2, 12, 3],
+  };
   return {
     ...keepTogether(
       createCap(radius, 0),
       {
         table: { widths: [CONTENT_WIDTH - 1.6], body: [[body]] },
-        layout: { hLineWidth: () => 0, vLineWidth: () => 0.8, vLineColor: () => tone.text, paddingLeft: () => 0, paddingRight: () => 0, paddingTop: () => 0, paddingBottom: () => 0 },
+        layout: {
+          hLineWidth: () => 0,
+          vLineWidth: () => 0.8,
+          vLineColor: () => tone.text,
+          paddingLeft: () => 0,
+          paddingRight: () => 0,
+          paddingTop: () => 0,
+          paddingBottom: () => 0,
+        },
       },
       createCap(0, radius),
     ),
@@ -86,10 +144,35 @@ function padRow(cells, columnCount) {
  */
 export function createTable({ heading, columns, rows, paddingY = CELL_PADDING_Y }) {
   const columnCount = columns.length;
-  const labelRow = columns.map(({ label }) => ({ text: label, fontSize: 8, bold: true, color: "#44546A", fillColor: COLOURS.tableHeader, margin: [0, 1, 0, 1] }));
-  const headingRows = heading ? [padRow([{ stack: [heading], colSpan: columnCount, margin: [-CELL_PADDING_X, 0, -CELL_PADDING_X, 0] }], columnCount)] : [];
+  const labelRow = columns.map(({ label }) => ({
+    text: label,
+    fontSize: 8,
+    bold: true,
+    color: "#44546A",
+    fillColor: COLOURS.tableHeader,
+    margin: [0, 1, 0, 1],
+  }));
+  const headingRows = heading
+    ? [
+        padRow(
+          [
+            {
+              stack: [heading],
+              colSpan: columnCount,
+              margin: [-CELL_PADDING_X, 0, -CELL_PADDING_X, 0],
+            },
+          ],
+          columnCount,
+        ),
+      ]
+    : [];
   const headerRowCount = headingRows.length + 1;
-  const alignCells = (cells) => cells.map((cell, index) => (columns[index].alignment ? { stack: [cell], alignment: columns[index].alignment, fillColor: cell.fillColor } : cell));
+  const alignCells = (cells) =>
+    cells.map((cell, index) =>
+      columns[index].alignment
+        ? { stack: [cell], alignment: columns[index].alignment, fillColor: cell.fillColor }
+        : cell,
+    );
   const isContinuation = (rowIndex) => Boolean(rows[rowIndex - headerRowCount]?.isContinuation);
   const getPadding = (rowIndex) => (rowIndex < headingRows.length ? 0 : paddingY);
   return {
@@ -98,7 +181,11 @@ export function createTable({ heading, columns, rows, paddingY = CELL_PADDING_Y 
       headerRows: headerRowCount,
       keepWithHeaderRows: 1,
       dontBreakRows: true,
-      body: [...headingRows, alignCells(labelRow), ...rows.map((row) => alignCells(padRow(row.cells ?? row, columnCount)))],
+      body: [
+        ...headingRows,
+        alignCells(labelRow),
+        ...rows.map((row) => alignCells(padRow(row.cells ?? row, columnCount))),
+      ],
     },
     layout: {
       vLineWidth: () => 0,

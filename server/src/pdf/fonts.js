@@ -4,7 +4,8 @@ import { openSync } from "fontkit";
 const { resolve } = createRequire(import.meta.url);
 
 function createFamily(packageName, prefix, normalWeight = "400Regular", boldWeight = "700Bold") {
-  const getPath = (weight) => resolve(`@expo-google-fonts/${packageName}/${weight}/${prefix}_${weight}.ttf`);
+  const getPath = (weight) =>
+    resolve(`@expo-google-fonts/${packageName}/${weight}/${prefix}_${weight}.ttf`);
   return { normal: getPath(normalWeight), bold: getPath(boldWeight) };
 }
 
@@ -38,8 +39,11 @@ function getFont(family, bold) {
 
 /** Returns `preferredFamily` if it has every character of `grapheme`, else the first fallback that has. */
 export function findFamily(grapheme, preferredFamily) {
-  const codePoints = [...grapheme.replace(/[\p{Default_Ignorable_Code_Point}\n]/gu, "")].map((character) => character.codePointAt(0));
-  const hasGlyphs = (family) => codePoints.every((codePoint) => getFont(family).hasGlyphForCodePoint(codePoint));
+  const codePoints = [...grapheme.replace(/[\p{Default_Ignorable_Code_Point}\n]/gu, "")].map(
+    (character) => character.codePointAt(0),
+  );
+  const hasGlyphs = (family) =>
+    codePoints.every((codePoint) => getFont(family).hasGlyphForCodePoint(codePoint));
   return [preferredFamily, ...Object.keys(FALLBACK_FAMILIES)].find(hasGlyphs) ?? preferredFamily;
 }
 

@@ -17,20 +17,45 @@ export function createFittedImage(image, maxWidth, maxHeight) {
 /** pdfmake cannot clip an image, so page-coloured shapes cover its corners. */
 function createCornerMask(width, height) {
   const bleed = 0.3;
-  const corners = [[0, 0, 1, 1], [width, 0, -1, 1], [0, height, 1, -1], [width, height, -1, -1]];
+  const corners = [
+    [0, 0, 1, 1],
+    [width, 0, -1, 1],
+    [0, height, 1, -1],
+    [width, height, -1, -1],
+  ];
   const outlines = corners.map(([x, y, signX, signY]) => {
     const [outerX, outerY] = [x - signX * bleed, y - signY * bleed];
     return `M${outerX} ${outerY} H${x + signX * CORNER_RADIUS} V${y} Q${x} ${y} ${x} ${y + signY * CORNER_RADIUS} H${outerX} Z`;
   });
-  return { canvas: [{ type: "path", d: outlines.join(" "), color: COLOURS.page }], margin: [0, -height, 0, 0] };
+  return {
+    canvas: [{ type: "path", d: outlines.join(" "), color: COLOURS.page }],
+    margin: [0, -height, 0, 0],
+  };
 }
 
 function createPhoto(image, maxWidth) {
   if (!image) {
     const height = maxWidth * 0.75;
     return [
-      { canvas: [{ type: "rect", x: 0, y: 0, w: maxWidth, h: height, r: CORNER_RADIUS, color: COLOURS.tableHeader }] },
-      { text: "Photo not available", ...TEXT.caption, alignment: "center", margin: [0, -height / 2 - 6, 0, height / 2 - 6] },
+      {
+        canvas: [
+          {
+            type: "rect",
+            x: 0,
+            y: 0,
+            w: maxWidth,
+            h: height,
+            r: CORNER_RADIUS,
+            color: COLOURS.tableHeader,
+          },
+        ],
+      },
+      {
+        text: "Photo not available",
+        ...TEXT.caption,
+        alignment: "center",
+        margin: [0, -height / 2 - 6, 0, height / 2 - 6],
+      },
     ];
   }
   const { width, height } = fitImage(image, maxWidth, maxWidth * MAX_PHOTO_ASPECT);
@@ -43,11 +68,18 @@ export function createPhotoRow(pictures, rowWidth, columnCount) {
   const createCell = ({ image, label, detail, caption }) => [
     ...createPhoto(image, width),
     {
-      text: [label && { text: label, bold: true, color: COLOURS.text }, label && detail && " · ", detail].filter(Boolean),
+      text: [
+        label && { text: label, bold: true, color: COLOURS.text },
+        label && detail && " · ",
+        detail,
+      ].filter(Boolean),
       ...TEXT.caption,
       margin: [0, 3, 0, 0],
     },
     caption && { text: caption, fontSize: TEXT.caption.fontSize },
   ];
-  return { columns: pictures.map((picture) => ({ width, stack: picture ? createCell(picture) : [""] })), columnGap: PHOTO_GAP };
+  return {
+    columns: pictures.map((picture) => ({ width, stack: picture ? createCell(picture) : [""] })),
+    columnGap: PHOTO_GAP,
+  };
 }

@@ -14,7 +14,10 @@ function encodeForPrint({ kind, path }) {
   const image = sharp(path, { failOn: "none" }).autoOrient();
   if (kind === "signature") image.trim();
   image.resize(LONGEST_EDGE_PX, LONGEST_EDGE_PX, { fit: "inside", withoutEnlargement: true });
-  const encoder = kind === "photo" ? image.flatten({ background: "white" }).jpeg({ quality: JPEG_QUALITY }) : image.png();
+  const encoder =
+    kind === "logo" || kind === "signature"
+      ? image.png()
+      : image.flatten({ background: "white" }).jpeg({ quality: JPEG_QUALITY });
   return encoder.toBuffer().catch((cause) => {
     throw new UndecodableImageError(`image ${path} cannot be decoded`, { cause });
   });
@@ -22,7 +25,6 @@ function encodeForPrint({ kind, path }) {
 
 /** Returns the path of an upright, print-sized copy, which is made once and kept beside `path`. */
 export async function preparePrintImage({ kind, path }) {
-  if (kind === "printReady") return path;
   const printPath = `${path}.print`;
   try {
     await access(printPath);

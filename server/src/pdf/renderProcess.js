@@ -6,9 +6,15 @@ import { FONT_FAMILIES, listFontPaths } from "./fonts.js";
 import { loadPrintImages } from "./printImages.js";
 
 const { layout, data, imageSources } = await json(process.stdin);
-const [images, { default: createDefinition }] = await Promise.all([loadPrintImages(imageSources), import(`./layouts/${layout}.js`)]);
+const [images, { default: createDefinition }] = await Promise.all([
+  loadPrintImages(imageSources),
+  import(`./layouts/${layout}.js`),
+]);
 
-const readablePaths = new Set([...listFontPaths(), ...[...images.values()].map(({ path }) => path)]);
+const readablePaths = new Set([
+  ...listFontPaths(),
+  ...[...images.values()].map(({ path }) => path),
+]);
 pdfmake.setFonts(FONT_FAMILIES);
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy((path) => readablePaths.has(path));

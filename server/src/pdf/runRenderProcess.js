@@ -18,10 +18,22 @@ const limitRenders = pLimit(MAX_CONCURRENT_RENDERS);
  */
 export function runRenderProcess(request, consumePdf) {
   return limitRenders(async () => {
-    const child = spawn(process.execPath, [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, "--max-semi-space-size=16", ENTRY_PATH], { timeout: TIMEOUT_MS, killSignal: "SIGKILL" });
-    const results = await Promise.allSettled([once(child, "close"), text(child.stderr), consumePdf(child.stdout), pipeline([JSON.stringify(request)], child.stdin)]);
+    const child = spawn(
+      process.execPath,
+      [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, "--max-semi-space-size=16", ENTRY_PATH],
+      { timeout: TIMEOUT_MS, killSignal: "SIGKILL" },
+    );
+    const results = await Promise.allSettled([
+      once(child, "close"),
+      text(child.stderr),
+      consumePdf(child.stdout),
+      pipeline([JSON.stringify(request)], child.stdin),
+    ]);
     const [, errorOutput, consumption] = results;
     if (consumption.status === "rejected") throw consumption.reason;
-    if (child.exitCode !== 0) throw new Error(`render process ended with ${child.signalCode ?? child.exitCode}: ${errorOutput.value}`);
+    if (child.exitCode !== 0)
+      throw new Error(
+        `render process ended with ${child.signalCode ?? child.exitCode}: ${errorOutput.value}`,
+      );
   });
 }

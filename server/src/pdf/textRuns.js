@@ -17,7 +17,10 @@ function listGraphemes(text) {
 
 /** Splits `text` wherever its font must change. `style.font` is the preferred family. */
 export function splitIntoRuns(text, style) {
-  const cleanText = String(text).normalize("NFC").replace(/\r\n?/g, "\n").replace(CONTROL_PATTERN, " ");
+  const cleanText = String(text)
+    .normalize("NFC")
+    .replace(/\r\n?/g, "\n")
+    .replace(CONTROL_PATTERN, " ");
   if (ROBOTO_ONLY_PATTERN.test(cleanText)) return [{ ...style, text: cleanText }];
   const runs = [];
   for (const grapheme of listGraphemes(cleanText)) {
@@ -29,7 +32,10 @@ export function splitIntoRuns(text, style) {
 }
 
 export function measureText(text, style) {
-  return splitIntoRuns(text, { ...BASE_TEXT_STYLE, ...style }).reduce((width, run) => width + measureRun(run.text, run), 0);
+  return splitIntoRuns(text, { ...BASE_TEXT_STYLE, ...style }).reduce(
+    (width, run) => width + measureRun(run.text, run),
+    0,
+  );
 }
 
 /** Shortens `text` to one line of `maxWidth` points, for a place that repeats it. */
@@ -55,7 +61,12 @@ function splitIntoTokens(runs, levels, maxWidth) {
     let token = null;
     for (const grapheme of listGraphemes(run.text)) {
       const isSpace = /^\s/.test(grapheme);
-      const isContinuation = token && !isSpace && !token.isSpace && token.level === levels[index] && measureRun(token.text + grapheme, run) <= maxWidth;
+      const isContinuation =
+        token &&
+        !isSpace &&
+        !token.isSpace &&
+        token.level === levels[index] &&
+        measureRun(token.text + grapheme, run) <= maxWidth;
       if (isContinuation) token.text += grapheme;
       else tokens.push((token = { run, text: grapheme, index, isSpace, level: levels[index] }));
       index += grapheme.length;
@@ -97,15 +108,25 @@ function reorderTokens(tokens) {
 /** fontkit reverses a word in a right-to-left script itself, digits included, and nothing else. */
 function getDrawnText({ text, level }) {
   const isRightToLeft = level % 2 === 1;
-  const graphemes = listGraphemes(text).map((grapheme) => (isRightToLeft && bidi.getMirroredCharacter(grapheme)) || grapheme);
-  return (isRightToLeft === RIGHT_TO_LEFT_PATTERN.test(text) ? graphemes : graphemes.reverse()).join("");
+  const graphemes = listGraphemes(text).map(
+    (grapheme) => (isRightToLeft && bidi.getMirroredCharacter(grapheme)) || grapheme,
+  );
+  return (
+    isRightToLeft === RIGHT_TO_LEFT_PATTERN.test(text) ? graphemes : graphemes.reverse()
+  ).join("");
 }
 
 /** Wraps mixed-direction runs at `maxWidth`, and returns them in visual order with explicit line feeds. */
 export function orderBidirectionalRuns(runs, maxWidth) {
   const { levels } = bidi.getEmbeddingLevels(runs.map(({ text }) => text).join(""));
-  return wrapTokens(splitIntoTokens(runs, levels, maxWidth), maxWidth).flatMap((line, lineIndex) => [
-    ...(lineIndex > 0 ? [{ text: "\n" }] : []),
-    ...reorderTokens(line).map((token) => ({ ...token.run, text: getDrawnText(token), noWrap: true })),
-  ]);
+  return wrapTokens(splitIntoTokens(runs, levels, maxWidth), maxWidth).flatMap(
+    (line, lineIndex) => [
+      ...(lineIndex > 0 ? [{ text: "\n" }] : []),
+      ...reorderTokens(line).map((token) => ({
+        ...token.run,
+        text: getDrawnText(token),
+        noWrap: true,
+      })),
+    ],
+  );
 }

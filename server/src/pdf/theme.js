@@ -7,7 +7,14 @@ export const CELL_PADDING_X = 6;
 export const CORNER_RADIUS = 6;
 export const LINE_HEIGHT = 1.4;
 
-export const COLOURS = { page: "#FFFFFF", text: "#1F2D3B", secondaryText: "#566575", tableHeader: "#F4F6F9", divider: "#E3E8EE", rule: "#CBD4DE" };
+export const COLOURS = {
+  page: "#FFFFFF",
+  text: "#1F2D3B",
+  secondaryText: "#566575",
+  tableHeader: "#F4F6F9",
+  divider: "#E3E8EE",
+  rule: "#CBD4DE",
+};
 
 export const TONES = {
   green: { text: "#256B29", tint: "#E8F5E9" },

@@ -7,7 +7,13 @@ import { formatLongDate, formatScope } from "../reports/formats.js";
 import { layOutInspectionReport } from "../reports/inspectionReport.js";
 
 /** Each takes `{ content, signOff, blockers, images }` and returns `{ title, content, hasTitle? }`. */
-const LAYOUTS = { inspection: layOutInspectionReport, open_defects: layOutOpenDefects, resolved_defects: layOutResolvedDefects, certificate: layOutCertificate, compliance: layOutComplianceReport };
+const LAYOUTS = {
+  inspection: layOutInspectionReport,
+  open_defects: layOutOpenDefects,
+  resolved_defects: layOutResolvedDefects,
+  certificate: layOutCertificate,
+  compliance: layOutComplianceReport,
+};
 
 export default function createReportDefinition(data, images) {
   const { content, signOff } = data;

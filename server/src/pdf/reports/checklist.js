@@ -1,23 +1,36 @@
+import { formatLimit } from "@stringline/domain/measurement";
 import { chunkItems, createHeading, createTable, keepTogether } from "../blocks.js";
 import { createStatusChip } from "../chips.js";
 import { createPhotoRow } from "../pictures.js";
 import { CELL_PADDING_X, CONTENT_WIDTH, TEXT } from "../theme.js";
 import { EMPTY_CELL, formatEntryDefects, formatLocalTime } from "./formats.js";
-import { formatLimit, formatReading } from "./selfCheck.js";
+import { formatOptionalReading } from "./selfCheck.js";
 
 const NUMBER_WIDTH = 22;
 const PHOTOS_PER_ROW = 3;
 const PHOTO_ROW_WIDTH = CONTENT_WIDTH - NUMBER_WIDTH - 4 * CELL_PADDING_X;
 
 function describeReadings({ measurement, measuredValue, retestValue }) {
-  const [reading, retest] = [measuredValue, retestValue].map((value) => formatReading(value, measurement));
+  const [reading, retest] = [measuredValue, retestValue].map((value) =>
+    formatOptionalReading(measurement, value),
+  );
   const limit = measurement && formatLimit(measurement);
-  return reading && [`Reading ${reading}`, retest && `retest ${retest}`, limit && `limit ${limit}`].filter(Boolean).join(" · ");
+  return (
+    reading &&
+    [`Reading ${reading}`, retest && `retest ${retest}`, limit && `limit ${limit}`]
+      .filter(Boolean)
+      .join(" · ")
+  );
 }
 
 function createEntryRows(entry, images, timeZone) {
   const readings = describeReadings(entry);
-  const pictures = entry.photos.map(({ url, caption, takenAt }) => ({ image: images.get(url), label: `Item ${entry.number}`, detail: formatLocalTime(takenAt, timeZone), caption }));
+  const pictures = entry.photos.map(({ url, caption, takenAt }) => ({
+    image: images.get(url),
+    label: `Item ${entry.number}`,
+    detail: formatLocalTime(takenAt, timeZone),
+    caption,
+  }));
   return [
     [
       entry.number,
@@ -30,17 +43,33 @@ function createEntryRows(entry, images, timeZone) {
       { text: entry.codeRef ?? EMPTY_CELL, ...TEXT.secondary },
       createStatusChip(entry.result),
     ],
-    ...chunkItems(pictures, PHOTOS_PER_ROW).map((row) => ({ isContinuation: true, cells: ["", { stack: [createPhotoRow(row, PHOTO_ROW_WIDTH, PHOTOS_PER_ROW)], colSpan: 3, margin: [0, 2, 0, 2] }] })),
+    ...chunkItems(pictures, PHOTOS_PER_ROW).map((row) => ({
+      isContinuation: true,
+      cells: [
+        "",
+        {
+          stack: [createPhotoRow(row, PHOTO_ROW_WIDTH, PHOTOS_PER_ROW)],
+          colSpan: 3,
+          margin: [0, 2, 0, 2],
+        },
+      ],
+    })),
   ];
 }
 
 /** Every item, in a table per section whose header names the section. */
 export function createChecklist({ content, images }, { sections, site }) {
-  if (sections.length === 0) return keepTogether(createHeading("Checklist", content.branding), "No items were recorded.");
+  if (sections.length === 0)
+    return keepTogether(createHeading("Checklist", content.branding), "No items were recorded.");
   return sections.map((section, index) => ({
     ...createTable({
       heading: index === 0 && createHeading("Checklist", content.branding),
-      columns: [{ label: "No.", width: NUMBER_WIDTH }, { label: [section.title, section.instanceName].filter(Boolean).join(": ") }, { label: "Reference", width: 104 }, { label: "Result", width: 58 }],
+      columns: [
+        { label: "No.", width: NUMBER_WIDTH },
+        { label: [section.title, section.instanceName].filter(Boolean).join(": ") },
+        { label: "Reference", width: 104 },
+        { label: "Result", width: 58 },
+      ],
       rows: section.entries.flatMap((entry) => createEntryRows(entry, images, site.timeZone)),
     }),
     pageBreak: index === 0 ? "before" : undefined,

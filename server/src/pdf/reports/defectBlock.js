@@ -1,6 +1,14 @@
+import { isDefectOverdue } from "@stringline/domain/defectDates";
 import { formatCount, formatDefectNumber, STATUS_LABELS } from "@stringline/domain/labels";
-import { formatCalendarDate, formatInZone } from "../../dates.js";
-import { chunkItems, createDetailGrid, createHeading, createRule, createTable, keepTogether } from "../blocks.js";
+import { formatCalendarDate } from "../../dates.js";
+import {
+  chunkItems,
+  createDetailGrid,
+  createHeading,
+  createRule,
+  createTable,
+  keepTogether,
+} from "../blocks.js";
 import { createChip, createSeverityChip, createStatusChip } from "../chips.js";
 import { createPhotoRow } from "../pictures.js";
 import { CONTENT_WIDTH, TEXT, TONES } from "../theme.js";
@@ -8,10 +16,9 @@ import { countCalendarDays, formatDate, formatLocalTime } from "./formats.js";
 
 /** A longer description follows the details, where it can break across pages. */
 const MAX_LEADING_DESCRIPTION_LENGTH = 600;
-const DUE_TIME = "17:00";
 
-export function isOverdue({ status, dueDate, site }, asAt) {
-  return status !== "closed" && Boolean(dueDate) && formatInZone(asAt, site.timeZone, "yyyy-MM-dd HH:mm") >= `${dueDate} ${DUE_TIME}`;
+export function isOverdue(defect, asAt) {
+  return isDefectOverdue(defect, new Date(asAt), defect.site.timeZone);
 }
 
 export function countDaysToClose({ createdAt, closure, site }) {
@@ -30,7 +37,12 @@ export function formatResponsibility({ trade, contractorName }) {
 
 function createTitleRow({ sequenceNumber, title, severity, priority, status }) {
   return {
-    columns: [{ text: `${formatDefectNumber(sequenceNumber)} · ${title}`, ...TEXT.heading }, createSeverityChip(severity), createChip(priority), createStatusChip(status)],
+    columns: [
+      { text: `${formatDefectNumber(sequenceNumber)} · ${title}`, ...TEXT.heading },
+      createSeverityChip(severity),
+      createChip(priority),
+      createStatusChip(status),
+    ],
     columnGap: 6,
     margin: [0, 0, 0, 4],
   };
@@ -44,21 +56,49 @@ function createDetails(content, defect) {
     ["Code reference", defect.codeRef],
     ["Due", formatDueDate(defect, content.capturedAt)],
     ["Where", [!content.site && site.name, defect.locationDescription].filter(Boolean).join(", ")],
-    ["Raised", content.type === "open_defects" && `${formatDate(defect.createdAt, site.timeZone)} by ${defect.history[0].byName}`],
-    ["Closed", content.type === "resolved_defects" && `${formatDate(closure.at, site.timeZone)} by ${closure.byName}`],
-    ["Time to close", content.type === "resolved_defects" && (dayCount === 0 ? "Same day" : formatCount(dayCount, "day"))],
+    [
+      "Raised",
+      content.type === "open_defects" &&
+        `${formatDate(defect.createdAt, site.timeZone)} by ${defect.history[0].byName}`,
+    ],
+    [
+      "Closed",
+      content.type === "resolved_defects" &&
+        `${formatDate(closure.at, site.timeZone)} by ${closure.byName}`,
+    ],
+    [
+      "Time to close",
+      content.type === "resolved_defects" &&
+        (dayCount === 0 ? "Same day" : formatCount(dayCount, "day")),
+    ],
   ]);
 }
 
 /** Found and fixed photos pair up side by side; the rest follow in order. */
 function listPictures(defect, images) {
-  const createPicture = (label) => (photo) => ({ image: images.get(photo.url), label, detail: `${formatLocalTime(photo.takenAt, defect.site.timeZone)} · ${photo.byName}`, caption: photo.caption });
+  const createPicture = (label) => (photo) => ({
+    image: images.get(photo.url),
+    label,
+    detail: `${formatLocalTime(photo.takenAt, defect.site.timeZone)} · ${photo.byName}`,
+    caption: photo.caption,
+  });
   const found = defect.foundPhotos.map(createPicture("Found"));
-  const fixed = defect.evidencePhotos.filter(({ isStale }) => !isStale).map(createPicture(defect.closure ? "Fixed" : "Evidence"));
-  const earlier = defect.evidencePhotos.filter(({ isStale }) => isStale).map(createPicture("Earlier attempt"));
-  const planCrop = images.get(`plan:${defect.id}`);
-  const pairs = Array.from({ length: Math.max(found.length, fixed.length) }, (value, index) => [found[index], fixed[index]]);
-  return [...pairs.flat(), planCrop && { image: planCrop, label: "On the plan" }, ...earlier].filter(Boolean);
+  const fixed = defect.evidencePhotos
+    .filter(({ isStale }) => !isStale)
+    .map(createPicture(defect.closure ? "Fixed" : "Evidence"));
+  const earlier = defect.evidencePhotos
+    .filter(({ isStale }) => isStale)
+    .map(createPicture("Earlier attempt"));
+  const planCrop = images.get(defect.planPosition?.cropUrl);
+  const pairs = Array.from({ length: Math.max(found.length, fixed.length) }, (value, index) => [
+    found[index],
+    fixed[index],
+  ]);
+  return [
+    ...pairs.flat(),
+    planCrop && { image: planCrop, label: "On the plan", detail: defect.planPosition.planTitle },
+    ...earlier,
+  ].filter(Boolean);
 }
 
 function describeEvent({ type, to, contractorName }) {
@@ -68,19 +108,42 @@ function describeEvent({ type, to, contractorName }) {
 
 function createHistoryTable({ history, site }) {
   const table = createTable({
-    columns: [{ label: "When", width: 104 }, { label: "Status", width: 112 }, { label: "By", width: 78 }, { label: "Comment" }],
-    rows: history.map((entry) => [formatLocalTime(entry.at, site.timeZone), describeEvent(entry), entry.byName, entry.comment ?? ""]),
+    columns: [
+      { label: "When", width: 104 },
+      { label: "Status", width: 112 },
+      { label: "By", width: 78 },
+      { label: "Comment" },
+    ],
+    rows: history.map((entry) => [
+      formatLocalTime(entry.at, site.timeZone),
+      describeEvent(entry),
+      entry.byName,
+      entry.comment ?? "",
+    ]),
     paddingY: 4.5,
   });
   return { ...table, fontSize: 9, margin: [0, 10, 0, 0] };
 }
 
 function createDefectBlock({ content, images }, defect, { lead, hasHistory, photosPerRow }) {
-  const [firstPhotoRow, ...otherPhotoRows] = chunkItems(listPictures(defect, images), photosPerRow).map((row) => ({ ...createPhotoRow(row, CONTENT_WIDTH, photosPerRow), unbreakable: true, margin: [0, 6, 0, 0] }));
+  const [firstPhotoRow, ...otherPhotoRows] = chunkItems(
+    listPictures(defect, images),
+    photosPerRow,
+  ).map((row) => ({
+    ...createPhotoRow(row, CONTENT_WIDTH, photosPerRow),
+    unbreakable: true,
+    margin: [0, 6, 0, 0],
+  }));
   const description = defect.description && { text: defect.description, margin: [0, 2, 0, 3] };
   const isDescriptionLong = defect.description.length > MAX_LEADING_DESCRIPTION_LENGTH;
   return [
-    keepTogether(lead, createTitleRow(defect), !isDescriptionLong && description, createDetails(content, defect), firstPhotoRow),
+    keepTogether(
+      lead,
+      createTitleRow(defect),
+      !isDescriptionLong && description,
+      createDetails(content, defect),
+      firstPhotoRow,
+    ),
     isDescriptionLong && { stack: [description], margin: [0, 6, 0, 0] },
     ...otherPhotoRows,
     hasHistory && createHistoryTable(defect),
@@ -88,6 +151,14 @@ function createDefectBlock({ content, images }, defect, { lead, hasHistory, phot
 }
 
 export function createDefectSection(report, defects, { hasHistory, photosPerRow = 2 }) {
-  const separator = hasHistory ? { text: "", margin: [0, 22, 0, 0] } : { ...createRule(CONTENT_WIDTH), margin: [0, 12, 0, 12] };
-  return defects.map((defect, index) => createDefectBlock(report, defect, { hasHistory, photosPerRow, lead: index === 0 ? createHeading("Defects", report.content.branding) : { ...separator } }));
+  const separator = hasHistory
+    ? { text: "", margin: [0, 22, 0, 0] }
+    : { ...createRule(CONTENT_WIDTH), margin: [0, 12, 0, 12] };
+  return defects.map((defect, index) =>
+    createDefectBlock(report, defect, {
+      hasHistory,
+      photosPerRow,
+      lead: index === 0 ? createHeading("Defects", report.content.branding) : { ...separator },
+    }),
+  );
 }

@@ -6,19 +6,25 @@ export const EMPTY_CELL = "–";
 
 export const formatDate = (instant, timeZone) => formatInZone(instant, timeZone, "d MMM yyyy");
 export const formatLongDate = (instant, timeZone) => formatInZone(instant, timeZone, "d MMMM yyyy");
-export const formatLocalTime = (instant, timeZone) => formatInZone(instant, timeZone, "d MMM yyyy, h:mm aaa");
+export const formatLocalTime = (instant, timeZone) =>
+  formatInZone(instant, timeZone, "d MMM yyyy, h:mm aaa");
 
 export function countCalendarDays(fromInstant, toInstant, timeZone) {
-  const [from, to] = [fromInstant, toInstant].map((instant) => parseISO(formatInZone(instant, timeZone, "yyyy-MM-dd")));
+  const [from, to] = [fromInstant, toInstant].map((instant) =>
+    parseISO(formatInZone(instant, timeZone, "yyyy-MM-dd")),
+  );
   return Math.max(0, differenceInCalendarDays(to, from));
 }
 
 /** "12 Jan 2027, 9:17–10:20 am AEDT" */
 export function formatPeriod(startedAt, completedAt, timeZone) {
   if (!completedAt) return `Started ${formatDateTime(startedAt, timeZone)}`;
-  const [start, end] = [startedAt, completedAt].map((instant) => formatInZone(instant, timeZone, "h:mm aaa"));
+  const [start, end] = [startedAt, completedAt].map((instant) =>
+    formatInZone(instant, timeZone, "h:mm aaa"),
+  );
   const date = formatDate(startedAt, timeZone);
-  if (date !== formatDate(completedAt, timeZone)) return `${formatLocalTime(startedAt, timeZone)} to ${formatDateTime(completedAt, timeZone)}`;
+  if (date !== formatDate(completedAt, timeZone))
+    return `${formatLocalTime(startedAt, timeZone)} to ${formatDateTime(completedAt, timeZone)}`;
   if (start === end) return formatDateTime(completedAt, timeZone);
   return `${date}, ${start.slice(-2) === end.slice(-2) ? start.slice(0, -3) : start}–${end} ${formatZone(completedAt, timeZone)}`;
 }
@@ -36,13 +42,22 @@ export function formatInspectionName({ template, isReinspection }) {
 }
 
 export function formatLicences({ inspector, declaration }) {
-  const licences = inspector.licences.map(({ state, number }) => [state, number].filter(Boolean).join(" "));
+  const licences = inspector.licences.map(({ state, number }) =>
+    [state, number].filter(Boolean).join(" "),
+  );
   return declaration?.licenceNumber || licences.join(", ");
 }
 
 /** "D-0142, closed", one line per defect of a checklist entry. */
 export function formatEntryDefects({ defects }) {
-  return defects.map(({ sequenceNumber, status }) => `${formatDefectNumber(sequenceNumber)}, ${STATUS_LABELS[status].toLowerCase()}`).join("\n") || EMPTY_CELL;
+  return (
+    defects
+      .map(
+        ({ sequenceNumber, status }) =>
+          `${formatDefectNumber(sequenceNumber)}, ${STATUS_LABELS[status].toLowerCase()}`,
+      )
+      .join("\n") || EMPTY_CELL
+  );
 }
 
 export function formatEntryText({ text, instanceName }) {
@@ -67,6 +82,9 @@ export function listProjectDetails({ project }) {
 export function listReferenceDetails({ statutoryReference, supersededSequenceNumber }) {
   return [
     ["Statutory certificate (issued separately)", statutoryReference],
-    ["Supersedes", supersededSequenceNumber && `Report ${formatReportNumber(supersededSequenceNumber)}`],
+    [
+      "Supersedes",
+      supersededSequenceNumber && `Report ${formatReportNumber(supersededSequenceNumber)}`,
+    ],
   ];
 }

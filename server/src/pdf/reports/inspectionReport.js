@@ -1,12 +1,36 @@
-import { formatCount, formatDefectNumber, OUTCOME_LABELS, RESULT_LABELS } from "@stringline/domain/labels";
+import {
+  formatCount,
+  formatDefectNumber,
+  OUTCOME_LABELS,
+  RESULT_LABELS,
+} from "@stringline/domain/labels";
 import { MAX_GPS_ACCURACY_M } from "@stringline/domain/limits";
-import { createCountTiles, createDetailGrid, createHeading, createHeadlineCard, createTable, keepTogether } from "../blocks.js";
+import {
+  createCountTiles,
+  createDetailGrid,
+  createHeading,
+  createHeadlineCard,
+  createTable,
+  keepTogether,
+} from "../blocks.js";
 import { createTitle } from "../brandedDocument.js";
 import { APPEARANCES, createStatusChip } from "../chips.js";
 import { TEXT, TONES } from "../theme.js";
 import { createChecklist } from "./checklist.js";
 import { createDefectSection } from "./defectBlock.js";
-import { EMPTY_CELL, formatEntryDefects, formatEntryText, formatInspectionName, formatLicences, formatLongDate, formatPeriod, formatSite, listEntries, listProjectDetails, listReferenceDetails } from "./formats.js";
+import {
+  EMPTY_CELL,
+  formatEntryDefects,
+  formatEntryText,
+  formatInspectionName,
+  formatLicences,
+  formatLongDate,
+  formatPeriod,
+  formatSite,
+  listEntries,
+  listProjectDetails,
+  listReferenceDetails,
+} from "./formats.js";
 import { createDeclaration, createTestSchedule, listSetupDetails } from "./selfCheck.js";
 import { createSignOff } from "./signOff.js";
 
@@ -14,16 +38,20 @@ const MAX_SUMMARY_NOTE_LENGTH = 280;
 
 function getTitle(inspection) {
   const name = formatInspectionName(inspection);
-  if (/(inspection|check|report)$/i.test(name)) return /report$/i.test(name) ? name : `${name} report`;
+  if (/(inspection|check|report)$/i.test(name))
+    return /report$/i.test(name) ? name : `${name} report`;
   return `${name} ${inspection.selfCheck ? "self-check" : "inspection"} report`;
 }
 
 function formatLocation({ gpsLat, gpsLng, gpsAccuracyM, startedAt }) {
   if (gpsLat === null || gpsLng === null) return startedAt && "Not recorded";
   const coordinates = `${gpsLat.toFixed(5)}, ${gpsLng.toFixed(5)}`.replaceAll("-", "−");
-  if (gpsAccuracyM === null) return [coordinates, { text: "\nEntered manually", color: TONES.amber.text }];
+  if (gpsAccuracyM === null)
+    return [coordinates, { text: "\nEntered manually", color: TONES.amber.text }];
   const location = `${coordinates} (±${Math.round(gpsAccuracyM)} m)`;
-  return gpsAccuracyM > MAX_GPS_ACCURACY_M ? [location, { text: `\nLow accuracy: over ${MAX_GPS_ACCURACY_M} m`, color: TONES.amber.text }] : location;
+  return gpsAccuracyM > MAX_GPS_ACCURACY_M
+    ? [location, { text: `\nLow accuracy: over ${MAX_GPS_ACCURACY_M} m`, color: TONES.amber.text }]
+    : location;
 }
 
 function createDetails(content, inspection) {
@@ -33,10 +61,21 @@ function createDetails(content, inspection) {
     ...listProjectDetails(content),
     [selfCheck ? "Checked by" : "Inspector", inspection.inspector.name],
     [selfCheck ? "Licence" : "Registration", formatLicences(inspection)],
-    ["Checklist", [`${template.name}, version ${template.version}`, template.nccEdition ?? projectEdition].filter(Boolean).join(" · ")],
-    ["Carried out", startedAt ? formatPeriod(startedAt, completedAt, site.timeZone) : "Not started"],
+    [
+      "Checklist",
+      [`${template.name}, version ${template.version}`, template.nccEdition ?? projectEdition]
+        .filter(Boolean)
+        .join(" · "),
+    ],
+    [
+      "Carried out",
+      startedAt ? formatPeriod(startedAt, completedAt, site.timeZone) : "Not started",
+    ],
     ["Location", formatLocation(inspection)],
-    ["Project’s NCC edition", template.nccEdition && projectEdition !== template.nccEdition && projectEdition],
+    [
+      "Project’s NCC edition",
+      template.nccEdition && projectEdition !== template.nccEdition && projectEdition,
+    ],
     ...listSetupDetails(inspection.setupValues),
     ...listReferenceDetails(content),
   ]);
@@ -44,45 +83,90 @@ function createDetails(content, inspection) {
 
 function describeFindings(inspection) {
   const { counts, site } = inspection;
-  if (inspection.status !== "completed") return `${counts.answered} of ${formatCount(counts.total, "item")} answered so far.`;
+  if (inspection.status !== "completed")
+    return `${counts.answered} of ${formatCount(counts.total, "item")} answered so far.`;
   const failures = listEntries(inspection).filter(({ result }) => result === "fail");
-  const monitored = counts.monitor > 0 ? ` ${formatCount(counts.monitor, "item is", "items are")} to be monitored.` : "";
+  const monitored =
+    counts.monitor > 0
+      ? ` ${formatCount(counts.monitor, "item is", "items are")} to be monitored.`
+      : "";
   if (failures.length === 0) return `No item failed.${monitored}`;
   const failed = `${formatCount(failures.length, "item")} failed.`;
   const unresolvedCount = failures.filter(({ rectification }) => !rectification).length;
-  if (unresolvedCount > 0) return `${failed} ${formatCount(unresolvedCount, "is", "are")} still to be rectified.${monitored}`;
-  const date = formatLongDate(failures.map(({ rectification }) => rectification.at).sort().at(-1), site.timeZone);
+  if (unresolvedCount > 0)
+    return `${failed} ${formatCount(unresolvedCount, "is", "are")} still to be rectified.${monitored}`;
+  const date = formatLongDate(
+    failures
+      .map(({ rectification }) => rectification.at)
+      .sort()
+      .at(-1),
+    site.timeZone,
+  );
   const [{ defects, rectification }] = failures;
   if (failures.length > 1) return `${failed} All were rectified by ${date}.${monitored}`;
-  if (rectification.method === "reinspection") return `${failed} It passed a re-inspection on ${date}.${monitored}`;
-  const subject = defects.length === 1 ? `Its defect, ${formatDefectNumber(defects[0].sequenceNumber)}, was` : "Its defects were";
+  if (rectification.method === "reinspection")
+    return `${failed} It passed a re-inspection on ${date}.${monitored}`;
+  const subject =
+    defects.length === 1
+      ? `Its defect, ${formatDefectNumber(defects[0].sequenceNumber)}, was`
+      : "Its defects were";
   return `${failed} ${subject} rectified and closed on ${date}.${monitored}`;
 }
 
 /** `counts` holds the number of each result. */
 export function createResultTiles(counts) {
-  return createCountTiles(Object.entries({ ...RESULT_LABELS, na: "Not applicable" }).map(([result, label]) => ({ label, count: counts[result], tone: APPEARANCES[result].tone })));
+  return createCountTiles(
+    Object.entries({ ...RESULT_LABELS, na: "Not applicable" }).map(([result, label]) => ({
+      label,
+      count: counts[result],
+      tone: APPEARANCES[result].tone,
+    })),
+  );
 }
 
 function createOutcome({ branding }, inspection) {
   const { outcome, status, completedAt, site } = inspection;
   const headline =
     status === "completed"
-      ? { title: `${OUTCOME_LABELS[outcome] ?? "Condition recorded"} on ${formatLongDate(completedAt, site.timeZone)}`, ...APPEARANCES[outcome ?? "completed"] }
+      ? {
+          title: `${OUTCOME_LABELS[outcome] ?? "Condition recorded"} on ${formatLongDate(completedAt, site.timeZone)}`,
+          ...APPEARANCES[outcome ?? "completed"],
+        }
       : { title: "Not completed", tone: TONES.amber, icon: "alert" };
-  return keepTogether(createHeading("Outcome", branding), createHeadlineCard({ ...headline, detail: describeFindings(inspection) }), createResultTiles(inspection.counts));
+  return keepTogether(
+    createHeading("Outcome", branding),
+    createHeadlineCard({ ...headline, detail: describeFindings(inspection) }),
+    createResultTiles(inspection.counts),
+  );
 }
 
 function createAttentionTable({ branding }, inspection) {
-  const entries = ["fail", "monitor"].flatMap((result) => listEntries(inspection).filter((entry) => entry.result === result));
+  const entries = ["fail", "monitor"].flatMap((result) =>
+    listEntries(inspection).filter((entry) => entry.result === result),
+  );
   if (entries.length === 0) return null;
-  const summariseNote = (note) => (note.length > MAX_SUMMARY_NOTE_LENGTH ? "See the note in the checklist." : note);
+  const summariseNote = (note) =>
+    note.length > MAX_SUMMARY_NOTE_LENGTH ? "See the note in the checklist." : note;
   return createTable({
-    heading: createHeading(entries.every(({ rectification }) => rectification) ? "Failed, then rectified" : "Needs attention", branding),
-    columns: [{ label: "No.", width: 22 }, { label: "Item" }, { label: "Reference", width: 76 }, { label: "Result", width: 58 }, { label: "Defect", width: 72 }],
+    heading: createHeading(
+      entries.every(({ rectification }) => rectification)
+        ? "Failed, then rectified"
+        : "Needs attention",
+      branding,
+    ),
+    columns: [
+      { label: "No.", width: 22 },
+      { label: "Item" },
+      { label: "Reference", width: 76 },
+      { label: "Result", width: 58 },
+      { label: "Defect", width: 72 },
+    ],
     rows: entries.map((entry) => [
       entry.number,
-      [{ text: formatEntryText(entry), bold: true }, entry.note && { text: summariseNote(entry.note), ...TEXT.secondary }],
+      [
+        { text: formatEntryText(entry), bold: true },
+        entry.note && { text: summariseNote(entry.note), ...TEXT.secondary },
+      ],
       entry.codeRef ?? EMPTY_CELL,
       createStatusChip(entry.result),
       formatEntryDefects(entry),
@@ -111,7 +195,11 @@ function layOutInspection(report, inspection, index) {
 
 export function layOutInspectionReport(report) {
   const { inspections } = report.content;
-  if (inspections.length === 0) return { title: "Inspection report", content: ["No inspection has been carried out here yet.", createSignOff(report)] };
+  if (inspections.length === 0)
+    return {
+      title: "Inspection report",
+      content: ["No inspection has been carried out here yet.", createSignOff(report)],
+    };
   return {
     title: inspections.length === 1 ? getTitle(inspections[0]) : "Inspection report",
     hasTitle: false,

@@ -19,13 +19,20 @@ function createMark(image, text) {
 export function createSignatureBlock({ image, markText = " ", name, role, detail }) {
   return {
     width: BLOCK_WIDTH,
-    stack: [createMark(image, markText), createRule(BLOCK_WIDTH), { text: [{ text: name, bold: true }, role ? `, ${role}` : ""], margin: [0, 5, 0, 0] }, { text: detail, ...TEXT.caption }],
+    stack: [
+      createMark(image, markText),
+      createRule(BLOCK_WIDTH),
+      { text: [{ text: name, bold: true }, role ? `, ${role}` : ""], margin: [0, 5, 0, 0] },
+      { text: detail, ...TEXT.caption },
+    ],
   };
 }
 
 function listBlocks({ content, signOff, images }) {
   const { requiredSigners, signatures, approval } = signOff;
-  const unsigned = requiredSigners.filter((signer) => !signatures.some(({ userId }) => userId === signer.userId));
+  const unsigned = requiredSigners.filter(
+    (signer) => !signatures.some(({ userId }) => userId === signer.userId),
+  );
   return [
     ...signatures.map(({ name, role, imageUrl, at }) => ({
       image: images.get(imageUrl),
@@ -35,7 +42,14 @@ function listBlocks({ content, signOff, images }) {
       detail: `Signed ${formatDateTime(at, content.timeZone)}`,
     })),
     ...unsigned.map(({ name, role }) => ({ name, role, detail: "Not signed yet" })),
-    approval ? { markText: "Report approved for issue by", name: approval.name, role: approval.role, detail: formatDateTime(approval.at, content.timeZone) } : { name: "Approver", detail: "Not approved yet" },
+    approval
+      ? {
+          markText: "Report approved for issue by",
+          name: approval.name,
+          role: approval.role,
+          detail: formatDateTime(approval.at, content.timeZone),
+        }
+      : { name: "Approver", detail: "Not approved yet" },
   ].map(createSignatureBlock);
 }
 
@@ -43,7 +57,16 @@ function createQrColumn(verificationUrl) {
   return {
     width: QR_COLUMN_WIDTH,
     alignment: "center",
-    stack: [{ qr: verificationUrl, fit: 70, eccLevel: "L", foreground: COLOURS.text }, { text: "Verify this report", ...TEXT.label, fontSize: 7.5, link: verificationUrl, margin: [0, 3, 0, 0] }],
+    stack: [
+      { qr: verificationUrl, fit: 70, eccLevel: "L", foreground: COLOURS.text },
+      {
+        text: "Verify this report",
+        ...TEXT.label,
+        fontSize: 7.5,
+        link: verificationUrl,
+        margin: [0, 3, 0, 0],
+      },
+    ],
   };
 }
 
@@ -51,10 +74,25 @@ function createQrColumn(verificationUrl) {
 export function createSignOff(report) {
   const { content, signOff } = report;
   const rows = chunkItems(listBlocks(report), 2).map((blocks, index) => ({
-    columns: [blocks[0], blocks[1] ?? { width: BLOCK_WIDTH, text: "" }, ...(index === 0 && signOff.verificationUrl ? [createQrColumn(signOff.verificationUrl)] : [])],
+    columns: [
+      blocks[0],
+      blocks[1] ?? { width: BLOCK_WIDTH, text: "" },
+      ...(index === 0 && signOff.verificationUrl ? [createQrColumn(signOff.verificationUrl)] : []),
+    ],
     columnGap: GAP,
     margin: [0, 0, 0, 8],
   }));
-  const declarations = [...new Set(signOff.signatures.filter(({ userId }) => userId).map(({ declaration }) => `Declared on signing: “${declaration}”`))];
-  return keepTogether(createHeading("Sign-off", content.branding), ...rows, { text: STATUTORY_DISCLAIMER, ...TEXT.caption }, { text: declarations.join("\n"), ...TEXT.label, fontSize: 7, margin: [0, 3, 0, 0] });
+  const declarations = [
+    ...new Set(
+      signOff.signatures
+        .filter(({ userId }) => userId)
+        .map(({ declaration }) => `Declared on signing: “${declaration}”`),
+    ),
+  ];
+  return keepTogether(
+    createHeading("Sign-off", content.branding),
+    ...rows,
+    { text: STATUTORY_DISCLAIMER, ...TEXT.caption },
+    { text: declarations.join("\n"), ...TEXT.label, fontSize: 7, margin: [0, 3, 0, 0] },
+  );
 }

@@ -2,7 +2,23 @@ import { pickProperties } from "@stringline/domain/collections";
 import { listTransitions } from "@stringline/domain/defectRules";
 import { parseOwnerRef } from "@stringline/domain/ownerRef";
 
-const DEFECT_PROPERTIES = ["id", "inspectionId", "sequenceNumber", "title", "description", "severity", "priority", "status", "trade", "discipline", "codeRef", "dueDate", "locationDescription", "planPosition", "createdAt"];
+const DEFECT_PROPERTIES = [
+  "id",
+  "inspectionId",
+  "sequenceNumber",
+  "title",
+  "description",
+  "severity",
+  "priority",
+  "status",
+  "trade",
+  "discipline",
+  "codeRef",
+  "dueDate",
+  "locationDescription",
+  "planPosition",
+  "createdAt",
+];
 const HISTORY_PROPERTIES = ["type", "from", "to", "byName", "at", "comment", "contractorName"];
 
 export function describeSite(site) {
@@ -12,7 +28,11 @@ export function describeSite(site) {
 /** The user's membership must be loaded. It outlives the member's removal. */
 export function describePerson(recordSet, userId) {
   const [membership] = recordSet.listBy("membership", "userId", userId);
-  return { userId, name: membership?.name ?? "Former member", licences: membership?.licences ?? [] };
+  return {
+    userId,
+    name: membership?.name ?? "Former member",
+    licences: membership?.licences ?? [],
+  };
 }
 
 export function getContractorName(membership) {
@@ -29,14 +49,18 @@ export function describePhoto(recordSet, photo) {
 
 /** Returns `{ at, byName }` of the transition that closed a defect, or null if it is not closed. */
 export function getClosure(defect) {
-  return defect.status === "closed" ? pickProperties(listTransitions(defect).at(-1), ["at", "byName"]) : null;
+  return defect.status === "closed"
+    ? pickProperties(listTransitions(defect).at(-1), ["at", "byName"])
+    : null;
 }
 
 /** `photos` are those to print. */
 export function describeDefect(recordSet, defect, photos) {
   const staleIds = new Set(defect.history.flatMap((entry) => entry.staleEvidencePhotoIds ?? []));
   const listPhotos = (ownerType) =>
-    photos.filter(({ ownerRef }) => parseOwnerRef(ownerRef).ownerType === ownerType).map((photo) => ({ ...describePhoto(recordSet, photo), isStale: staleIds.has(photo.id) }));
+    photos
+      .filter(({ ownerRef }) => parseOwnerRef(ownerRef).ownerType === ownerType)
+      .map((photo) => ({ ...describePhoto(recordSet, photo), isStale: staleIds.has(photo.id) }));
   return {
     ...pickProperties(defect, DEFECT_PROPERTIES),
     site: describeSite(recordSet.get("site", defect.siteId)),

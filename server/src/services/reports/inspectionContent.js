@@ -1,14 +1,35 @@
-import { countResults, getEntryKey, indexResults, listChecklistEntries } from "@stringline/domain/checklist";
+import {
+  countResults,
+  getEntryKey,
+  indexResults,
+  listChecklistEntries,
+} from "@stringline/domain/checklist";
 import { groupBy, pickProperties } from "@stringline/domain/collections";
 import { listUnresolvedFailures } from "@stringline/domain/completion";
 import { createItemOwnerRef } from "@stringline/domain/ownerRef";
 import { requireTemplate } from "../templates/templateLookup.js";
 import { describePerson, describePhoto, describeSite, getClosure } from "./contentParts.js";
 
-const INSPECTION_PROPERTIES = ["id", "status", "outcome", "discipline", "selfCheck", "scheduledStart", "startedAt", "completedAt", "reopenCount", "gpsLat", "gpsLng", "gpsAccuracyM", "declaration"];
+const INSPECTION_PROPERTIES = [
+  "id",
+  "status",
+  "outcome",
+  "discipline",
+  "selfCheck",
+  "scheduledStart",
+  "startedAt",
+  "completedAt",
+  "reopenCount",
+  "gpsLat",
+  "gpsLng",
+  "gpsAccuracyM",
+  "declaration",
+];
 
 function listSetupValues(fields = [], values = {}) {
-  return fields.filter(({ id }) => values[id]).map(({ id, label, type }) => ({ label, type, value: values[id] }));
+  return fields
+    .filter(({ id }) => values[id])
+    .map(({ id, label, type }) => ({ label, type, value: values[id] }));
 }
 
 /** Returns `{ at, method }` for a failure that is known to be resolved. */
@@ -17,7 +38,10 @@ function getRectification(key, defects, reinspections) {
     const closedAts = defects.map((defect) => getClosure(defect).at);
     return { method: "defect", at: closedAts.sort().at(-1) };
   }
-  const reinspection = reinspections.find((candidate) => candidate.status === "completed" && indexResults(candidate).get(key)?.result === "pass");
+  const reinspection = reinspections.find(
+    (candidate) =>
+      candidate.status === "completed" && indexResults(candidate).get(key)?.result === "pass",
+  );
   return { method: "reinspection", at: reinspection.completedAt };
 }
 
@@ -49,7 +73,12 @@ export function describeInspection(recordSet, ruleInput, photos) {
 
   function describeEntry(entry) {
     const { key, item } = entry;
-    const { result = null, note = "", measuredValue = null, retestValue = null } = resultsByKey.get(key) ?? {};
+    const {
+      result = null,
+      note = "",
+      measuredValue = null,
+      retestValue = null,
+    } = resultsByKey.get(key) ?? {};
     const entryDefects = defectsByKey.get(key) ?? [];
     return {
       number: entry.number,
@@ -62,8 +91,13 @@ export function describeInspection(recordSet, ruleInput, photos) {
       measuredValue,
       retestValue,
       defects: entryDefects.map((defect) => pickProperties(defect, ["sequenceNumber", "status"])),
-      rectification: result === "fail" && !unresolvedKeys.has(key) ? getRectification(key, entryDefects, reinspections) : null,
-      photos: (photosByOwner.get(createItemOwnerRef(inspection.id, entry)) ?? []).map((photo) => describePhoto(recordSet, photo)),
+      rectification:
+        result === "fail" && !unresolvedKeys.has(key)
+          ? getRectification(key, entryDefects, reinspections)
+          : null,
+      photos: (photosByOwner.get(createItemOwnerRef(inspection.id, entry)) ?? []).map((photo) =>
+        describePhoto(recordSet, photo),
+      ),
     };
   }
 

@@ -11,7 +11,10 @@ async function loadOne(recordSet, entity, id) {
 /** Returns the `{ project, site, inspection, contractor }` that `scope` names or implies. */
 export async function loadScopeRecords(recordSet, { type, scope }) {
   if (!isDefectReport({ type }) && (scope.contractorMembershipId || scope.discipline)) {
-    throw new ApiError("invalid_input", `scope of type ${type} takes no contractorMembershipId or discipline`);
+    throw new ApiError(
+      "invalid_input",
+      `scope of type ${type} takes no contractorMembershipId or discipline`,
+    );
   }
   const inspection = await loadOne(recordSet, "inspection", scope.inspectionId);
   const site = await loadOne(recordSet, "site", inspection?.siteId ?? scope.siteId);
@@ -35,8 +38,14 @@ function selectDefects({ type, scope }, siteDefects, inspections) {
     open_defects: (defect) => defect.status !== "closed",
     resolved_defects: (defect) => defect.status === "closed",
   }[type];
-  const filterNames = ["inspectionId", "contractorMembershipId", "discipline"].filter((name) => scope[name]);
-  return siteDefects.filter((defect) => isSelected(defect) && filterNames.every((name) => defect[name] === scope[name])).sort((left, right) => left.sequenceNumber - right.sequenceNumber);
+  const filterNames = ["inspectionId", "contractorMembershipId", "discipline"].filter(
+    (name) => scope[name],
+  );
+  return siteDefects
+    .filter(
+      (defect) => isSelected(defect) && filterNames.every((name) => defect[name] === scope[name]),
+    )
+    .sort((left, right) => left.sequenceNumber - right.sequenceNumber);
 }
 
 /**
@@ -49,22 +58,38 @@ export async function loadScope(recordSet, report) {
   if (!site) await recordSet.loadBy("site", "projectId", [project.id]);
   const sites = site ? [site] : recordSet.listBy("site", "projectId", project.id);
 
-  const siteInspections = isDefectReport(report) ? [] : await listAtSites(recordSet, "inspection", sites);
-  siteInspections.sort((left, right) => compareValues(left.startedAt ?? left.scheduledStart, right.startedAt ?? right.scheduledStart));
-  const inspections = siteInspections.filter(({ id, status }) => (inspection ? id === inspection.id : status === "in_progress" || status === "completed"));
+  const siteInspections = isDefectReport(report)
+    ? []
+    : await listAtSites(recordSet, "inspection", sites);
+  siteInspections.sort((left, right) =>
+    compareValues(left.startedAt ?? left.scheduledStart, right.startedAt ?? right.scheduledStart),
+  );
+  const inspections = siteInspections.filter(({ id, status }) =>
+    inspection ? id === inspection.id : status === "in_progress" || status === "completed",
+  );
   const siteDefects = await listAtSites(recordSet, "defect", sites);
   const defectsByInspectionId = groupBy(siteDefects, (defect) => defect.inspectionId);
   const childrenByParentId = groupBy(siteInspections, (child) => child.parentInspectionId);
-  const listReinspections = (parentId) => (childrenByParentId.get(parentId) ?? []).flatMap((child) => [child, ...listReinspections(child.id)]);
+  const listReinspections = (parentId) =>
+    (childrenByParentId.get(parentId) ?? []).flatMap((child) => [
+      child,
+      ...listReinspections(child.id),
+    ]);
 
   return {
     ...records,
     sites,
     inspections,
-    upcomingInspections: inspection ? [] : siteInspections.filter(({ status }) => status === "scheduled"),
+    upcomingInspections: inspection
+      ? []
+      : siteInspections.filter(({ status }) => status === "scheduled"),
     defects: selectDefects(report, siteDefects, inspections),
     siteDefects,
     /** The argument of the domain's failure and certificate rules. */
-    getRuleInput: (target) => ({ inspection: target, defects: defectsByInspectionId.get(target.id) ?? [], reinspections: listReinspections(target.id) }),
+    getRuleInput: (target) => ({
+      inspection: target,
+      defects: defectsByInspectionId.get(target.id) ?? [],
+      reinspections: listReinspections(target.id),
+    }),
   };
 }

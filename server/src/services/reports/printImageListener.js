@@ -10,7 +10,11 @@ export default {
     for (const { before, after } of changes) {
       if (after.kind !== "photo" || before?.sha256) continue;
       const { orgId, id, sha256 } = after;
-      batch.enqueueJob(PREPARE_PRINT_IMAGE_JOB, { orgId, id, sha256 }, { startAfter: new Date(Date.now() + START_DELAY_MS) });
+      batch.enqueueJob(
+        PREPARE_PRINT_IMAGE_JOB,
+        { orgId, id, sha256 },
+        { startAfter: new Date(Date.now() + START_DELAY_MS) },
+      );
     }
   },
 };

@@ -11,15 +11,21 @@ export function getBranding(organisation) {
 /**
  * Renders pdf/layouts/<layout>.js in a child process, and returns a temporary file of the media
  * store, `{ path, sha256, sizeBytes }`. The layout receives `data`, and an image for each of
- * `imageUrls` whose file has arrived and for each key of `extraImagePaths`.
+ * `imageUrls` whose file has arrived.
  */
-export async function renderPdfFile(context, { layout, data, imageUrls, extraImagePaths = {} }) {
+export async function renderPdfFile(context, { layout, data, imageUrls }) {
   const { mediaStore } = context;
-  const mediaRows = await new RecordSet(context).load("media", imageUrls.filter(Boolean).map(getMediaId));
-  const imageSources = [
-    ...mediaRows.filter(({ sha256 }) => sha256).map((media) => ({ key: createMediaUrl(media.id), kind: media.kind, path: mediaStore.getPath(media) })),
-    ...Object.entries(extraImagePaths).map(([key, path]) => ({ key, kind: "printReady", path })),
-  ];
+  const mediaRows = await new RecordSet(context).load(
+    "media",
+    imageUrls.filter(Boolean).map(getMediaId),
+  );
+  const imageSources = mediaRows
+    .filter(({ sha256 }) => sha256)
+    .map((media) => ({
+      key: createMediaUrl(media.id),
+      kind: media.kind,
+      path: mediaStore.getPath(media),
+    }));
   let file;
   try {
     await runRenderProcess({ layout, data, imageSources }, async (pdfStream) => {

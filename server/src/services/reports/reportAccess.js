@@ -17,7 +17,9 @@ export async function loadSnapshotContent(recordSet, reportId) {
 
 /** Runs `stageChanges(batch, report)` in a write batch, and returns the report's API form. */
 export async function changeReport(context, reportId, stageChanges) {
-  await runWriteBatch(context, async (batch) => stageChanges(batch, await loadVisibleReport(batch, reportId)));
+  await runWriteBatch(context, async (batch) =>
+    stageChanges(batch, await loadVisibleReport(batch, reportId)),
+  );
   return readRecord(context, "report", reportId);
 }
 
@@ -29,5 +31,9 @@ export function assertCanManage(batch, report) {
 export function assertState(report, states) {
   if (states.includes(report.state) && !isIssuing(report)) return;
   const state = isIssuing(report) ? "issuing" : report.state;
-  throw new ApiError("invalid_transition", `state ${state} of report ${report.id} is not one of ${states.join(", ")}`, { state });
+  throw new ApiError(
+    "invalid_transition",
+    `state ${state} of report ${report.id} is not one of ${states.join(", ")}`,
+    { state },
+  );
 }

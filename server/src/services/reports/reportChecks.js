@@ -1,4 +1,7 @@
-import { getCertificateBlocker, isDefectBlockingCertificate } from "@stringline/domain/certificateRules";
+import {
+  getCertificateBlocker,
+  isDefectBlockingCertificate,
+} from "@stringline/domain/certificateRules";
 import { indexBy } from "@stringline/domain/collections";
 import { formatDefectNumber, formatReportNumber, SEVERITY_LABELS } from "@stringline/domain/labels";
 import { MAX_REPORT_PHOTOS } from "@stringline/domain/limits";
@@ -12,7 +15,10 @@ import { listContentPhotos } from "./reportContent.js";
 
 function identifyInspection(recordSet, inspectionId) {
   const { templateName, siteId } = recordSet.get("inspection", inspectionId);
-  return { label: `${templateName} at ${recordSet.get("site", siteId).name}`, target: { entity: "inspection", id: inspectionId } };
+  return {
+    label: `${templateName} at ${recordSet.get("site", siteId).name}`,
+    target: { entity: "inspection", id: inspectionId },
+  };
 }
 
 function listCertificateBlockers(recordSet, report, scope, inspections) {
@@ -28,12 +34,17 @@ function listCertificateBlockers(recordSet, report, scope, inspections) {
     label: `${SEVERITY_LABELS[defect.severity]} defect ${formatDefectNumber(defect.sequenceNumber)}, “${defect.title}”,`,
     target: { entity: "defect", id: defect.id },
   }));
-  return [...inspectionBlockers, ...defectBlockers].map((blocker) => ({ ...blocker, isCertificateRule: true }));
+  return [...inspectionBlockers, ...defectBlockers].map((blocker) => ({
+    ...blocker,
+    isCertificateRule: true,
+  }));
 }
 
 export function listPhotoLimitBlockers(content) {
   const count = listContentPhotos(content).length;
-  return count > MAX_REPORT_PHOTOS ? [{ reason: "too_many_photos", count, limit: MAX_REPORT_PHOTOS }] : [];
+  return count > MAX_REPORT_PHOTOS
+    ? [{ reason: "too_many_photos", count, limit: MAX_REPORT_PHOTOS }]
+    : [];
 }
 
 async function listUploadBlockers(recordSet, content) {
@@ -43,7 +54,11 @@ async function listUploadBlockers(recordSet, content) {
   const getSignatureId = ({ declaration }) => getMediaId(declaration.signatureUrl);
   await recordSet.load("media", declared.map(getSignatureId));
   for (const inspection of declared) {
-    if (!recordSet.get("media", getSignatureId(inspection))?.sha256) blockers.push({ reason: "declaration_not_uploaded", ...identifyInspection(recordSet, inspection.id) });
+    if (!recordSet.get("media", getSignatureId(inspection))?.sha256)
+      blockers.push({
+        reason: "declaration_not_uploaded",
+        ...identifyInspection(recordSet, inspection.id),
+      });
   }
   return blockers;
 }
@@ -53,7 +68,9 @@ export async function listSubmitBlockers(recordSet, report, scope, content) {
   const isEmpty = !isDefectReport(report) && scope.inspections.length === 0;
   return [
     ...(isEmpty ? [{ reason: "no_inspections" }] : []),
-    ...scope.inspections.filter(({ status }) => status !== "completed").map(({ id }) => ({ reason: "inspection_unfinished", ...identifyInspection(recordSet, id) })),
+    ...scope.inspections
+      .filter(({ status }) => status !== "completed")
+      .map(({ id }) => ({ reason: "inspection_unfinished", ...identifyInspection(recordSet, id) })),
     ...listCertificateBlockers(recordSet, report, scope, scope.inspections),
     ...listPhotoLimitBlockers(content),
     ...(await listUploadBlockers(recordSet, content)),
@@ -67,34 +84,61 @@ async function listSupersessionBlockers(recordSet, report) {
   return recordSet
     .listBy("report", "supersededReportId", report.supersededReportId)
     .filter(({ id, issueRequestedAt }) => id !== report.id && issueRequestedAt)
-    .map(({ id, sequenceNumber }) => ({ reason: "already_superseded", label: formatReportNumber(sequenceNumber), target: { entity: "report", id } }));
+    .map(({ id, sequenceNumber }) => ({
+      reason: "already_superseded",
+      label: formatReportNumber(sequenceNumber),
+      target: { entity: "report", id },
+    }));
 }
 
 /** Returns what has changed since submission that forbids issue. `content` is the snapshot. */
 export async function listIssueBlockers(recordSet, report, scope, content) {
   const frozenById = indexBy(content.inspections);
   const inspections = await recordSet.load("inspection", [...frozenById.keys()]);
-  await recordSet.load("site", inspections.map(({ siteId }) => siteId));
+  await recordSet.load(
+    "site",
+    inspections.map(({ siteId }) => siteId),
+  );
   return [
-    ...inspections.filter(({ id, reopenCount }) => reopenCount !== frozenById.get(id).reopenCount).map(({ id }) => ({ reason: "inspection_reopened", ...identifyInspection(recordSet, id) })),
+    ...inspections
+      .filter(({ id, reopenCount }) => reopenCount !== frozenById.get(id).reopenCount)
+      .map(({ id }) => ({ reason: "inspection_reopened", ...identifyInspection(recordSet, id) })),
     ...listCertificateBlockers(recordSet, report, scope, inspections),
     ...(await listSupersessionBlockers(recordSet, report)),
   ];
 }
 
 export function listWarnings(recordSet, report, { project }, content) {
-  const unlicensed = content.inspections.filter(({ inspector, declaration }) => inspector.licences.length === 0 && !declaration?.licenceNumber).map(({ inspector }) => inspector);
-  const warnings = [...indexBy(unlicensed, ({ userId }) => userId).values()].map(({ userId, name }) => ({ reason: "licence_missing", label: name, target: { entity: "user", id: userId } }));
+  const unlicensed = content.inspections
+    .filter(
+      ({ inspector, declaration }) =>
+        inspector.licences.length === 0 && !declaration?.licenceNumber,
+    )
+    .map(({ inspector }) => inspector);
+  const warnings = [...indexBy(unlicensed, ({ userId }) => userId).values()].map(
+    ({ userId, name }) => ({
+      reason: "licence_missing",
+      label: name,
+      target: { entity: "user", id: userId },
+    }),
+  );
   if (!isDefectReport(report) && !project.holdsSelfChecks && project.approvalNumbers.length === 0) {
-    warnings.push({ reason: "approval_number_missing", label: project.name, target: { entity: "project", id: project.id } });
+    warnings.push({
+      reason: "approval_number_missing",
+      label: project.name,
+      target: { entity: "project", id: project.id },
+    });
   }
-  if (recordSet.context.organisation.logoUrl && !content.branding.logoUrl) warnings.push({ reason: "logo_not_uploaded" });
+  if (recordSet.context.organisation.logoUrl && !content.branding.logoUrl)
+    warnings.push({ reason: "logo_not_uploaded" });
   return warnings;
 }
 
 export function assertNoBlockers(report, blockers) {
   if (blockers.length === 0) return;
-  const code = blockers.some(({ isCertificateRule }) => isCertificateRule) ? "certificate_blocked" : "report_blocked";
+  const code = blockers.some(({ isCertificateRule }) => isCertificateRule)
+    ? "certificate_blocked"
+    : "report_blocked";
   const reasons = [...new Set(blockers.map(({ reason }) => reason))].join(", ");
   throw new ApiError(code, `report ${report.id} is blocked: ${reasons}`, { blockers });
 }

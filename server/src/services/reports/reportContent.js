@@ -20,7 +20,10 @@ async function loadPhotos(recordSet, report, parents) {
 /** Leaves out a logo whose file has not arrived, so that the content cannot change later. */
 async function loadBranding(recordSet) {
   const [organisation] = await recordSet.load("organisation", [recordSet.orgId]);
-  const [logo] = await recordSet.load("media", organisation.logoUrl ? [getMediaId(organisation.logoUrl)] : []);
+  const [logo] = await recordSet.load(
+    "media",
+    organisation.logoUrl ? [getMediaId(organisation.logoUrl)] : [],
+  );
   return { ...getBranding(organisation), logoUrl: logo?.sha256 ? organisation.logoUrl : null };
 }
 
@@ -41,10 +44,23 @@ export async function buildContent(recordSet, report, scope) {
     timeZone: sites[0]?.timeZone ?? DEFAULT_TIME_ZONE,
     branding: await loadBranding(recordSet),
     author: describePerson(recordSet, report.createdByUserId),
-    project: pickProperties(project, ["name", "reference", "client", "approvalNumbers", "nccEdition", "holdsSelfChecks"]),
+    project: pickProperties(project, [
+      "name",
+      "reference",
+      "client",
+      "approvalNumbers",
+      "nccEdition",
+      "holdsSelfChecks",
+    ]),
     site: site && describeSite(site),
-    filters: [scope.inspection?.templateName, getContractorName(scope.contractor), DISCIPLINE_LABELS[report.scope.discipline]].filter(Boolean),
-    inspections: inspections.map((inspection) => describeInspection(recordSet, scope.getRuleInput(inspection), listPhotos(inspection))),
+    filters: [
+      scope.inspection?.templateName,
+      getContractorName(scope.contractor),
+      DISCIPLINE_LABELS[report.scope.discipline],
+    ].filter(Boolean),
+    inspections: inspections.map((inspection) =>
+      describeInspection(recordSet, scope.getRuleInput(inspection), listPhotos(inspection)),
+    ),
     upcomingInspections: scope.upcomingInspections.map((inspection) => ({
       ...pickProperties(inspection, ["templateName", "discipline", "scheduledStart"]),
       site: describeSite(recordSet.get("site", inspection.siteId)),
@@ -55,20 +71,30 @@ export async function buildContent(recordSet, report, scope) {
 
 export function listContentPhotos({ inspections, defects }) {
   return [
-    ...inspections.flatMap(({ sections }) => sections.flatMap(({ entries }) => entries.flatMap(({ photos }) => photos))),
+    ...inspections.flatMap(({ sections }) =>
+      sections.flatMap(({ entries }) => entries.flatMap(({ photos }) => photos)),
+    ),
     ...defects.flatMap(({ foundPhotos, evidencePhotos }) => [...foundPhotos, ...evidencePhotos]),
   ];
 }
 
 /** The media URL of every file that the content prints. */
 export function listContentUrls(content) {
-  return [content.branding.logoUrl, ...content.inspections.map(({ declaration }) => declaration?.signatureUrl), ...listContentPhotos(content).map(({ url }) => url)].filter(Boolean);
+  return [
+    content.branding.logoUrl,
+    ...(TYPES_WITHOUT_PHOTOS.includes(content.type)
+      ? []
+      : content.defects.map(({ planPosition }) => planPosition?.cropUrl)),
+    ...content.inspections.map(({ declaration }) => declaration?.signatureUrl),
+    ...listContentPhotos(content).map(({ url }) => url),
+  ].filter(Boolean);
 }
 
 /** What the app shows of a report without opening its PDF. */
 export function summariseContent(content) {
   const { inspections, defects, site } = content;
-  const sumResults = (result) => inspections.reduce((total, { counts }) => total + counts[result], 0);
+  const sumResults = (result) =>
+    inspections.reduce((total, { counts }) => total + counts[result], 0);
   return {
     issuerName: content.branding.name,
     projectName: content.project.name,
@@ -77,7 +103,9 @@ export function summariseContent(content) {
     timeZone: content.timeZone,
     outcome: inspections.length === 1 ? inspections[0].outcome : null,
     inspectionCount: inspections.length,
-    resultCounts: Object.fromEntries(["pass", "fail", "monitor", "na"].map((result) => [result, sumResults(result)])),
+    resultCounts: Object.fromEntries(
+      ["pass", "fail", "monitor", "na"].map((result) => [result, sumResults(result)]),
+    ),
     defectCount: defects.length,
     openDefectCount: defects.filter(({ status }) => status !== "closed").length,
     photoCount: listContentPhotos(content).length,

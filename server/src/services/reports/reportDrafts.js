@@ -8,17 +8,34 @@ import { RecordSet } from "../records/RecordSet.js";
 import { runWriteBatch } from "../records/runWriteBatch.js";
 import { findMembershipOfUser } from "../team/memberships.js";
 import { loadScope, loadScopeRecords } from "./loadScope.js";
-import { assertCanManage, assertState, changeReport, loadSnapshotContent, loadVisibleReport } from "./reportAccess.js";
-import { assertNoBlockers, listIssueBlockers, listSubmitBlockers, listWarnings } from "./reportChecks.js";
+import {
+  assertCanManage,
+  assertState,
+  changeReport,
+  loadSnapshotContent,
+  loadVisibleReport,
+} from "./reportAccess.js";
+import {
+  assertNoBlockers,
+  listIssueBlockers,
+  listSubmitBlockers,
+  listWarnings,
+} from "./reportChecks.js";
 import { buildContent, listContentUrls, summariseContent } from "./reportContent.js";
 
 /** Someone who has left cannot sign, so the acting member signs in their place. */
 function listRequiredSigners(recordSet, report, scope) {
-  const userIds = isDefectReport(report) ? [report.createdByUserId] : scope.inspections.map(({ inspectorId }) => inspectorId);
+  const userIds = isDefectReport(report)
+    ? [report.createdByUserId]
+    : scope.inspections.map(({ inspectorId }) => inspectorId);
   const signers = [...new Set(userIds)].map((userId) => {
     const membership = findMembershipOfUser(recordSet, userId);
     const { userId: signerId, name } = membership ?? recordSet.membership;
-    return { userId: signerId, name, role: membership && !isDefectReport(report) ? "inspector" : "author" };
+    return {
+      userId: signerId,
+      name,
+      role: membership && !isDefectReport(report) ? "inspector" : "author",
+    };
   });
   return [...indexBy(signers, ({ userId }) => userId).values()];
 }
@@ -28,8 +45,14 @@ async function evaluateDraft(recordSet, report) {
   const scope = await loadScope(recordSet, report);
   const content = await buildContent(recordSet, report, scope);
   const requiredSigners = listRequiredSigners(recordSet, report, scope);
-  const viewerUserIds = [...new Set([...report.viewerUserIds, ...requiredSigners.map(({ userId }) => userId)])];
-  return { scope, content, derived: { summary: summariseContent(content), requiredSigners, viewerUserIds } };
+  const viewerUserIds = [
+    ...new Set([...report.viewerUserIds, ...requiredSigners.map(({ userId }) => userId)]),
+  ];
+  return {
+    scope,
+    content,
+    derived: { summary: summariseContent(content), requiredSigners, viewerUserIds },
+  };
 }
 
 async function assertSupersedable(batch, { type, supersededReportId }, project) {
@@ -37,8 +60,13 @@ async function assertSupersedable(batch, { type, supersededReportId }, project) 
   const original = await loadVisibleReport(batch, supersededReportId);
   assertCanManage(batch, original);
   assertState(original, ["issued"]);
-  if (original.supersededByReportId) throw new ApiError("invalid_transition", `report ${original.id} is already superseded`);
-  if (original.type !== type || original.projectId !== project.id) throw new ApiError("invalid_input", `type and project must equal those of report ${original.id}`);
+  if (original.supersededByReportId)
+    throw new ApiError("invalid_transition", `report ${original.id} is already superseded`);
+  if (original.type !== type || original.projectId !== project.id)
+    throw new ApiError(
+      "invalid_input",
+      `type and project must equal those of report ${original.id}`,
+    );
 }
 
 /** A repeat with the same id returns the existing report. */
@@ -83,7 +111,10 @@ export function deleteDraft(context, reportId) {
 /** The reference keeps a file from clean-up, whatever happens to the photo or logo that named it. */
 async function retainFiles(batch, reportId, urls) {
   for (const { id, referencedBy } of await batch.load("media", urls.map(getMediaId))) {
-    if (!referencedBy.some((reference) => reference.id === reportId)) batch.update("media", id, { referencedBy: [...referencedBy, { entity: "report", id: reportId }] });
+    if (!referencedBy.some((reference) => reference.id === reportId))
+      batch.update("media", id, {
+        referencedBy: [...referencedBy, { entity: "report", id: reportId }],
+      });
   }
 }
 
@@ -94,7 +125,11 @@ export function submitReport(context, reportId) {
     const { scope, content, derived } = await evaluateDraft(batch, report);
     assertNoBlockers(report, await listSubmitBlockers(batch, report, scope, content));
     const contentJson = JSON.stringify(content);
-    batch.create("reportSnapshot", { id: reportId, contentJson, defectIds: content.defects.map(({ id }) => id) });
+    batch.create("reportSnapshot", {
+      id: reportId,
+      contentJson,
+      defectIds: content.defects.map(({ id }) => id),
+    });
     await retainFiles(batch, reportId, listContentUrls(content));
     batch.update("report", reportId, {
       ...derived,
@@ -119,6 +154,18 @@ export async function readReadiness(context, reportId) {
       warnings: listWarnings(recordSet, report, scope, content),
     };
   }
-  const blockers = isInReview(report) ? await listIssueBlockers(recordSet, report, await loadScope(recordSet, report), await loadSnapshotContent(recordSet, reportId)) : [];
-  return { summary: report.summary, requiredSigners: report.requiredSigners, blockers, warnings: [] };
+  const blockers = isInReview(report)
+    ? await listIssueBlockers(
+        recordSet,
+        report,
+        await loadScope(recordSet, report),
+        await loadSnapshotContent(recordSet, reportId),
+      )
+    : [];
+  return {
+    summary: report.summary,
+    requiredSigners: report.requiredSigners,
+    blockers,
+    warnings: [],
+  };
 }

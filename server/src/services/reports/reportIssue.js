@@ -19,8 +19,22 @@ export function requestIssue(context, reportId) {
     if (report.state === "issued") return;
     if (!isIssuing(report)) {
       const gate = getIssueGate(report);
-      assertNoBlockers(report, gate ? [{ reason: gate }] : await listIssueBlockers(batch, report, await loadScope(batch, report), await loadSnapshotContent(batch, reportId)));
-      batch.update("report", reportId, { issueRequestedAt: batch.now, issueFailedAt: null, verificationToken: randomBytes(16).toString("base64url") });
+      assertNoBlockers(
+        report,
+        gate
+          ? [{ reason: gate }]
+          : await listIssueBlockers(
+              batch,
+              report,
+              await loadScope(batch, report),
+              await loadSnapshotContent(batch, reportId),
+            ),
+      );
+      batch.update("report", reportId, {
+        issueRequestedAt: batch.now,
+        issueFailedAt: null,
+        verificationToken: randomBytes(16).toString("base64url"),
+      });
     }
     batch.enqueueJob(ISSUE_REPORT_JOB, { orgId: batch.orgId, reportId });
   });
@@ -30,16 +44,30 @@ export function requestIssue(context, reportId) {
 function settleIssueRequest(context, rendered, stageChanges) {
   async function stageIfCurrent(batch) {
     const [report] = await batch.load("report", [rendered.id]);
-    if (isIssuing(report) && report.verificationToken === rendered.verificationToken) await stageChanges(batch, report);
+    if (isIssuing(report) && report.verificationToken === rendered.verificationToken)
+      await stageChanges(batch, report);
     return batch.get("report", rendered.id);
   }
   return runWriteBatch(context, stageIfCurrent, { allowLapsed: true });
 }
 
 async function recordIssue(batch, report, { id, sha256, sizeBytes }) {
-  batch.create("media", { id, sha256, sizeBytes, kind: "document", contentType: "application/pdf", referencedBy: [{ entity: "report", id: report.id }] });
-  batch.update("report", report.id, { state: "issued", issuedAt: report.issueRequestedAt, pdfUrl: createMediaUrl(id), pdfSha256: sha256 });
-  for (const original of await batch.load("report", [report.supersededReportId])) batch.update("report", original.id, { supersededByReportId: report.id });
+  batch.create("media", {
+    id,
+    sha256,
+    sizeBytes,
+    kind: "document",
+    contentType: "application/pdf",
+    referencedBy: [{ entity: "report", id: report.id }],
+  });
+  batch.update("report", report.id, {
+    state: "issued",
+    issuedAt: report.issueRequestedAt,
+    pdfUrl: createMediaUrl(id),
+    pdfSha256: sha256,
+  });
+  for (const original of await batch.load("report", [report.supersededReportId]))
+    batch.update("report", original.id, { supersededByReportId: report.id });
 }
 
 /**
@@ -53,21 +81,42 @@ export async function issueReport(dependencies, { orgId, reportId }, { isLastAtt
   const [report] = await recordSet.load("report", [reportId]);
   if (!isIssuing(report)) return;
   try {
-    const { path, ...file } = await renderReport(context, report, await loadSnapshotContent(recordSet, reportId), { isFinal: true });
+    const { path, ...file } = await renderReport(
+      context,
+      report,
+      await loadSnapshotContent(recordSet, reportId),
+      { isFinal: true },
+    );
     const media = { orgId, id: deriveUuid(reportId, report.verificationToken), ...file };
     await context.mediaStore.commitFile(path, media);
-    const settled = await settleIssueRequest(context, report, (batch, current) => recordIssue(batch, current, media));
-    if (settled.pdfSha256 !== media.sha256) await rm(context.mediaStore.getPath(media), { force: true });
+    const settled = await settleIssueRequest(context, report, (batch, current) =>
+      recordIssue(batch, current, media),
+    );
+    if (settled.pdfSha256 !== media.sha256)
+      await rm(context.mediaStore.getPath(media), { force: true });
   } catch (error) {
-    if (isLastAttempt) await settleIssueRequest(context, report, (batch) => batch.update("report", reportId, { issueRequestedAt: null, issueFailedAt: batch.now }));
+    if (isLastAttempt)
+      await settleIssueRequest(context, report, (batch) =>
+        batch.update("report", reportId, { issueRequestedAt: null, issueFailedAt: batch.now }),
+      );
     throw error;
   }
 }
 
 /** Returns the public facts of the issued report with `verificationToken`, or null. */
 export async function findVerification({ dataSource }, verificationToken) {
-  const report = await dataSource.manager.findOneBy("report", { verificationToken, state: "issued" });
+  const report = await dataSource.manager.findOneBy("report", {
+    verificationToken,
+    state: "issued",
+  });
   if (!report) return null;
   const { sequenceNumber, issuedAt, pdfSha256, summary } = report;
-  return { sequenceNumber, issuedAt, pdfSha256, issuerName: summary.issuerName, timeZone: summary.timeZone, isSuperseded: Boolean(report.supersededByReportId) };
+  return {
+    sequenceNumber,
+    issuedAt,
+    pdfSha256,
+    issuerName: summary.issuerName,
+    timeZone: summary.timeZone,
+    isSuperseded: Boolean(report.supersededByReportId),
+  };
 }

@@ -2,18 +2,41 @@ import { formatReportNumber } from "@stringline/domain/labels";
 import { canApproveReports } from "@stringline/domain/reportRules";
 import { notifyMember } from "../notifications/notifyMember.js";
 
-const isSigner = (membership, report) => report.requiredSigners.some(({ userId }) => userId === membership.userId);
-const isAuthorOrSigner = (membership, report) => membership.userId === report.createdByUserId || isSigner(membership, report);
+const isSigner = (membership, report) =>
+  report.requiredSigners.some(({ userId }) => userId === membership.userId);
+const isAuthorOrSigner = (membership, report) =>
+  membership.userId === report.createdByUserId || isSigner(membership, report);
 
 /** Returns who is next after a change of a report and what they are told, or null. */
 function getNotice(before, after) {
   if (before?.state === after.state) {
-    return after.approverId && !before.approverId ? { type: "report_approved", status: "is approved and ready to issue", isRecipient: isAuthorOrSigner } : null;
+    return after.approverId && !before.approverId
+      ? {
+          type: "report_approved",
+          status: "is approved and ready to issue",
+          isRecipient: isAuthorOrSigner,
+        }
+      : null;
   }
   return {
-    awaiting_signature: { type: "report_signature", status: "needs your signature", isRecipient: isSigner, isEmailed: true },
-    awaiting_approval: { type: "report_approval", status: "needs your approval", isRecipient: canApproveReports, isEmailed: true },
-    rejected: { type: "report_rejected", status: "was rejected", isRecipient: isAuthorOrSigner, isEmailed: true },
+    awaiting_signature: {
+      type: "report_signature",
+      status: "needs your signature",
+      isRecipient: isSigner,
+      isEmailed: true,
+    },
+    awaiting_approval: {
+      type: "report_approval",
+      status: "needs your approval",
+      isRecipient: canApproveReports,
+      isEmailed: true,
+    },
+    rejected: {
+      type: "report_rejected",
+      status: "was rejected",
+      isRecipient: isAuthorOrSigner,
+      isEmailed: true,
+    },
     issued: { type: "report_issued", status: "has been issued", isRecipient: isAuthorOrSigner },
   }[after.state];
 }

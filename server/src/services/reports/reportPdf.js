@@ -11,7 +11,9 @@ export function renderReport(context, report, content, { isFinal = false, blocke
   const signOff = {
     ...pickProperties(report, ["requiredSigners", "signatures", "approval", "snapshotSha256"]),
     issuedAt: isFinal ? report.issueRequestedAt : null,
-    verificationUrl: isFinal ? `${context.config.publicUrl}/verify/${report.verificationToken}` : null,
+    verificationUrl: isFinal
+      ? `${context.config.publicUrl}/verify/${report.verificationToken}`
+      : null,
   };
   return renderPdfFile(context, {
     layout: "report",
@@ -24,7 +26,11 @@ export function renderReport(context, report, content, { isFinal = false, blocke
 export async function renderPreview(context, reportId) {
   const recordSet = new RecordSet(context);
   const report = await loadVisibleReport(recordSet, reportId);
-  if (report.state !== "draft") return { report, file: await renderReport(context, report, await loadSnapshotContent(recordSet, reportId)) };
+  if (report.state !== "draft")
+    return {
+      report,
+      file: await renderReport(context, report, await loadSnapshotContent(recordSet, reportId)),
+    };
   const scope = await loadScope(recordSet, report);
   const content = await buildContent(recordSet, report, scope);
   assertNoBlockers(report, listPhotoLimitBlockers(content));

@@ -12,9 +12,13 @@ export default {
           SELECT FROM inspections WHERE inspections.org_id = record.orgId
             AND inspections.id = record.inspectionId AND inspections.inspector_id = :viewerUserId
         )`,
-        parameters: { viewerUserIds: JSON.stringify([membership.userId]), viewerUserId: membership.userId },
+        parameters: {
+          viewerUserIds: JSON.stringify([membership.userId]),
+          viewerUserId: membership.userId,
+        },
       }
     );
   },
-  serialize: (recordSet, reports) => reports.map(({ viewerUserIds, verificationToken, ...report }) => report),
+  serialize: (recordSet, reports) =>
+    reports.map(({ viewerUserIds, verificationToken, ...report }) => report),
 };

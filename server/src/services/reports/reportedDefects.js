@@ -20,5 +20,10 @@ export async function loadReportedDefects(batch, ops) {
 
 export function assertDefectNotReported(batch, defectId) {
   const sequenceNumber = reportNumbersByBatch.get(batch).get(defectId);
-  if (sequenceNumber) throw new ApiError("defect_in_report", `defect ${defectId} is in the submitted or issued report ${sequenceNumber}`, { sequenceNumber });
+  if (sequenceNumber)
+    throw new ApiError(
+      "defect_in_report",
+      `defect ${defectId} is in the submitted or issued report ${sequenceNumber}`,
+      { sequenceNumber },
+    );
 }
