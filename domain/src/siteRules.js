@@ -7,3 +7,8 @@ export function canChangeSite(membership, site, project) {
     (project.holdsSelfChecks && site.createdByUserId === membership.userId)
   );
 }
+
+/** Covers the topics and deletion, both only until the first signature. Any member may add attendees. */
+export function canChangeInduction(membership, induction) {
+  return canMaintainProjects(membership) || induction.createdByUserId === membership.userId;
+}

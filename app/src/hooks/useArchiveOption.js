@@ -6,19 +6,16 @@ import { useAction } from "./useAction";
 export function useArchiveOption(entity, record) {
   const workspace = useWorkspace();
   const noun = entity === "project" ? "Project" : "Site";
-  const [setArchived] = useAction(async (archived) => {
-    await workspace.updateRecord(entity, record.id, { archived });
-    if (archived)
-      showToast(`${noun} archived`, { label: "Undo", onPress: () => setArchived(false) });
-    else showToast(`${noun} restored`);
+  const [restore] = useAction(async () => {
+    await workspace.updateRecord(entity, record.id, { archived: false });
+    showToast(`${noun} restored`);
   });
-  return {
-    value: "archive",
-    icon: "archive-outline",
-    label: `${record.archived ? "Restore" : "Archive"} ${entity}`,
-    description: record.archived
-      ? undefined
-      : "Its records stay, and it leaves the lists for new work.",
-    onPress: () => setArchived(!record.archived),
-  };
+  const [archive] = useAction(async () => {
+    await workspace.updateRecord(entity, record.id, { archived: true });
+    showToast(`${noun} archived`, { label: "Undo", onPress: restore });
+  });
+  const option = { value: "archive", icon: "archive-outline" };
+  return record.archived
+    ? { ...option, label: `Restore ${entity}`, onPress: restore }
+    : { ...option, label: `Archive ${entity}`, description: "Its records stay, and it leaves the lists for new work.", onPress: archive };
 }

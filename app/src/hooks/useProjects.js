@@ -5,7 +5,7 @@ import { useIsReadOnly, useMembership } from "./useMembership";
 import { useOlderRecords, useRecords } from "./useRecords";
 
 const collator = new Intl.Collator("en-AU", { numeric: true, sensitivity: "base" });
-const INSPECTION_PAGE_SIZE = 200;
+const PAGE_SIZE = 200;
 
 export function sortByText(records, property) {
   return [...records].sort((left, right) => collator.compare(left[property], right[property]));
@@ -38,30 +38,21 @@ export function useOpenDefects() {
 }
 
 /**
- * Returns `{ inspections, isComplete, error, refetch }`. It pages in the completed inspections that
- * the first pull left out; until `isComplete`, some may be missing.
+ * Pages in every record that matches `filters`, including those that the first pull left out.
+ * Returns `{ isComplete, error, refetch }`.
  */
-export function useProjectInspections(projectId) {
-  const { records } = useRecords("inspection");
-  const { data, hasNextPage, isFetching, isSuccess, error, fetchNextPage } = useOlderRecords(
-    "inspection",
-    {
-      projectId,
-      status: "completed",
-      limit: INSPECTION_PAGE_SIZE,
-    },
-  );
+export function useAllOlderRecords(entity, filters) {
+  const { data, hasNextPage, isFetching, isSuccess, error, fetchNextPage } = useOlderRecords(entity, { ...filters, limit: PAGE_SIZE });
   useEffect(() => {
     if (hasNextPage && !isFetching && !error) fetchNextPage();
   }, [data, hasNextPage, isFetching, error, fetchNextPage]);
-  const inspections = useMemo(
-    () => records.filter((inspection) => inspection.projectId === projectId),
-    [records, projectId],
-  );
-  return {
-    inspections,
-    isComplete: isSuccess && !hasNextPage,
-    error,
-    refetch: () => fetchNextPage(),
-  };
+  return { isComplete: isSuccess && !hasNextPage, error, refetch: () => fetchNextPage() };
+}
+
+/** Returns `inspections` and the result of useAllOlderRecords; until `isComplete`, some may be missing. */
+export function useProjectInspections(projectId) {
+  const { records } = useRecords("inspection");
+  const paging = useAllOlderRecords("inspection", { projectId, status: "completed" });
+  const inspections = useMemo(() => records.filter((inspection) => inspection.projectId === projectId), [records, projectId]);
+  return { inspections, ...paging };
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { compareValues } from "@stringline/domain/collections";
 import { hasPermission } from "@stringline/domain/permissions";
+import { isUnfinished } from "@stringline/domain/scheduling";
 import { StyleSheet } from "react-native";
 import { useIsReadOnly, useMembership } from "../../hooks/useMembership";
 import { useProjectInspections } from "../../hooks/useProjects";
 import { spacing } from "../../styles/tokens";
-import { isInspectionDue } from "../../utils/Sites/summariseProject";
 import InspectionCard from "../Inspection/InspectionCard";
 import SectionHeader from "../ui/SectionHeader";
 import OlderInspectionsNotice from "./OlderInspectionsNotice";
@@ -29,10 +29,10 @@ export default function ProjectInspections({ project }) {
   return (
     <SectionList
       data={[
-        ...createGroup("Due", inspections.filter(isInspectionDue)),
+        ...createGroup("Due", inspections.filter(isUnfinished)),
         ...createGroup(
           "Earlier",
-          inspections.filter((inspection) => !isInspectionDue(inspection)).reverse(),
+          inspections.filter((inspection) => !isUnfinished(inspection)).reverse(),
         ),
       ]}
       isLoading={inspections.length === 0 && !query.isComplete && !query.error}

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import ProjectDocuments from "../../components/Document/ProjectDocuments";
 import OptionsButton from "../../components/Project/OptionsButton";
 import ProjectInspections from "../../components/Project/ProjectInspections";
 import ProjectOverview from "../../components/Project/ProjectOverview";
@@ -15,6 +16,7 @@ const SECTIONS_BY_LABEL = {
   Overview: ProjectOverview,
   Sites: ProjectSites,
   Inspections: ProjectInspections,
+  Documents: ProjectDocuments,
 };
 
 function ProjectContent({ navigation, project }) {

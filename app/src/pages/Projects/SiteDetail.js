@@ -1,5 +1,6 @@
 import { compareValues } from "@stringline/domain/collections";
 import { hasPermission } from "@stringline/domain/permissions";
+import { isUnfinished } from "@stringline/domain/scheduling";
 import { canChangeSite } from "@stringline/domain/siteRules";
 import InspectionCard from "../../components/Inspection/InspectionCard";
 import OptionsButton from "../../components/Project/OptionsButton";
@@ -19,7 +20,6 @@ import { useIsReadOnly, useMembership } from "../../hooks/useMembership";
 import { useOpenDefects } from "../../hooks/useProjects";
 import { useCachedRecord, useRecord, useRecords } from "../../hooks/useRecords";
 import { describeOpenDefects, getDefectsTone } from "../../utils/Sites/defectSummary";
-import { isInspectionDue } from "../../utils/Sites/summariseProject";
 
 const MAX_LISTED_INSPECTIONS = 10;
 
@@ -30,7 +30,7 @@ function SiteContent({ navigation, site, project }) {
   const archiveOption = useArchiveOption("site", site);
   const openDefects = useOpenDefects().filter((defect) => defect.siteId === siteId);
   const dueInspections = useRecords("inspection")
-    .records.filter((inspection) => inspection.siteId === siteId && isInspectionDue(inspection))
+    .records.filter((inspection) => inspection.siteId === siteId && isUnfinished(inspection))
     .sort((left, right) => compareValues(left.scheduledStart, right.scheduledStart));
   const isArchived = site.archived || project.archived;
   const canEdit = !isReadOnly && canChangeSite(membership, site, project);

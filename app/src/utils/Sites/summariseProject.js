@@ -1,16 +1,13 @@
 import { compareValues } from "@stringline/domain/collections";
 import { DISCIPLINES } from "@stringline/domain/enums";
-
-export function isInspectionDue({ status }) {
-  return status === "scheduled" || status === "in_progress";
-}
+import { isUnfinished } from "@stringline/domain/scheduling";
 
 /** `records` is `{ inspections, openDefects, overdueDefects }`. */
 export function summariseRecords({ inspections, openDefects, overdueDefects }) {
   const completed = inspections.filter(({ status }) => status === "completed");
   return {
     doneCount: completed.length,
-    dueCount: inspections.filter(isInspectionDue).length,
+    dueCount: inspections.filter(isUnfinished).length,
     openCount: openDefects.length,
     overdueCount: overdueDefects.length,
     latestInspection: completed

@@ -1,0 +1,34 @@
+import { StyleSheet } from "react-native";
+import { colours } from "../../styles/tokens";
+import { useDialogs } from "../Modal/DialogProvider";
+import IconButton from "../ui/IconButton";
+import Row from "../ui/Row";
+import TextButton from "../ui/TextButton";
+
+/** `pageNumber` is 1-based. `describePage(pageNumber)` adds a line to the list of pages. */
+export default function PageStepper({ pageNumber, pageCount, describePage, onChange }) {
+  const { chooseOption } = useDialogs();
+  if (pageCount < 2) return null;
+
+  async function handleChoose() {
+    const options = Array.from({ length: pageCount }, (value, index) => ({
+      value: index + 1,
+      label: `Page ${index + 1}`,
+      description: describePage?.(index + 1),
+    }));
+    const choice = await chooseOption({ title: "Go to page", options, selectedValue: pageNumber });
+    if (choice) onChange(choice.value);
+  }
+
+  return (
+    <Row justify="space-between" style={styles.bar}>
+      <IconButton icon="chevron-back" label="Previous page" disabled={pageNumber === 1} onPress={() => onChange(pageNumber - 1)} />
+      <TextButton label={`Page ${pageNumber} of ${pageCount}`} onPress={handleChoose} />
+      <IconButton icon="chevron-forward" label="Next page" disabled={pageNumber === pageCount} onPress={() => onChange(pageNumber + 1)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, borderTopColor: colours.divider, backgroundColor: colours.surface },
+});

@@ -1,0 +1,1 @@
+export default { entity: "induction", feedOrder: 62, sortProperty: "heldAt" };
