@@ -15,7 +15,10 @@ export function appendVersions(versions, newVersions, event) {
     (current, version) =>
       current.some(({ id }) => id === version.id)
         ? current
-        : [...current, { ...version, ...event, n: current.length + 1, uploaded: false, rendering: null }],
+        : [
+            ...current,
+            { ...version, ...event, n: current.length + 1, uploaded: false, rendering: null },
+          ],
     versions,
   );
 }
@@ -43,7 +46,10 @@ export function formatPlanTitle(document, version, pageNumber) {
  */
 export function getCropRegion(page, { x, y }) {
   const idealWidth = Math.max(page.width, page.height) * CROP_WIDTH_FRACTION;
-  const width = Math.max(1, Math.floor(Math.min(idealWidth, page.width, page.height * CROP_ASPECT_RATIO)));
+  const width = Math.max(
+    1,
+    Math.floor(Math.min(idealWidth, page.width, page.height * CROP_ASPECT_RATIO)),
+  );
   const height = Math.max(1, Math.floor(width / CROP_ASPECT_RATIO));
   const getStart = (fraction, length, pageLength) =>
     Math.round(Math.max(0, Math.min(pageLength - length, fraction * pageLength - length / 2)));

@@ -6,7 +6,11 @@ test("appendVersions numbers new versions and ignores a repeated id", () => {
 
   const merged = appendVersions(versions, [{ id: "b" }, { id: "c" }], { uploadedBy: "second" });
 
-  expect(merged.map(({ id, n, uploadedBy }) => [id, n, uploadedBy])).toEqual([["a", 1, "first"], ["b", 2, "first"], ["c", 3, "second"]]);
+  expect(merged.map(({ id, n, uploadedBy }) => [id, n, uploadedBy])).toEqual([
+    ["a", 1, "first"],
+    ["b", 2, "first"],
+    ["c", 3, "second"],
+  ]);
 });
 
 test("getCropRegion stays inside any page and contains the pin", () => {
@@ -15,7 +19,12 @@ test("getCropRegion stays inside any page and contains the pin", () => {
   fc.assert(
     fc.property(length, length, fraction, fraction, (width, height, x, y) => {
       const { region, pin } = getCropRegion({ width, height }, { x, y });
-      const margins = [region.left, region.top, width - region.left - region.width, height - region.top - region.height];
+      const margins = [
+        region.left,
+        region.top,
+        width - region.left - region.width,
+        height - region.top - region.height,
+      ];
 
       expect(Math.min(...margins, pin.x, pin.y, 1 - pin.x, 1 - pin.y)).toBeGreaterThanOrEqual(0);
     }),

@@ -17,5 +17,10 @@ export function useArchiveOption(entity, record) {
   const option = { value: "archive", icon: "archive-outline" };
   return record.archived
     ? { ...option, label: `Restore ${entity}`, onPress: restore }
-    : { ...option, label: `Archive ${entity}`, description: "Its records stay, and it leaves the lists for new work.", onPress: archive };
+    : {
+        ...option,
+        label: `Archive ${entity}`,
+        description: "Its records stay, and it leaves the lists for new work.",
+        onPress: archive,
+      };
 }

@@ -32,7 +32,10 @@ export function useDocumentUpload() {
     // Some Android document providers report no size, so the copy is checked too.
     if (describeSizeProblem(upload.sizeBytes)) {
       await files.deleteFile(workspace.media.getPath(upload.url));
-      throw new AppError("invalid_file_size", `file size ${upload.sizeBytes} is 0 or exceeds MAX_DOCUMENT_BYTES`);
+      throw new AppError(
+        "invalid_file_size",
+        `file size ${upload.sizeBytes} is 0 or exceeds MAX_DOCUMENT_BYTES`,
+      );
     }
     const version = {
       id: workspace.createId(),
@@ -42,7 +45,14 @@ export function useDocumentUpload() {
       sizeBytes: upload.sizeBytes,
     };
     await workspace.saveEdits(
-      [{ entity: "document", recordId, payload: { ...values, versions: [version] }, isCreate: Boolean(values) }],
+      [
+        {
+          entity: "document",
+          recordId,
+          payload: { ...values, versions: [version] },
+          isCreate: Boolean(values),
+        },
+      ],
       [{ ...upload, label: title }],
     );
   }
@@ -50,7 +60,9 @@ export function useDocumentUpload() {
   return { pickFile, saveVersion };
 }
 
-export const UPLOAD_MESSAGES = { invalid_file_size: "This file is empty or too large. Documents can be up to 50 MB." };
+export const UPLOAD_MESSAGES = {
+  invalid_file_size: "This file is empty or too large. Documents can be up to 50 MB.",
+};
 
 /** Returns `[run, isRunning]`; `run(version)` downloads the file and calls the sharing gateway's `method`. */
 export function useVersionFile(method) {
@@ -67,7 +79,8 @@ export function useOpenDocument() {
   const navigation = useNavigation();
   const [openFile, isOpening] = useVersionFile("openFile");
   function openDocument(document, version = getLatestVersion(document)) {
-    if (listPlanPages(version).length > 0) navigation.navigate("PlanViewer", { documentId: document.id, versionId: version.id });
+    if (listPlanPages(version).length > 0)
+      navigation.navigate("PlanViewer", { documentId: document.id, versionId: version.id });
     else openFile(version);
   }
   return [openDocument, isOpening];

@@ -11,7 +11,11 @@ const RENDERING_POLL_INTERVAL_MS = 2000;
 export function useProjectDocuments(projectId) {
   const { records, isLoading, error } = useRecords("document");
   const documents = useMemo(
-    () => sortByText(records.filter((document) => document.projectId === projectId), "title"),
+    () =>
+      sortByText(
+        records.filter((document) => document.projectId === projectId),
+        "title",
+      ),
     [records, projectId],
   );
   return { documents, isLoading, error };
@@ -28,7 +32,9 @@ export function usePinnablePlans(projectId) {
 export function useRenderingPoll(documents) {
   const { engine } = useWorkspace();
   const isOnline = useIsOnline();
-  const isPending = documents.some(({ versions }) => versions.some(({ rendering }) => rendering?.status === "pending"));
+  const isPending = documents.some(({ versions }) =>
+    versions.some(({ rendering }) => rendering?.status === "pending"),
+  );
   useEffect(() => {
     if (!isPending || !isOnline) return undefined;
     const timer = setInterval(() => engine.syncRecords(), RENDERING_POLL_INTERVAL_MS);

@@ -6,5 +6,9 @@ export function usePinnedPlan(planPosition) {
   const document = useCachedRecord("document", planPosition?.documentId);
   const { version, page } = planPosition ? findPinnedPage(document, planPosition) : {};
   if (!page) return { title: planPosition?.planTitle };
-  return { page, title: formatPlanTitle(document, version, planPosition.page), isSuperseded: version !== getLatestVersion(document) };
+  return {
+    page,
+    title: formatPlanTitle(document, version, planPosition.page),
+    isSuperseded: version !== getLatestVersion(document),
+  };
 }

@@ -42,7 +42,10 @@ export function useOpenDefects() {
  * Returns `{ isComplete, error, refetch }`.
  */
 export function useAllOlderRecords(entity, filters) {
-  const { data, hasNextPage, isFetching, isSuccess, error, fetchNextPage } = useOlderRecords(entity, { ...filters, limit: PAGE_SIZE });
+  const { data, hasNextPage, isFetching, isSuccess, error, fetchNextPage } = useOlderRecords(
+    entity,
+    { ...filters, limit: PAGE_SIZE },
+  );
   useEffect(() => {
     if (hasNextPage && !isFetching && !error) fetchNextPage();
   }, [data, hasNextPage, isFetching, error, fetchNextPage]);
@@ -53,6 +56,9 @@ export function useAllOlderRecords(entity, filters) {
 export function useProjectInspections(projectId) {
   const { records } = useRecords("inspection");
   const paging = useAllOlderRecords("inspection", { projectId, status: "completed" });
-  const inspections = useMemo(() => records.filter((inspection) => inspection.projectId === projectId), [records, projectId]);
+  const inspections = useMemo(
+    () => records.filter((inspection) => inspection.projectId === projectId),
+    [records, projectId],
+  );
   return { inspections, ...paging };
 }

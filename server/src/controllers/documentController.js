@@ -1,5 +1,9 @@
 import { DOCUMENT_KINDS } from "@stringline/domain/enums";
-import { createDocumentLinkSchema, createDocumentSchema, createDocumentVersionSchema } from "@stringline/domain/schemas/document";
+import {
+  createDocumentLinkSchema,
+  createDocumentSchema,
+  createDocumentVersionSchema,
+} from "@stringline/domain/schemas/document";
 import { z } from "zod";
 import { createRecordSchema, createResourceRoutes } from "../http/resourceRoutes.js";
 import { fieldSchemas } from "../validation.js";
@@ -12,10 +16,18 @@ const renderingSchema = z.object({
   status: z.enum(["pending", "ready", "failed"]),
   errorCode: z.enum(["unsupported", "password_protected", "damaged", "too_complex"]).optional(),
   pageCount: z.int().optional(),
-  pages: z.array(z.object({ url: mediaUrl, thumbnailUrl: mediaUrl, width: z.int(), height: z.int() })).optional(),
+  pages: z
+    .array(z.object({ url: mediaUrl, thumbnailUrl: mediaUrl, width: z.int(), height: z.int() }))
+    .optional(),
 });
 const versionSchema = createDocumentVersionSchema(z)
-  .extend({ n: z.int(), uploadedBy: id, at: instant, uploaded: z.boolean(), rendering: renderingSchema.nullable() })
+  .extend({
+    n: z.int(),
+    uploadedBy: id,
+    at: instant,
+    uploaded: z.boolean(),
+    rendering: renderingSchema.nullable(),
+  })
   .meta({ id: "DocumentVersion" });
 
 export default [
@@ -23,7 +35,9 @@ export default [
     entity: "document",
     path: "/documents",
     payloadSchema: documentSchema,
-    recordSchema: createRecordSchema("Document", documentSchema, { versions: z.array(versionSchema) }),
+    recordSchema: createRecordSchema("Document", documentSchema, {
+      versions: z.array(versionSchema),
+    }),
     filterShape: { projectId: id, kind: z.enum(DOCUMENT_KINDS) },
     actions: ["list", "read", "create", "update", "delete"],
   }),

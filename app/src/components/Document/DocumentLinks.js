@@ -27,7 +27,9 @@ export default function DocumentLinks({ document, isEditable }) {
   const workspace = useWorkspace();
   const { chooseOption } = useDialogs();
   const { records: templates } = useRecords("template");
-  const links = useRecords("documentLink").records.filter(({ documentId }) => documentId === document.id);
+  const links = useRecords("documentLink").records.filter(
+    ({ documentId }) => documentId === document.id,
+  );
   const [restoreLink] = useAction(({ documentId, templateId, itemId }) =>
     workspace.createRecord("documentLink", { documentId, templateId, itemId }),
   );
@@ -37,18 +39,35 @@ export default function DocumentLinks({ document, isEditable }) {
   });
 
   async function handleAdd() {
-    const options = sortByText(templates.filter(({ archived }) => !archived), "name").map(({ id, name, builtIn }) => ({
+    const options = sortByText(
+      templates.filter(({ archived }) => !archived),
+      "name",
+    ).map(({ id, name, builtIn }) => ({
       value: id,
       label: name,
       description: builtIn ? "Ready-made" : "Your organisation's",
     }));
     const choice = await chooseOption({ title: "Which checklist?", options });
-    if (choice) navigation.navigate("DocumentLinkPicker", { documentId: document.id, templateId: choice.value });
+    if (choice)
+      navigation.navigate("DocumentLinkPicker", {
+        documentId: document.id,
+        templateId: choice.value,
+      });
   }
 
   return (
     <>
-      <SectionHeader title="Linked checklist items" action={isEditable && { icon: "link", label: "Link", "aria-label": "Link to a checklist item", onPress: handleAdd }} />
+      <SectionHeader
+        title="Linked checklist items"
+        action={
+          isEditable && {
+            icon: "link",
+            label: "Link",
+            "aria-label": "Link to a checklist item",
+            onPress: handleAdd,
+          }
+        }
+      />
       {links.length === 0 && (
         <Card>
           <AppText variant="label" colour="secondaryText">
@@ -59,8 +78,23 @@ export default function DocumentLinks({ document, isEditable }) {
       <ListCard>
         {links.map((link) => {
           const { title, subtitle } = describeLink(link, templates);
-          const removeButton = <IconButton icon="close" size={20} colour="secondaryText" label={`Unlink ${title}`} onPress={() => removeLink(link)} />;
-          return <ListRow key={link.id} title={title} subtitle={subtitle} trailing={isEditable && removeButton} />;
+          const removeButton = (
+            <IconButton
+              icon="close"
+              size={20}
+              colour="secondaryText"
+              label={`Unlink ${title}`}
+              onPress={() => removeLink(link)}
+            />
+          );
+          return (
+            <ListRow
+              key={link.id}
+              title={title}
+              subtitle={subtitle}
+              trailing={isEditable && removeButton}
+            />
+          );
         })}
       </ListCard>
     </>

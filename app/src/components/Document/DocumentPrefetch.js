@@ -11,7 +11,10 @@ function listPrefetchedVersions({ view }, projectIds) {
 }
 
 function listVersionUrls(version) {
-  return [...listPlanPages(version).flatMap(({ url, thumbnailUrl }) => [url, thumbnailUrl]), version.fileUrl];
+  return [
+    ...listPlanPages(version).flatMap(({ url, thumbnailUrl }) => [url, thumbnailUrl]),
+    version.fileUrl,
+  ];
 }
 
 /** The media URLs that prefetchDocuments downloads, which the cache must not evict. */

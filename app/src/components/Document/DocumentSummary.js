@@ -3,7 +3,12 @@ import { formatCount } from "@stringline/domain/labels";
 import { StyleSheet } from "react-native";
 import { useOpenDocument } from "../../hooks/useDocumentFiles";
 import { colours } from "../../styles/tokens";
-import { DOCUMENT_KIND_ICONS, DOCUMENT_KIND_LABELS, formatFileSize, RENDERING_ERROR_MESSAGES } from "../../utils/Documents/documentText";
+import {
+  DOCUMENT_KIND_ICONS,
+  DOCUMENT_KIND_LABELS,
+  formatFileSize,
+  RENDERING_ERROR_MESSAGES,
+} from "../../utils/Documents/documentText";
 import MediaImage from "../Media/MediaImage";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
@@ -20,12 +25,21 @@ export default function DocumentSummary({ document }) {
   const version = getLatestVersion(document);
   const { errorCode, pageCount } = version.rendering ?? {};
   const pages = listPlanPages(version);
-  const facts = [DOCUMENT_KIND_LABELS[document.kind], pageCount && formatCount(pageCount, "page"), formatFileSize(version.sizeBytes)];
+  const facts = [
+    DOCUMENT_KIND_LABELS[document.kind],
+    pageCount && formatCount(pageCount, "page"),
+    formatFileSize(version.sizeBytes),
+  ];
   return (
     <Card gap="lg">
       {pages.length > 0 && (
         <Touchable aria-label={`View ${document.title}`} onPress={() => openDocument(document)}>
-          <MediaImage url={pages[0].thumbnailUrl} label="First page" contentFit="contain" style={styles.preview} />
+          <MediaImage
+            url={pages[0].thumbnailUrl}
+            label="First page"
+            contentFit="contain"
+            style={styles.preview}
+          />
         </Touchable>
       )}
       <Row gap="lg">
@@ -38,7 +52,10 @@ export default function DocumentSummary({ document }) {
         </Column>
       </Row>
       {errorCode ? (
-        <Notice tone="amber" message={`${RENDERING_ERROR_MESSAGES[errorCode]} You can still open or share it.`} />
+        <Notice
+          tone="amber"
+          message={`${RENDERING_ERROR_MESSAGES[errorCode]} You can still open or share it.`}
+        />
       ) : (
         hasUploadStatus(version) && (
           <Row>
@@ -46,7 +63,11 @@ export default function DocumentSummary({ document }) {
           </Row>
         )
       )}
-      {pageCount > pages.length && <Notice message={`The first ${pages.length} pages can be viewed and pinned. Open the original file for the rest.`} />}
+      {pageCount > pages.length && (
+        <Notice
+          message={`The first ${pages.length} pages can be viewed and pinned. Open the original file for the rest.`}
+        />
+      )}
     </Card>
   );
 }

@@ -43,5 +43,9 @@ export default function LinkedDocumentButtons({ projectId, templateId, itemId })
       .filter((documentId) => view.getRecord("document", documentId)?.projectId === projectId)
       .join(),
   );
-  return joinedIds ? joinedIds.split(",").map((documentId) => <LinkedDocumentButton key={documentId} documentId={documentId} />) : null;
+  return joinedIds
+    ? joinedIds
+        .split(",")
+        .map((documentId) => <LinkedDocumentButton key={documentId} documentId={documentId} />)
+    : null;
 }

@@ -64,13 +64,19 @@ export default function ProjectDocuments({ project }) {
         </Column>
       )}
       <SectionList
-        data={documents.filter(({ title, kind }) => matchesSearch(title, DOCUMENT_KIND_LABELS[kind]))}
+        data={documents.filter(({ title, kind }) =>
+          matchesSearch(title, DOCUMENT_KIND_LABELS[kind]),
+        )}
         isLoading={isLoading}
         error={error}
         empty={
           documents.length > 0
             ? { icon: "search-outline", title: "No matches", message: "Try another title." }
-            : { icon: "documents-outline", title: "No documents yet", message: "Plans and certificates kept here open on site, even with no signal." }
+            : {
+                icon: "documents-outline",
+                title: "No documents yet",
+                message: "Plans and certificates kept here open on site, even with no signal.",
+              }
         }
         addLabel="Upload a document"
         onAdd={canAdd && addDocument}
@@ -82,5 +88,10 @@ export default function ProjectDocuments({ project }) {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.edge, paddingTop: spacing.lg },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderWidth: 1, borderColor: colours.divider },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderWidth: 1,
+    borderColor: colours.divider,
+  },
 });

@@ -17,14 +17,24 @@ export default function UploadStatus({ version }) {
         <AppText variant="caption" weight="medium" colour="blue">
           Uploading · {percent}%
         </AppText>
-        <ProgressBar label="Upload progress" segments={[{ tone: "blue", value: percent }]} total={100} />
+        <ProgressBar
+          label="Upload progress"
+          segments={[{ tone: "blue", value: percent }]}
+          total={100}
+        />
       </Column>
     );
   }
-  if (upload?.flag) return <Chip tone="red" icon="alert-circle" label="Not sent: see Sync status" />;
-  if (!version.uploaded) return <Chip tone="amber" icon="time" label={upload ? "Waiting to upload" : "Still uploading"} />;
-  if (version.rendering?.status === "pending") return <Chip tone="blue" icon="hourglass" label="Preparing pages" />;
-  if (version.rendering?.status === "failed") return <Chip tone="amber" icon="warning" label="No preview" />;
+  if (upload?.flag)
+    return <Chip tone="red" icon="alert-circle" label="Not sent: see Sync status" />;
+  if (!version.uploaded)
+    return (
+      <Chip tone="amber" icon="time" label={upload ? "Waiting to upload" : "Still uploading"} />
+    );
+  if (version.rendering?.status === "pending")
+    return <Chip tone="blue" icon="hourglass" label="Preparing pages" />;
+  if (version.rendering?.status === "failed")
+    return <Chip tone="amber" icon="warning" label="No preview" />;
   return null;
 }
 

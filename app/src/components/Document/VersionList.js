@@ -12,7 +12,11 @@ function VersionRow({ document, version }) {
   return (
     <ListRow
       title={`Version ${version.n}`}
-      subtitle={isOpening ? "Opening…" : `${uploader?.name ?? "A former member"} · ${formatDate(version.at)}, ${formatTime(version.at)}`}
+      subtitle={
+        isOpening
+          ? "Opening…"
+          : `${uploader?.name ?? "A former member"} · ${formatDate(version.at)}, ${formatTime(version.at)}`
+      }
       trailing={isLatest ? <Chip tone="green" label="Current" /> : <Chip label="Superseded" />}
       disabled={isOpening}
       onPress={() => openDocument(document, version)}

@@ -37,11 +37,18 @@ function PageCrop({ page, planPosition }) {
 export default function CropImage({ planPosition, page }) {
   const { cropUrl } = planPosition;
   const { isUnavailable } = useMediaUri(cropUrl);
-  if (page && (!cropUrl || isUnavailable)) return <PageCrop page={page} planPosition={planPosition} />;
+  if (page && (!cropUrl || isUnavailable))
+    return <PageCrop page={page} planPosition={planPosition} />;
   return cropUrl ? <MediaImage url={cropUrl} label={LABEL} style={styles.frame} /> : null;
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: CROP_ASPECT_RATIO, overflow: "hidden", borderWidth: 1, borderColor: colours.divider, borderRadius: radii.control - 2 },
+  frame: {
+    aspectRatio: CROP_ASPECT_RATIO,
+    overflow: "hidden",
+    borderWidth: 1,
+    borderColor: colours.divider,
+    borderRadius: radii.control - 2,
+  },
   pin: { position: "absolute", marginLeft: -PIN_WIDTH / 2, marginTop: -PIN_HEIGHT },
 });

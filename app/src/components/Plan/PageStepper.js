@@ -22,9 +22,19 @@ export default function PageStepper({ pageNumber, pageCount, describePage, onCha
 
   return (
     <Row justify="space-between" style={styles.bar}>
-      <IconButton icon="chevron-back" label="Previous page" disabled={pageNumber === 1} onPress={() => onChange(pageNumber - 1)} />
+      <IconButton
+        icon="chevron-back"
+        label="Previous page"
+        disabled={pageNumber === 1}
+        onPress={() => onChange(pageNumber - 1)}
+      />
       <TextButton label={`Page ${pageNumber} of ${pageCount}`} onPress={handleChoose} />
-      <IconButton icon="chevron-forward" label="Next page" disabled={pageNumber === pageCount} onPress={() => onChange(pageNumber + 1)} />
+      <IconButton
+        icon="chevron-forward"
+        label="Next page"
+        disabled={pageNumber === pageCount}
+        onPress={() => onChange(pageNumber + 1)}
+      />
     </Row>
   );
 }

@@ -15,7 +15,11 @@ export default function PlanCrop({ defect: { planPosition } }) {
   if (!page && !planPosition?.cropUrl) return null;
   const { documentId, versionId, page: pageNumber } = planPosition;
   return (
-    <Card onPress={page && (() => navigation.push("PlanViewer", { documentId, versionId, page: pageNumber }))}>
+    <Card
+      onPress={
+        page && (() => navigation.push("PlanViewer", { documentId, versionId, page: pageNumber }))
+      }
+    >
       <CropImage planPosition={planPosition} page={page} />
       <Row>
         <Icon name="location" size={18} colour="red" />

@@ -33,18 +33,35 @@ export default function PlanPinField({ projectId }) {
 
   // A pin does not follow the form to a site of another project.
   useEffect(() => {
-    if (projectId && pinnedProjectId && pinnedProjectId !== projectId) setValue("planPosition", null, SET_OPTIONS);
+    if (projectId && pinnedProjectId && pinnedProjectId !== projectId)
+      setValue("planPosition", null, SET_OPTIONS);
   }, [projectId, pinnedProjectId, setValue]);
 
   async function handleAdd() {
-    const options = plans.map((plan) => ({ value: plan.id, label: plan.title, icon: "map-outline", version: getLatestVersion(plan) }));
-    const choice = options.length === 1 ? options[0] : await chooseOption({ title: "Which plan?", options });
-    if (choice) navigation.push("PlanPinPicker", { documentId: choice.value, versionId: choice.version.id, returnTo: route.name });
+    const options = plans.map((plan) => ({
+      value: plan.id,
+      label: plan.title,
+      icon: "map-outline",
+      version: getLatestVersion(plan),
+    }));
+    const choice =
+      options.length === 1 ? options[0] : await chooseOption({ title: "Which plan?", options });
+    if (choice)
+      navigation.push("PlanPinPicker", {
+        documentId: choice.value,
+        versionId: choice.version.id,
+        returnTo: route.name,
+      });
   }
 
   function handleMove() {
     const { documentId, versionId, page: pageNumber, x, y } = planPosition;
-    navigation.push("PlanPinPicker", { documentId, versionId, position: { page: pageNumber, x, y }, returnTo: route.name });
+    navigation.push("PlanPinPicker", {
+      documentId,
+      versionId,
+      position: { page: pageNumber, x, y },
+      returnTo: route.name,
+    });
   }
 
   if (!planPosition && plans.length === 0) return null;
@@ -58,11 +75,21 @@ export default function PlanPinField({ projectId }) {
           </AppText>
           <Row justify="space-between">
             {page && <TextButton icon="move" label="Move pin" onPress={handleMove} />}
-            <TextButton icon="trash-outline" colour="red" label="Remove pin" onPress={() => setValue("planPosition", null, SET_OPTIONS)} />
+            <TextButton
+              icon="trash-outline"
+              colour="red"
+              label="Remove pin"
+              onPress={() => setValue("planPosition", null, SET_OPTIONS)}
+            />
           </Row>
         </>
       ) : (
-        <Button variant="secondary" icon="location-outline" label="Drop a pin" onPress={handleAdd} />
+        <Button
+          variant="secondary"
+          icon="location-outline"
+          label="Drop a pin"
+          onPress={handleAdd}
+        />
       )}
     </FieldFrame>
   );

@@ -15,7 +15,9 @@ const MIN_MAX_SCALE = 4;
 
 /** Scaled against the zoom around its tip, so that it keeps its size and its spot. */
 function PlanPin({ pin: { x, y, label, onPress, tone, text }, size, transform }) {
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: 1 / transform.get().scale }] }));
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: 1 / transform.get().scale }],
+  }));
   const position = { left: x * size.width - MIN_TOUCH_SIZE / 2, top: y * size.height - PIN_HEIGHT };
   return (
     <Animated.View style={[styles.pin, position, animatedStyle]}>
@@ -33,21 +35,36 @@ function PlanPin({ pin: { x, y, label, onPress, tone, text }, size, transform })
 export default function PlanSheet({ page, pins, onTap, onLongPress }) {
   const { uri, isUnavailable } = useMediaUri(page.url);
   if (isUnavailable)
-    return <EmptyState icon="cloud-offline-outline" title="Not on this phone yet" message="Connect to download this page. Plans for your next 14 days of visits download ahead." />;
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="Not on this phone yet"
+        message="Connect to download this page. Plans for your next 14 days of visits download ahead."
+      />
+    );
   return (
     <View style={styles.backdrop}>
       {uri ? (
         <ZoomView
           key={page.url}
           contentSize={page}
-          maxScale={Math.max(MIN_MAX_SCALE, (MAX_POINTS_PER_PIXEL * page.width) / NARROWEST_VIEW_WIDTH)}
+          maxScale={Math.max(
+            MIN_MAX_SCALE,
+            (MAX_POINTS_PER_PIXEL * page.width) / NARROWEST_VIEW_WIDTH,
+          )}
           onTap={onTap}
           onLongPress={onLongPress}
         >
           {({ size, transform }) => (
             <>
               <View accessible role="img" aria-label="Plan" style={size}>
-                <Image source={{ uri }} allowDownscaling={false} contentFit="fill" pointerEvents="none" style={size} />
+                <Image
+                  source={{ uri }}
+                  allowDownscaling={false}
+                  contentFit="fill"
+                  pointerEvents="none"
+                  style={size}
+                />
               </View>
               {pins.map((pin) => (
                 <PlanPin key={pin.key} pin={pin} size={size} transform={transform} />
@@ -56,7 +73,11 @@ export default function PlanSheet({ page, pins, onTap, onLongPress }) {
           )}
         </ZoomView>
       ) : (
-        <ActivityIndicator aria-label="Downloading the plan" color={colours.primary} style={styles.spinner} />
+        <ActivityIndicator
+          aria-label="Downloading the plan"
+          color={colours.primary}
+          style={styles.spinner}
+        />
       )}
     </View>
   );

@@ -15,7 +15,12 @@ import SectionHeader from "../../components/ui/SectionHeader";
 import { showToast } from "../../components/ui/toasts";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAction } from "../../hooks/useAction";
-import { UPLOAD_MESSAGES, useDocumentUpload, useOpenDocument, useVersionFile } from "../../hooks/useDocumentFiles";
+import {
+  UPLOAD_MESSAGES,
+  useDocumentUpload,
+  useOpenDocument,
+  useVersionFile,
+} from "../../hooks/useDocumentFiles";
 import { useRenderingPoll } from "../../hooks/useDocuments";
 import { useCanMaintainProjects } from "../../hooks/useProjects";
 import { useCachedRecord, useRecord } from "../../hooks/useRecords";
@@ -60,24 +65,72 @@ function DocumentContent({ navigation, document }) {
   });
 
   const options = [
-    hasPages && { value: "original", icon: "open-outline", label: "Open the original file", onPress: () => openFile(version) },
-    canEdit && { value: "edit", icon: "create-outline", label: "Edit title and kind", onPress: () => navigation.navigate("DocumentForm", { documentId }) },
-    canEdit && { value: "delete", icon: "trash-outline", label: "Delete document", isDestructive: true, onPress: deleteDocument },
+    hasPages && {
+      value: "original",
+      icon: "open-outline",
+      label: "Open the original file",
+      onPress: () => openFile(version),
+    },
+    canEdit && {
+      value: "edit",
+      icon: "create-outline",
+      label: "Edit title and kind",
+      onPress: () => navigation.navigate("DocumentForm", { documentId }),
+    },
+    canEdit && {
+      value: "delete",
+      icon: "trash-outline",
+      label: "Delete document",
+      isDestructive: true,
+      onPress: deleteDocument,
+    },
   ];
 
   return (
     <Screen
-      header={<StackHeader title={title} subtitle={project?.name} actions={options.some(Boolean) && <OptionsButton title={title} label="Document options" options={options} />} />}
+      header={
+        <StackHeader
+          title={title}
+          subtitle={project?.name}
+          actions={
+            options.some(Boolean) && (
+              <OptionsButton title={title} label="Document options" options={options} />
+            )
+          }
+        />
+      }
       footer={
         <Footer>
-          <Button fill variant="secondary" icon="share-outline" label="Share" isLoading={isSharing} onPress={() => shareFile(version)} />
-          <Button fill label={hasPages ? "View plan" : "Open"} isLoading={isOpening} onPress={() => openDocument(document)} />
+          <Button
+            fill
+            variant="secondary"
+            icon="share-outline"
+            label="Share"
+            isLoading={isSharing}
+            onPress={() => shareFile(version)}
+          />
+          <Button
+            fill
+            label={hasPages ? "View plan" : "Open"}
+            isLoading={isOpening}
+            onPress={() => openDocument(document)}
+          />
         </Footer>
       }
     >
       <ScrollBody>
         <DocumentSummary document={document} />
-        <SectionHeader title="Versions" action={canEdit && { icon: "cloud-upload-outline", label: "New version", disabled: isAddingVersion, onPress: addVersion }} />
+        <SectionHeader
+          title="Versions"
+          action={
+            canEdit && {
+              icon: "cloud-upload-outline",
+              label: "New version",
+              disabled: isAddingVersion,
+              onPress: addVersion,
+            }
+          }
+        />
         <VersionList document={document} />
         <DocumentLinks document={document} isEditable={canEdit} />
       </ScrollBody>

@@ -9,7 +9,11 @@ import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAppForm } from "../../hooks/useAppForm";
 import { UPLOAD_MESSAGES, useDocumentUpload } from "../../hooks/useDocumentFiles";
 import { useCachedRecord } from "../../hooks/useRecords";
-import { DOCUMENT_KIND_LABELS, formatFileSize, suggestTitle } from "../../utils/Documents/documentText";
+import {
+  DOCUMENT_KIND_LABELS,
+  formatFileSize,
+  suggestTitle,
+} from "../../utils/Documents/documentText";
 import { createOptions } from "../../utils/Options/createOptions";
 
 const schema = createDocumentSchema(z).pick({ title: true, kind: true });
@@ -24,12 +28,18 @@ export default function DocumentForm({ navigation, route }) {
   const { saveVersion } = useDocumentUpload();
   const form = useAppForm({
     schema,
-    defaultValues: file ? { title: suggestTitle(file.fileName), kind: "plan" } : { title: document?.title, kind: document?.kind },
+    defaultValues: file
+      ? { title: suggestTitle(file.fileName), kind: "plan" }
+      : { title: document?.title, kind: document?.kind },
     messagesByCode: UPLOAD_MESSAGES,
     async onSubmit(values) {
       if (file) {
         const recordId = workspace.createId();
-        await saveVersion(file, { recordId, title: values.title, values: { ...values, projectId } });
+        await saveVersion(file, {
+          recordId,
+          title: values.title,
+          values: { ...values, projectId },
+        });
         navigation.replace("DocumentDetail", { documentId: recordId });
       } else {
         await workspace.updateRecord("document", documentId, form.pickEditedValues(values));
@@ -40,10 +50,26 @@ export default function DocumentForm({ navigation, route }) {
   });
 
   return (
-    <FormScreen form={form} title={file ? "New document" : "Edit document"} subtitle={project?.name} submitLabel={file ? "Upload" : "Save document"}>
-      {file && <RowCard icon="attach" title={file.fileName} subtitle={file.sizeBytes && formatFileSize(file.sizeBytes)} />}
+    <FormScreen
+      form={form}
+      title={file ? "New document" : "Edit document"}
+      subtitle={project?.name}
+      submitLabel={file ? "Upload" : "Save document"}
+    >
+      {file && (
+        <RowCard
+          icon="attach"
+          title={file.fileName}
+          subtitle={file.sizeBytes && formatFileSize(file.sizeBytes)}
+        />
+      )}
       <TextField name="title" label="Title" autoCapitalize="sentences" />
-      <SegmentedField name="kind" label="Kind" options={KIND_OPTIONS} hint="Defects can be pinned on a plan that is a PDF or an image." />
+      <SegmentedField
+        name="kind"
+        label="Kind"
+        options={KIND_OPTIONS}
+        hint="Defects can be pinned on a plan that is a PDF or an image."
+      />
     </FormScreen>
   );
 }

@@ -20,38 +20,68 @@ export default function DocumentLinkPicker({ navigation, route }) {
   const workspace = useWorkspace();
   const document = useCachedRecord("document", documentId);
   const template = useCachedRecord("template", templateId);
-  const links = useRecords("documentLink").records.filter((link) => link.documentId === documentId && link.templateId === templateId);
+  const links = useRecords("documentLink").records.filter(
+    (link) => link.documentId === documentId && link.templateId === templateId,
+  );
   const [searchText, setSearchText] = useState("");
   const matchesSearch = createSearchMatcher(searchText);
   const listItemLinks = (itemId) => links.filter((link) => link.itemId === itemId);
   const items = (template?.sections ?? [])
     .flatMap((section) => section.items.map((item) => ({ ...item, sectionTitle: section.title })))
-    .map((item, index) => ({ ...item, number: index + 1, isLinked: listItemLinks(item.id).length > 0 }));
+    .map((item, index) => ({
+      ...item,
+      number: index + 1,
+      isLinked: listItemLinks(item.id).length > 0,
+    }));
   const [toggleLink] = useAction(({ id: itemId, isLinked }) =>
     isLinked
-      ? workspace.saveEdits(listItemLinks(itemId).map(({ id }) => ({ entity: "documentLink", recordId: id, op: "delete" })))
+      ? workspace.saveEdits(
+          listItemLinks(itemId).map(({ id }) => ({
+            entity: "documentLink",
+            recordId: id,
+            op: "delete",
+          })),
+        )
       : workspace.createRecord("documentLink", { documentId, templateId, itemId }),
   );
 
   return (
     <Screen
       header={
-        <StackHeader title={template?.name} subtitle={`Link to ${document?.title ?? "the document"}`}>
+        <StackHeader
+          title={template?.name}
+          subtitle={`Link to ${document?.title ?? "the document"}`}
+        >
           <SearchField label="Search items" value={searchText} onChangeText={setSearchText} />
         </StackHeader>
       }
       footer={
-        <Footer hint={`${formatCount(items.filter(({ isLinked }) => isLinked).length, "item")} linked`}>
+        <Footer
+          hint={`${formatCount(items.filter(({ isLinked }) => isLinked).length, "item")} linked`}
+        >
           <Button fill label="Done" onPress={navigation.goBack} />
         </Footer>
       }
     >
       <RecordList
-        data={items.filter(({ text, sectionTitle, codeRef }) => matchesSearch(text, sectionTitle, codeRef))}
-        emptyState={<EmptyState icon="search-outline" title="No matches" message="Try another word or code reference." />}
+        data={items.filter(({ text, sectionTitle, codeRef }) =>
+          matchesSearch(text, sectionTitle, codeRef),
+        )}
+        emptyState={
+          <EmptyState
+            icon="search-outline"
+            title="No matches"
+            message="Try another word or code reference."
+          />
+        }
         ItemSeparatorComponent={Divider}
         renderItem={({ item }) => (
-          <CheckRow title={item.text} subtitle={`Item ${item.number} · ${item.sectionTitle}`} isChecked={item.isLinked} onPress={() => toggleLink(item)} />
+          <CheckRow
+            title={item.text}
+            subtitle={`Item ${item.number} · ${item.sectionTitle}`}
+            isChecked={item.isLinked}
+            onPress={() => toggleLink(item)}
+          />
         )}
       />
     </Screen>

@@ -22,7 +22,8 @@ export default function PlanPinPicker({ navigation, route }) {
   const [position, setPosition] = useState(route.params.position);
   const [pageNumber, setPageNumber] = useState(position?.page ?? 1);
   const pages = listPlanPages(version);
-  if (!pages[pageNumber - 1]) return <RecordPlaceholder title="Plan" query={{ error: { code: "not_found" } }} />;
+  if (!pages[pageNumber - 1])
+    return <RecordPlaceholder title="Plan" query={{ error: { code: "not_found" } }} />;
   const hasPin = position?.page === pageNumber;
 
   function handlePlace({ x, y }) {
@@ -31,12 +32,18 @@ export default function PlanPinPicker({ navigation, route }) {
   }
 
   function handleConfirm() {
-    navigation.popTo(returnTo, { pickedPlanPosition: { documentId, versionId, ...position } }, { merge: true });
+    navigation.popTo(
+      returnTo,
+      { pickedPlanPosition: { documentId, versionId, ...position } },
+      { merge: true },
+    );
   }
 
   return (
     <Screen
-      header={<StackHeader title="Pin on plan" subtitle={`${document.title} · Version ${version.n}`} />}
+      header={
+        <StackHeader title="Pin on plan" subtitle={`${document.title} · Version ${version.n}`} />
+      }
       footer={
         <Footer hint={hasPin ? "Tap again to move the pin." : "Pinch to zoom, then tap the spot."}>
           <Button fill label="Use this spot" disabled={!hasPin} onPress={handleConfirm} />
@@ -45,7 +52,11 @@ export default function PlanPinPicker({ navigation, route }) {
     >
       <PlanSheet
         page={pages[pageNumber - 1]}
-        pins={hasPin ? [{ key: "pin", x: position.x, y: position.y, tone: "red", label: "The pin" }] : []}
+        pins={
+          hasPin
+            ? [{ key: "pin", x: position.x, y: position.y, tone: "red", label: "The pin" }]
+            : []
+        }
         onTap={handlePlace}
         onLongPress={handlePlace}
       />

@@ -21,7 +21,10 @@ import { useRecord, useRecords } from "../../hooks/useRecords";
 import { useDialogs } from "../../components/Modal/DialogProvider";
 import { TONE_BY_VALUE } from "../../styles/tokens";
 
-const LEGEND_ENTRIES = DEFECT_STATUSES.map((status) => ({ tone: TONE_BY_VALUE[status], label: STATUS_LABELS[status] }));
+const LEGEND_ENTRIES = DEFECT_STATUSES.map((status) => ({
+  tone: TONE_BY_VALUE[status],
+  label: STATUS_LABELS[status],
+}));
 
 function createPin({ id, planPosition: { x, y }, sequenceNumber, title, status }) {
   return {
@@ -41,36 +44,68 @@ function PlanContent({ navigation, document, version, initialPageNumber }) {
   const [shareFile, isSharing] = useVersionFile("shareFile");
   const [pageNumber, setPageNumber] = useState(initialPageNumber);
   const [isPlacing, setIsPlacing] = useState(false);
-  const sites = (useProjects().sitesByProjectId.get(document.projectId) ?? []).filter(({ archived }) => !archived);
-  const defects = useRecords("defect").records.filter(({ planPosition }) => planPosition?.versionId === version.id);
+  const sites = (useProjects().sitesByProjectId.get(document.projectId) ?? []).filter(
+    ({ archived }) => !archived,
+  );
+  const defects = useRecords("defect").records.filter(
+    ({ planPosition }) => planPosition?.versionId === version.id,
+  );
   useAllOlderRecords("defect", { projectId: document.projectId, status: "closed" });
   const pages = listPlanPages(version);
   const latestVersion = getLatestVersion(document);
   const canRaise = !isReadOnly && sites.length > 0;
-  const listPageDefects = (number) => defects.filter(({ planPosition }) => planPosition.page === number);
+  const listPageDefects = (number) =>
+    defects.filter(({ planPosition }) => planPosition.page === number);
 
   async function raiseDefect({ x, y }) {
     haptics.playSelection();
     setIsPlacing(false);
-    const options = sites.map(({ id, name, address }) => ({ value: id, label: name, description: address }));
-    const choice = options.length === 1 ? options[0] : await chooseOption({ title: "Which site?", options });
+    const options = sites.map(({ id, name, address }) => ({
+      value: id,
+      label: name,
+      description: address,
+    }));
+    const choice =
+      options.length === 1 ? options[0] : await chooseOption({ title: "Which site?", options });
     const planPosition = { documentId: document.id, versionId: version.id, page: pageNumber, x, y };
     if (choice) navigation.push("DefectForm", { defaults: { siteId: choice.value, planPosition } });
   }
 
-  const raiseHint = isPlacing ? "Tap the spot on the plan." : "Or press and hold the spot on the plan.";
+  const raiseHint = isPlacing
+    ? "Tap the spot on the plan."
+    : "Or press and hold the spot on the plan.";
   return (
     <Screen
       header={
         <StackHeader
           title={document.title}
           subtitle={`Version ${version.n} · ${formatCount(defects.length, "pin")}`}
-          actions={<IconButton icon="share-outline" label="Share" disabled={isSharing} onPress={() => shareFile(version)} />}
+          actions={
+            <IconButton
+              icon="share-outline"
+              label="Share"
+              disabled={isSharing}
+              onPress={() => shareFile(version)}
+            />
+          }
         />
       }
       footer={
-        <Footer hint={canRaise ? raiseHint : !isReadOnly && "This project needs a site before a defect can be raised."}>
-          <Button fill variant="secondary" icon={isPlacing ? "close" : "location-outline"} label={isPlacing ? "Cancel" : "Pin a new defect"} disabled={!canRaise} onPress={() => setIsPlacing(!isPlacing)} />
+        <Footer
+          hint={
+            canRaise
+              ? raiseHint
+              : !isReadOnly && "This project needs a site before a defect can be raised."
+          }
+        >
+          <Button
+            fill
+            variant="secondary"
+            icon={isPlacing ? "close" : "location-outline"}
+            label={isPlacing ? "Cancel" : "Pin a new defect"}
+            disabled={!canRaise}
+            onPress={() => setIsPlacing(!isPlacing)}
+          />
         </Footer>
       }
     >
@@ -78,7 +113,10 @@ function PlanContent({ navigation, document, version, initialPageNumber }) {
         <Notice
           tone="amber"
           message={`Superseded by version ${latestVersion.n}.`}
-          action={{ label: "See the current version", onPress: () => navigation.replace("DocumentDetail", { documentId: document.id }) }}
+          action={{
+            label: "See the current version",
+            onPress: () => navigation.replace("DocumentDetail", { documentId: document.id }),
+          }}
           style={styles.notice}
         />
       )}
@@ -87,12 +125,19 @@ function PlanContent({ navigation, document, version, initialPageNumber }) {
         page={pages[pageNumber - 1]}
         pins={listPageDefects(pageNumber).map((defect) => ({
           ...createPin(defect),
-          onPress: isPlacing ? undefined : () => navigation.push("DefectDetail", { defectId: defect.id }),
+          onPress: isPlacing
+            ? undefined
+            : () => navigation.push("DefectDetail", { defectId: defect.id }),
         }))}
         onTap={isPlacing ? raiseDefect : undefined}
         onLongPress={canRaise ? raiseDefect : undefined}
       />
-      <PageStepper pageNumber={pageNumber} pageCount={pages.length} describePage={(number) => formatCount(listPageDefects(number).length, "pin")} onChange={setPageNumber} />
+      <PageStepper
+        pageNumber={pageNumber}
+        pageCount={pages.length}
+        describePage={(number) => formatCount(listPageDefects(number).length, "pin")}
+        onChange={setPageNumber}
+      />
     </Screen>
   );
 }
@@ -103,8 +148,21 @@ export default function PlanViewer({ navigation, route }) {
   const query = useRecord("document", documentId);
   const version = query.record?.versions.find(({ id }) => id === versionId);
   if (!listPlanPages(version)[page - 1])
-    return <RecordPlaceholder title="Plan" query={query.record ? { error: { code: "not_found" } } : query} />;
-  return <PlanContent key={`${versionId}/${page}`} navigation={navigation} document={query.record} version={version} initialPageNumber={page} />;
+    return (
+      <RecordPlaceholder
+        title="Plan"
+        query={query.record ? { error: { code: "not_found" } } : query}
+      />
+    );
+  return (
+    <PlanContent
+      key={`${versionId}/${page}`}
+      navigation={navigation}
+      document={query.record}
+      version={version}
+      initialPageNumber={page}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -11,12 +11,22 @@ const mergeInduction = createMergeProjection((op, { getRecord, userName }) => ({
 function projectDocument(record, op, context) {
   const document = mergeDocument(record, op, context);
   const event = { uploadedBy: context.userId, at: op.updatedAt };
-  return document && { ...document, versions: appendVersions(record?.versions ?? [], op.payload.versions ?? [], event) };
+  return (
+    document && {
+      ...document,
+      versions: appendVersions(record?.versions ?? [], op.payload.versions ?? [], event),
+    }
+  );
 }
 
 function projectInduction(record, op, context) {
   const induction = mergeInduction(record, op, context);
-  return induction && { ...induction, attendees: mergeById(record?.attendees ?? [], op.payload.attendees ?? []) };
+  return (
+    induction && {
+      ...induction,
+      attendees: mergeById(record?.attendees ?? [], op.payload.attendees ?? []),
+    }
+  );
 }
 
 export const siteProjections = {

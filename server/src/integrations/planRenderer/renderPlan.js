@@ -15,25 +15,38 @@ const POINTS_PER_INCH = 72;
 const THUMBNAIL_EDGE_PX = 900;
 const PDFJS_DIRECTORY = fileURLToPath(new URL(".", import.meta.resolve("pdfjs-dist/package.json")));
 
-const { inputPath, contentType, outputDirectory, resultPath, maxMemoryBytes } = JSON.parse(process.argv[2]);
+const { inputPath, contentType, outputDirectory, resultPath, maxMemoryBytes } = JSON.parse(
+  process.argv[2],
+);
 
 async function writePage(image, pageNumber) {
   const path = join(outputDirectory, `page-${pageNumber}.jpg`);
   const thumbnailPath = join(outputDirectory, `thumbnail-${pageNumber}.jpg`);
-  const { width, height } = await image.flatten({ background: "white" }).jpeg({ quality: 80, chromaSubsampling: "4:4:4" }).toFile(path);
-  await sharp(path).resize(THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX, { fit: "inside", withoutEnlargement: true }).toFile(thumbnailPath);
+  const { width, height } = await image
+    .flatten({ background: "white" })
+    .jpeg({ quality: 80, chromaSubsampling: "4:4:4" })
+    .toFile(path);
+  await sharp(path)
+    .resize(THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX, { fit: "inside", withoutEnlargement: true })
+    .toFile(thumbnailPath);
   return { path, thumbnailPath, width, height };
 }
 
 async function renderImage() {
-  const image = sharp(inputPath).autoOrient().resize(MAX_EDGE_PX, MAX_EDGE_PX, { fit: "inside", withoutEnlargement: true });
+  const image = sharp(inputPath)
+    .autoOrient()
+    .resize(MAX_EDGE_PX, MAX_EDGE_PX, { fit: "inside", withoutEnlargement: true });
   return { pageCount: 1, pages: [await writePage(image, 1)] };
 }
 
 async function renderPdfPage(page, canvas) {
   const { width: widthPt, height: heightPt } = page.getViewport({ scale: 1 });
-  const viewport = page.getViewport({ scale: Math.min(MAX_DPI / POINTS_PER_INCH, MAX_EDGE_PX / Math.max(widthPt, heightPt)) });
-  const [width, height] = [viewport.width, viewport.height].map((length) => Math.max(1, Math.round(length)));
+  const viewport = page.getViewport({
+    scale: Math.min(MAX_DPI / POINTS_PER_INCH, MAX_EDGE_PX / Math.max(widthPt, heightPt)),
+  });
+  const [width, height] = [viewport.width, viewport.height].map((length) =>
+    Math.max(1, Math.round(length)),
+  );
   // Resizing allocates a new surface, so sheets of one size share theirs.
   if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
   canvas.getContext("2d").reset();
@@ -63,11 +76,19 @@ function describeFailure(error) {
   // A system error, such as a full disk, is not the file's fault: the process fails and the job retries.
   if (error.syscall || /no space left/i.test(error.message)) throw error;
   const errorCode =
-    error.name === "PasswordException" ? "password_protected" : /pixel limit/.test(error.message) ? "too_complex" : "damaged";
+    error.name === "PasswordException"
+      ? "password_protected"
+      : /pixel limit/.test(error.message)
+        ? "too_complex"
+        : "damaged";
   return { errorCode, reason: error.message };
 }
 
-new Worker(new URL("./memoryWatchdog.js", import.meta.url), { workerData: { maxMemoryBytes } }).unref();
+new Worker(new URL("./memoryWatchdog.js", import.meta.url), {
+  workerData: { maxMemoryBytes },
+}).unref();
 sharp.cache(false);
-const result = await (contentType === "application/pdf" ? renderPdf() : renderImage()).catch(describeFailure);
+const result = await (contentType === "application/pdf" ? renderPdf() : renderImage()).catch(
+  describeFailure,
+);
 await writeFile(resultPath, JSON.stringify(result));

@@ -6,7 +6,13 @@ import { MEGABYTE, MINUTE_MS } from "@stringline/domain/limits";
 
 const RENDERER_PATH = join(import.meta.dirname, "renderPlan.js");
 const DEFAULT_LIMITS = { timeoutMs: 5 * MINUTE_MS, maxMemoryBytes: 1024 * MEGABYTE };
-const SUPPORTED_CONTENT_TYPES = ["application/pdf", "image/jpeg", "image/png", "image/webp", "image/tiff"];
+const SUPPORTED_CONTENT_TYPES = [
+  "application/pdf",
+  "image/jpeg",
+  "image/png",
+  "image/webp",
+  "image/tiff",
+];
 
 /**
  * Renders the pages of `inputPath` into `outputDirectory`, in a child process that is killed at
@@ -17,13 +23,24 @@ export async function runPlanRenderer({ inputPath, contentType, outputDirectory 
   if (!SUPPORTED_CONTENT_TYPES.includes(contentType)) return { errorCode: "unsupported" };
   const { timeoutMs, maxMemoryBytes } = { ...DEFAULT_LIMITS, ...limits };
   const resultPath = join(outputDirectory, "result.json");
-  const request = JSON.stringify({ inputPath, contentType, outputDirectory, resultPath, maxMemoryBytes });
+  const request = JSON.stringify({
+    inputPath,
+    contentType,
+    outputDirectory,
+    resultPath,
+    maxMemoryBytes,
+  });
   try {
     // The child parses an untrusted file, so it gets none of the server's environment.
-    await promisify(execFile)(process.execPath, [RENDERER_PATH, request], { timeout: timeoutMs, killSignal: "SIGKILL", env: {} });
+    await promisify(execFile)(process.execPath, [RENDERER_PATH, request], {
+      timeout: timeoutMs,
+      killSignal: "SIGKILL",
+      env: {},
+    });
   } catch (error) {
     // Another signal, such as SIGTERM at shutdown, says nothing about the file, so the job retries.
-    if (["SIGKILL", "SIGABRT", "SIGSEGV"].includes(error.signal)) return { errorCode: "too_complex" };
+    if (["SIGKILL", "SIGABRT", "SIGSEGV"].includes(error.signal))
+      return { errorCode: "too_complex" };
     throw error;
   }
   return JSON.parse(await readFile(resultPath, "utf8"));

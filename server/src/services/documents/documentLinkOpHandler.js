@@ -25,8 +25,14 @@ export default {
   payloadSchema: createDocumentLinkSchema(z),
   async load(batch, ops) {
     const payloads = ops.map((op) => op.payload);
-    await batch.load("documentLink", ops.map((op) => op.recordId));
-    await batch.load("document", payloads.map(({ documentId }) => documentId));
+    await batch.load(
+      "documentLink",
+      ops.map((op) => op.recordId),
+    );
+    await batch.load(
+      "document",
+      payloads.map(({ documentId }) => documentId),
+    );
     await loadTemplates(batch, payloads);
   },
   applyUpsert(batch, op) {
@@ -37,7 +43,8 @@ export default {
   },
   applyDelete(batch, op) {
     assertAllowed(canMaintainProjects(batch.membership), "unlink documents");
-    if (!batch.get("documentLink", op.recordId)) throw createNotFoundError("documentLink", op.recordId);
+    if (!batch.get("documentLink", op.recordId))
+      throw createNotFoundError("documentLink", op.recordId);
     batch.delete("documentLink", op.recordId);
   },
 };

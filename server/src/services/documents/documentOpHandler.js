@@ -13,10 +13,17 @@ const documentSchema = createDocumentSchema(z);
 
 function addVersions(batch, op, newVersions) {
   const { id, versions: existingVersions } = batch.get("document", op.recordId);
-  const versions = appendVersions(existingVersions, newVersions, { uploadedBy: batch.userId, at: op.updatedAt });
+  const versions = appendVersions(existingVersions, newVersions, {
+    uploadedBy: batch.userId,
+    at: op.updatedAt,
+  });
   if (versions.length > MAX_DOCUMENT_VERSIONS)
-    throw new ApiError("too_large", `version count ${versions.length} exceeds MAX_DOCUMENT_VERSIONS ${MAX_DOCUMENT_VERSIONS}`);
-  for (const { fileUrl } of versions.slice(existingVersions.length)) referenceMedia(batch, fileUrl, { entity: "document", id });
+    throw new ApiError(
+      "too_large",
+      `version count ${versions.length} exceeds MAX_DOCUMENT_VERSIONS ${MAX_DOCUMENT_VERSIONS}`,
+    );
+  for (const { fileUrl } of versions.slice(existingVersions.length))
+    referenceMedia(batch, fileUrl, { entity: "document", id });
   batch.update("document", id, { versions });
 }
 
@@ -24,9 +31,18 @@ export default {
   entity: "document",
   payloadSchema: documentSchema.partial(),
   async load(batch, ops) {
-    await batch.load("document", ops.map((op) => op.recordId));
-    await batch.load("project", ops.map((op) => op.payload.projectId));
-    await loadMedia(batch, ops.flatMap((op) => op.payload.versions ?? []).map(({ fileUrl }) => fileUrl));
+    await batch.load(
+      "document",
+      ops.map((op) => op.recordId),
+    );
+    await batch.load(
+      "project",
+      ops.map((op) => op.payload.projectId),
+    );
+    await loadMedia(
+      batch,
+      ops.flatMap((op) => op.payload.versions ?? []).map(({ fileUrl }) => fileUrl),
+    );
   },
   applyUpsert(batch, op) {
     assertAllowed(canMaintainProjects(batch.membership), "change documents");

@@ -1,5 +1,8 @@
 import { canChangeInduction } from "@stringline/domain/siteRules";
-import { createInductionSchema, MAX_INDUCTION_ATTENDEES } from "@stringline/domain/schemas/induction";
+import {
+  createInductionSchema,
+  MAX_INDUCTION_ATTENDEES,
+} from "@stringline/domain/schemas/induction";
 import { z } from "zod";
 import { ApiError, assertAllowed, createNotFoundError } from "../../errors.js";
 import { parseInput } from "../../validation.js";
@@ -43,13 +46,26 @@ function addAttendee(batch, op, attendee) {
   const { id, attendees } = batch.get("induction", op.recordId);
   const signedEntry = attendees.find((entry) => entry.id === attendee.id);
   if (signedEntry) {
-    assertFieldsUnchanged(signedEntry, attendee, ["name", "company", "whiteCardNumber", "signatureUrl"]);
+    assertFieldsUnchanged(signedEntry, attendee, [
+      "name",
+      "company",
+      "whiteCardNumber",
+      "signatureUrl",
+    ]);
     return;
   }
   if (attendees.length >= MAX_INDUCTION_ATTENDEES)
-    throw new ApiError("too_large", `attendee count exceeds MAX_INDUCTION_ATTENDEES ${MAX_INDUCTION_ATTENDEES}`);
+    throw new ApiError(
+      "too_large",
+      `attendee count exceeds MAX_INDUCTION_ATTENDEES ${MAX_INDUCTION_ATTENDEES}`,
+    );
   referenceOwnMedia(batch, attendee.signatureUrl, { entity: "induction", id });
-  const entry = { whiteCardNumber: null, ...attendee, at: op.correctInstant(attendee.at), collectedByUserId: batch.userId };
+  const entry = {
+    whiteCardNumber: null,
+    ...attendee,
+    at: op.correctInstant(attendee.at),
+    collectedByUserId: batch.userId,
+  };
   // A signature outweighs the deletion of an induction that looked empty to whoever deleted it.
   batch.update("induction", id, { attendees: [...attendees, entry], deleted: false });
 }
@@ -58,15 +74,25 @@ export default {
   entity: "induction",
   payloadSchema: inductionSchema.partial(),
   async load(batch, ops) {
-    await batch.load("induction", ops.map((op) => op.recordId));
-    await batch.load("site", ops.map((op) => op.payload.siteId));
-    await loadMedia(batch, ops.flatMap((op) => op.payload.attendees ?? []).map(({ signatureUrl }) => signatureUrl));
+    await batch.load(
+      "induction",
+      ops.map((op) => op.recordId),
+    );
+    await batch.load(
+      "site",
+      ops.map((op) => op.payload.siteId),
+    );
+    await loadMedia(
+      batch,
+      ops.flatMap((op) => op.payload.attendees ?? []).map(({ signatureUrl }) => signatureUrl),
+    );
   },
   applyUpsert(batch, op) {
     const { attendees = [] } = op.payload;
     const induction = batch.get("induction", op.recordId);
     if (!induction) createInduction(batch, op);
-    else if (induction.deleted && attendees.length === 0) addConflict(batch, op, { kind: "deleted" });
+    else if (induction.deleted && attendees.length === 0)
+      addConflict(batch, op, { kind: "deleted" });
     else updateInduction(batch, op, induction);
     for (const attendee of attendees) addAttendee(batch, op, attendee);
   },

@@ -1,5 +1,10 @@
 import { isDeepStrictEqual } from "node:util";
-import { CROP_ASPECT_RATIO, findPinnedPage, formatPlanTitle, getCropRegion } from "@stringline/domain/documents";
+import {
+  CROP_ASPECT_RATIO,
+  findPinnedPage,
+  formatPlanTitle,
+  getCropRegion,
+} from "@stringline/domain/documents";
 import { getMediaId } from "@stringline/domain/ownerRef";
 import sharp from "sharp";
 import { RecordSet } from "../records/RecordSet.js";
@@ -25,7 +30,9 @@ export async function enqueueMissingCrops(batch, document) {
   const defects = await batch
     .createQuery("defect")
     .andWhere("record.projectId = :projectId", document)
-    .andWhere("record.planPosition @> :position", { position: JSON.stringify({ documentId: document.id }) })
+    .andWhere("record.planPosition @> :position", {
+      position: JSON.stringify({ documentId: document.id }),
+    })
     .getMany();
   for (const defect of defects.filter(needsCrop)) enqueueCrop(batch, defect);
 }
@@ -69,7 +76,9 @@ export async function cropPlanForDefect(dependencies, { orgId, defectId }) {
     if (!isDeepStrictEqual(current.planPosition, planPosition)) return;
     createImageRecords(batch, [image], { entity: "defect", id: defectId });
     const planTitle = formatPlanTitle(document, version, planPosition.page);
-    batch.update("defect", defectId, { planPosition: { ...planPosition, cropUrl: image.url, planTitle } });
+    batch.update("defect", defectId, {
+      planPosition: { ...planPosition, cropUrl: image.url, planTitle },
+    });
   }
   await runWriteBatch(context, saveCrop, { allowLapsed: true });
 }

@@ -6,7 +6,10 @@ export async function storeImage({ mediaStore, organisation }, source) {
   const { path, sha256, sizeBytes } = await mediaStore.writeTemporaryFile(source);
   const id = randomUUID();
   await mediaStore.commitFile(path, { orgId: organisation.id, id, sha256 });
-  return { url: createMediaUrl(id), media: { id, sha256, sizeBytes, kind: "photo", contentType: "image/jpeg" } };
+  return {
+    url: createMediaUrl(id),
+    media: { id, sha256, sizeBytes, kind: "photo", contentType: "image/jpeg" },
+  };
 }
 
 /** Lets the readers of `reference`, `{ entity, id }`, read `images`. */

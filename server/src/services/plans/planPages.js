@@ -13,13 +13,17 @@ export const RENDER_PLAN_JOB = "render-plan";
 
 async function findPendingVersion(recordSet, { documentId, versionId }) {
   const [document] = await recordSet.load("document", [documentId]);
-  return document?.versions.find(({ id, rendering }) => id === versionId && rendering?.status === "pending");
+  return document?.versions.find(
+    ({ id, rendering }) => id === versionId && rendering?.status === "pending",
+  );
 }
 
 /** Returns `{ rendering, images }`. */
 async function renderMedia(context, media) {
   const { mediaStore, logger } = context;
-  await using outputDirectory = await mkdtempDisposable(join(mediaStore.temporaryDirectory, "plan-"));
+  await using outputDirectory = await mkdtempDisposable(
+    join(mediaStore.temporaryDirectory, "plan-"),
+  );
   const result = await runPlanRenderer({
     inputPath: mediaStore.getPath(media),
     contentType: media.contentType,
@@ -54,7 +58,9 @@ export async function renderPlanVersion(dependencies, { orgId, documentId, versi
     if (!(await findPendingVersion(batch, { documentId, versionId }))) return;
     const document = batch.get("document", documentId);
     createImageRecords(batch, images, { entity: "document", id: documentId });
-    batch.update("document", documentId, { versions: upsertBy(document.versions, { id: versionId, rendering }) });
+    batch.update("document", documentId, {
+      versions: upsertBy(document.versions, { id: versionId, rendering }),
+    });
     await enqueueMissingCrops(batch, document);
   }
   await runWriteBatch(context, saveRendering, { allowLapsed: true });

@@ -5,6 +5,7 @@ export default {
   entity: "defect",
   handleChanges(batch, changes) {
     for (const { before, after } of changes)
-      if (needsCrop(after) && after.planPosition !== before?.planPosition) enqueueCrop(batch, after);
+      if (needsCrop(after) && after.planPosition !== before?.planPosition)
+        enqueueCrop(batch, after);
   },
 };
