@@ -1,6 +1,8 @@
 import { DISCIPLINES, INSPECTION_STATUSES, OUTCOMES, RESULTS } from "../enums.js";
 import { createFieldSchemas } from "./fields.js";
 
+export const MAX_SECTION_INSTANCES = 500;
+
 export function createInspectionSchema(z) {
   const fields = createFieldSchemas(z);
   const { id, itemId, instant, shortText, longText, createRequiredId } = fields;
@@ -38,7 +40,7 @@ export function createInspectionSchema(z) {
           removed: z.boolean().optional(),
         }),
       )
-      .max(500)
+      .max(MAX_SECTION_INSTANCES)
       .optional(),
     declaration: z
       .object({

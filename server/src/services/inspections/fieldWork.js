@@ -1,4 +1,4 @@
-import { canRecordResults } from "@stringline/domain/permissions";
+import { canRecordResults, isAssignedInspector } from "@stringline/domain/permissions";
 import { assertAllowed } from "../../errors.js";
 import { addConflict, deriveUuid } from "../sync/conflicts.js";
 
@@ -7,6 +7,13 @@ import { addConflict, deriveUuid } from "../sync/conflicts.js";
 export function isFormerAssignee(batch, inspection) {
   return (
     inspection.inspectorId !== batch.userId && inspection.formerInspectorIds.includes(batch.userId)
+  );
+}
+
+export function assertAssigneeNowOrFormerly(batch, inspection, action) {
+  assertAllowed(
+    isAssignedInspector(batch.membership, inspection) || isFormerAssignee(batch, inspection),
+    `${action} inspection ${inspection.id}`,
   );
 }
 

@@ -1,58 +1,13 @@
-import { mergeById, pickProperties } from "@stringline/domain/collections";
 import { createInspectionSchema } from "@stringline/domain/schemas/inspection";
 import { z } from "zod";
 import { parseInput } from "../../validation.js";
-import { loadMedia, referenceOwnMedia } from "../media/mediaReferences.js";
-import { listChangedFields, mergeFields } from "../sync/mergeFields.js";
+import { loadMedia } from "../media/mediaReferences.js";
 import { loadTemplates } from "../templates/templateLookup.js";
-import { assertMayRecord, noticeChangedBooking, noticeCompleted } from "./fieldWork.js";
 import { bookInspection, changeBooking } from "./inspectionBooking.js";
 import { changeStatus } from "./inspectionStatus.js";
+import { recordSiteFields } from "./siteFields.js";
 
 const inspectionSchema = createInspectionSchema(z);
-const SITE_RECORD_FIELDS = [
-  "gpsLat",
-  "gpsLng",
-  "gpsAccuracyM",
-  "setupValues",
-  "sectionInstances",
-  "declaration",
-];
-const FIELD_GROUPS = { gpsLat: "coordinates", gpsLng: "coordinates", gpsAccuracyM: "coordinates" };
-
-/** Applies the fields that are recorded on site, as opposed to booked. */
-function recordSiteFields(batch, op) {
-  const inspection = batch.get("inspection", op.recordId);
-  const { sectionInstances, setupValues, ...values } = pickProperties(
-    op.payload,
-    SITE_RECORD_FIELDS,
-  );
-  if (!sectionInstances && !setupValues && Object.keys(values).length === 0) return;
-  assertMayRecord(batch, inspection);
-  const mergedValues = {
-    sectionInstances: mergeById(inspection.sectionInstances, sectionInstances ?? []),
-    setupValues: { ...inspection.setupValues, ...setupValues },
-  };
-  if (inspection.status === "completed") {
-    if (listChangedFields(inspection, { ...values, ...mergedValues }).length > 0)
-      noticeCompleted(batch, op, inspection);
-    return;
-  }
-  noticeChangedBooking(batch, op, inspection);
-  if (values.declaration) {
-    referenceOwnMedia(batch, values.declaration.signatureUrl, {
-      entity: "inspection",
-      id: inspection.id,
-    });
-    values.declaration = {
-      ...values.declaration,
-      signedAt: op.correctInstant(values.declaration.signedAt),
-      userId: batch.userId,
-    };
-  }
-  batch.update("inspection", inspection.id, mergedValues);
-  mergeFields(batch, op, { entity: "inspection", values, fieldGroups: FIELD_GROUPS });
-}
 
 async function loadCompletionInputs(batch, ops, allOps) {
   const ids = ops.filter((op) => op.payload.status === "completed").map((op) => op.recordId);

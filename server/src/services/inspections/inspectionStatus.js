@@ -1,18 +1,16 @@
 import { isStartPayload } from "@stringline/domain/checklist";
 import { getSatisfactoryBlocker, listCompletionBlockers } from "@stringline/domain/completion";
-import { canChangeBooking, isAssignedInspector, isManager } from "@stringline/domain/permissions";
+import { canChangeBooking, isManager } from "@stringline/domain/permissions";
 import { ApiError, assertAllowed } from "../../errors.js";
 import { addConflict } from "../sync/conflicts.js";
 import { mergeFields } from "../sync/mergeFields.js";
 import { requireTemplate } from "../templates/templateLookup.js";
-import { isFormerAssignee, noticeChangedBooking, noticeCompleted } from "./fieldWork.js";
-
-function assertAssigneeNowOrFormerly(batch, inspection, action) {
-  assertAllowed(
-    isAssignedInspector(batch.membership, inspection) || isFormerAssignee(batch, inspection),
-    `${action} inspection ${inspection.id}`,
-  );
-}
+import {
+  assertAssigneeNowOrFormerly,
+  isFormerAssignee,
+  noticeChangedBooking,
+  noticeCompleted,
+} from "./fieldWork.js";
 
 function startInspection(batch, op, inspection, appliedOps) {
   assertAssigneeNowOrFormerly(batch, inspection, "start");
@@ -90,6 +88,8 @@ function completeInspection(batch, op, inspection) {
     });
   batch.update("inspection", inspection.id, {
     status: "completed",
+    // A declaration left by a former assignee does not vouch for this completion.
+    declaration: inspection.declaration?.userId === batch.userId ? inspection.declaration : null,
     completedAt: op.payload.completedAt ?? op.updatedAt,
     outcome: template.hasOutcome
       ? decideOutcome(batch, inspection, defects, op.payload.outcome)
