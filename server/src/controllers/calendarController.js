@@ -3,8 +3,15 @@ import { CALENDAR_PROVIDER_LABELS } from "@stringline/domain/scheduling";
 import { z } from "zod";
 import { sendPublicPage } from "../http/publicPage.js";
 import { createRecordSchema, createResourceRoutes } from "../http/resourceRoutes.js";
-import { createAppRedirectUrl, finishAuthorisation, startAuthorisation } from "../services/calendar/calendarAuthorisation.js";
-import { disconnectCalendar, readCalendarSettings } from "../services/calendar/calendarConnections.js";
+import {
+  createAppRedirectUrl,
+  finishAuthorisation,
+  startAuthorisation,
+} from "../services/calendar/calendarAuthorisation.js";
+import {
+  disconnectCalendar,
+  readCalendarSettings,
+} from "../services/calendar/calendarConnections.js";
 import { CALENDAR_EVENT_STATUSES, retryCalendarSync } from "../services/calendar/calendarEvents.js";
 import { fieldSchemas } from "../validation.js";
 
@@ -15,7 +22,9 @@ const oauthValue = z.string().min(1).max(4096);
 const settingsSchema = z
   .object({
     providers: z.array(provider),
-    connection: z.object({ provider, status: z.enum(["connected", "revoked"]), connectedAt: instant }).nullable(),
+    connection: z
+      .object({ provider, status: z.enum(["connected", "revoked"]), connectedAt: instant })
+      .nullable(),
   })
   .meta({ id: "CalendarSettings" });
 
@@ -59,7 +68,12 @@ export default [
     async handle({ context, params, query, response }) {
       const appUrl = await createAppRedirectUrl(context, params.provider, query);
       if (appUrl) response.redirect(appUrl);
-      else sendPublicPage(response.status(400), "This link has expired", html`<p>Go back to Stringline and connect your calendar again.</p>`);
+      else
+        sendPublicPage(
+          response.status(400),
+          "This link has expired",
+          html`<p>Go back to Stringline and connect your calendar again.</p>`,
+        );
     },
   },
   {

@@ -7,7 +7,10 @@ const { id, instant } = fieldSchemas;
 export default createResourceRoutes({
   entity: "reminder",
   path: "/reminders",
-  recordSchema: createRecordSchema("Reminder", z.object({ inspectionId: id, leadMinutes: z.int(), sendAt: instant, sent: z.boolean() })),
+  recordSchema: createRecordSchema(
+    "Reminder",
+    z.object({ inspectionId: id, leadMinutes: z.int(), sendAt: instant, sent: z.boolean() }),
+  ),
   filterShape: { inspectionId: id },
   actions: ["list"],
 });

@@ -13,5 +13,12 @@ export default new EntitySchema({
     returnUrl: column.text,
     expiresAt: column.instant,
   },
-  foreignKeys: [{ target: "session", columnNames: ["sessionTokenHash"], referencedColumnNames: ["tokenHash"], onDelete: "CASCADE" }],
+  foreignKeys: [
+    {
+      target: "session",
+      columnNames: ["sessionTokenHash"],
+      referencedColumnNames: ["tokenHash"],
+      onDelete: "CASCADE",
+    },
+  ],
 });

@@ -12,5 +12,7 @@ export default new EntitySchema({
     encryptedTokens: nullable(column.text),
     connectedAt: column.instant,
   },
-  foreignKeys: [{ target: "user", columnNames: ["userId"], referencedColumnNames: ["id"], onDelete: "CASCADE" }],
+  foreignKeys: [
+    { target: "user", columnNames: ["userId"], referencedColumnNames: ["id"], onDelete: "CASCADE" },
+  ],
 });

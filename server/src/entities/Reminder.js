@@ -10,5 +10,8 @@ export default defineRecordEntity({
     sent: column.boolean,
   },
   references: { inspectionId: "inspection" },
-  indices: [{ columns: ["orgId", "inspectionId"] }, { columns: ["sendAt"], where: "NOT sent AND NOT deleted" }],
+  indices: [
+    { columns: ["orgId", "inspectionId"] },
+    { columns: ["sendAt"], where: "NOT sent AND NOT deleted" },
+  ],
 });

@@ -2,10 +2,22 @@ import { FakeProvider } from "./FakeProvider.js";
 
 const EVENTS_PATH = "/api/calendars/primary/events";
 const EVENT_ID_PATTERN = /^[a-v0-9]{5,1024}$/;
-const DEFAULT_REASONS = { 400: "invalid", 401: "authError", 404: "notFound", 409: "duplicate", 410: "deleted", 429: "rateLimitExceeded", 500: "backendError" };
+const DEFAULT_REASONS = {
+  400: "invalid",
+  401: "authError",
+  404: "notFound",
+  409: "duplicate",
+  410: "deleted",
+  429: "rateLimitExceeded",
+  500: "backendError",
+};
 
 function sendError(response, code, reason = DEFAULT_REASONS[code]) {
-  response.status(code).json({ error: { code, message: reason, errors: [{ domain: "global", reason, message: reason }] } });
+  response
+    .status(code)
+    .json({
+      error: { code, message: reason, errors: [{ domain: "global", reason, message: reason }] },
+    });
 }
 
 function hasValidTimes({ start, end }) {
@@ -17,7 +29,8 @@ export function createFakeGoogle(settings) {
   const fake = new FakeProvider({
     ...settings,
     label: "Google Calendar",
-    issuesRefreshToken: (request) => request.access_type === "offline" && request.prompt === "consent",
+    issuesRefreshToken: (request) =>
+      request.access_type === "offline" && request.prompt === "consent",
     rotatesRefreshToken: false,
     sendError,
   });

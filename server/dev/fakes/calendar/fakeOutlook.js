@@ -4,15 +4,34 @@ import { FakeProvider } from "./FakeProvider.js";
 
 const EVENTS_PATH = "/api/me/events";
 const LOCAL_DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,7})?$/;
-const LISTED_TIME_ZONE_PATTERN = /^(UTC|Australia\/(Sydney|Brisbane|Adelaide|Darwin|Perth|Hobart))$/;
-const DEFAULT_CODES = { 400: "ErrorInvalidRequest", 401: "InvalidAuthenticationToken", 404: "ErrorItemNotFound", 429: "ApplicationThrottled", 503: "ErrorServerBusy" };
+const LISTED_TIME_ZONE_PATTERN =
+  /^(UTC|Australia\/(Sydney|Brisbane|Adelaide|Darwin|Perth|Hobart))$/;
+const DEFAULT_CODES = {
+  400: "ErrorInvalidRequest",
+  401: "InvalidAuthenticationToken",
+  404: "ErrorItemNotFound",
+  429: "ApplicationThrottled",
+  503: "ErrorServerBusy",
+};
 
 function sendError(response, status, code = DEFAULT_CODES[status], annotations = {}) {
-  response.status(status).json({ error: { code, message: code, innerError: { "request-id": randomUUID(), date: new Date().toISOString() }, ...annotations } });
+  response
+    .status(status)
+    .json({
+      error: {
+        code,
+        message: code,
+        innerError: { "request-id": randomUUID(), date: new Date().toISOString() },
+        ...annotations,
+      },
+    });
 }
 
 function hasValidTimes({ start, end }) {
-  return [start, end].every((time) => LOCAL_DATE_TIME_PATTERN.test(time?.dateTime) && LISTED_TIME_ZONE_PATTERN.test(time.timeZone));
+  return [start, end].every(
+    (time) =>
+      LOCAL_DATE_TIME_PATTERN.test(time?.dateTime) && LISTED_TIME_ZONE_PATTERN.test(time.timeZone),
+  );
 }
 
 export function createFakeOutlook(settings) {
@@ -26,15 +45,20 @@ export function createFakeOutlook(settings) {
   const createsByTransactionId = new Map();
 
   // Stricter than Graph, where omitting the header fails only after an event has been moved.
-  fake.router.use(EVENTS_PATH, (request, response, next) => (request.get("Prefer") === 'IdType="ImmutableId"' ? next() : sendError(response, 400)));
+  fake.router.use(EVENTS_PATH, (request, response, next) =>
+    request.get("Prefer") === 'IdType="ImmutableId"' ? next() : sendError(response, 400),
+  );
 
   fake.router.post(EVENTS_PATH, ({ body }, response) => {
     if (!hasValidTimes(body)) return sendError(response, 400);
     const { events } = response.locals;
     const earlier = createsByTransactionId.get(body.transactionId);
     if (earlier?.events === events) {
-      if (isDeepStrictEqual(earlier.body, body)) return response.status(201).json({ ...body, id: earlier.id });
-      return sendError(response, 400, "ErrorDuplicateTransactionId", { "@event.existingEventId": earlier.id });
+      if (isDeepStrictEqual(earlier.body, body))
+        return response.status(201).json({ ...body, id: earlier.id });
+      return sendError(response, 400, "ErrorDuplicateTransactionId", {
+        "@event.existingEventId": earlier.id,
+      });
     }
     const id = `AAkALg${randomBytes(25).toString("base64")}`;
     if (body.transactionId) createsByTransactionId.set(body.transactionId, { events, id, body });
@@ -51,6 +75,8 @@ export function createFakeOutlook(settings) {
     return response.json(event);
   });
 
-  fake.router.delete(`${EVENTS_PATH}/:id`, ({ params: { id } }, response) => response.locals.events.delete(id) ? response.sendStatus(204) : sendError(response, 404));
+  fake.router.delete(`${EVENTS_PATH}/:id`, ({ params: { id } }, response) =>
+    response.locals.events.delete(id) ? response.sendStatus(204) : sendError(response, 404),
+  );
   return fake;
 }

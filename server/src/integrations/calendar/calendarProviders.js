@@ -24,7 +24,8 @@ export function readCalendarProviders(environment) {
     const variableNames = [`${variablePrefix}_CLIENT_ID`, `${variablePrefix}_CLIENT_SECRET`];
     const [clientId, clientSecret] = variableNames.map((variableName) => environment[variableName]);
     if (clientId && clientSecret) providers[name] = createProvider({ clientId, clientSecret });
-    else if (clientId || clientSecret) throw new Error(`${variableNames.join(" and ")} must be set together`);
+    else if (clientId || clientSecret)
+      throw new Error(`${variableNames.join(" and ")} must be set together`);
   }
   return providers;
 }

@@ -4,15 +4,30 @@ import { createResponseError, sendRequest } from "./providerRequests.js";
 const REAUTHORISATION_ERRORS = ["invalid_grant", "interaction_required"];
 
 /** The authorisation code flow with PKCE. A grant is `{ accessToken, refreshToken?, expiresInSeconds, scope }`. */
-export function createOAuthClient({ clientId, clientSecret, authoriseUrl, tokenUrl, scope, authoriseParameters }) {
+export function createOAuthClient({
+  clientId,
+  clientSecret,
+  authoriseUrl,
+  tokenUrl,
+  scope,
+  authoriseParameters,
+}) {
   async function requestGrant(parameters) {
-    const response = await sendRequest(tokenUrl, { form: { client_id: clientId, client_secret: clientSecret, ...parameters } });
+    const response = await sendRequest(tokenUrl, {
+      form: { client_id: clientId, client_secret: clientSecret, ...parameters },
+    });
     const { body } = response;
-    if (REAUTHORISATION_ERRORS.includes(body.error)) throw createResponseError(response, body.error, "authorisation_revoked");
+    if (REAUTHORISATION_ERRORS.includes(body.error))
+      throw createResponseError(response, body.error, "authorisation_revoked");
     // Here 401 refuses the server's client credentials, not an access token.
     if (response.status === 401) throw createResponseError(response, body.error, "refused");
     if (!response.ok || !body.access_token) throw createResponseError(response, body.error);
-    return { accessToken: body.access_token, refreshToken: body.refresh_token, expiresInSeconds: Number(body.expires_in) || 0, scope: body.scope ?? scope };
+    return {
+      accessToken: body.access_token,
+      refreshToken: body.refresh_token,
+      expiresInSeconds: Number(body.expires_in) || 0,
+      scope: body.scope ?? scope,
+    };
   }
 
   return {
@@ -30,7 +45,13 @@ export function createOAuthClient({ clientId, clientSecret, authoriseUrl, tokenU
       return `${authoriseUrl}?${parameters}`;
     },
     exchangeCode: ({ code, redirectUri, codeVerifier }) =>
-      requestGrant({ grant_type: "authorization_code", code, redirect_uri: redirectUri, code_verifier: codeVerifier }),
-    refreshGrant: (refreshToken) => requestGrant({ grant_type: "refresh_token", refresh_token: refreshToken }),
+      requestGrant({
+        grant_type: "authorization_code",
+        code,
+        redirect_uri: redirectUri,
+        code_verifier: codeVerifier,
+      }),
+    refreshGrant: (refreshToken) =>
+      requestGrant({ grant_type: "refresh_token", refresh_token: refreshToken }),
   };
 }

@@ -33,29 +33,47 @@ function createEventResource({ title, location, description, start, end }) {
 export function createOutlookCalendar({ clientId, clientSecret, endpoints = ENDPOINTS }) {
   function sendEventRequest(method, accessToken, { eventId, json }) {
     const path = eventId ? `/me/events/${encodeURIComponent(eventId)}` : "/me/events";
-    return sendRequest(endpoints.apiUrl + path, { method, accessToken, json, headers: IMMUTABLE_ID_HEADERS });
+    return sendRequest(endpoints.apiUrl + path, {
+      method,
+      accessToken,
+      json,
+      headers: IMMUTABLE_ID_HEADERS,
+    });
   }
 
   async function updateEvent(accessToken, eventId, event) {
-    const response = await sendEventRequest("PATCH", accessToken, { eventId, json: createEventResource(event) });
+    const response = await sendEventRequest("PATCH", accessToken, {
+      eventId,
+      json: createEventResource(event),
+    });
     if (response.status === 404) return false;
     assertSucceeded(response);
     return true;
   }
 
   async function createEvent(accessToken, transactionId, event) {
-    const response = await sendEventRequest("POST", accessToken, { json: { transactionId, ...createEventResource(event) } });
+    const response = await sendEventRequest("POST", accessToken, {
+      json: { transactionId, ...createEventResource(event) },
+    });
     // Set when an earlier attempt with another body succeeded but its response was lost.
     const existingId = response.body.error?.["@event.existingEventId"];
     if (!existingId) {
       assertSucceeded(response);
       return response.body.id;
     }
-    return (await updateEvent(accessToken, existingId, event)) ? existingId : createEvent(accessToken, `${transactionId}+`, event);
+    return (await updateEvent(accessToken, existingId, event))
+      ? existingId
+      : createEvent(accessToken, `${transactionId}+`, event);
   }
 
   return {
-    ...createOAuthClient({ clientId, clientSecret, ...endpoints, scope: SCOPE, authoriseParameters: { prompt: "select_account" } }),
+    ...createOAuthClient({
+      clientId,
+      clientSecret,
+      ...endpoints,
+      scope: SCOPE,
+      authoriseParameters: { prompt: "select_account" },
+    }),
     allowsEventWrites: (scope) => /(^|[ /])Calendars\.ReadWrite( |$)/i.test(scope),
     createEvent,
     updateEvent,

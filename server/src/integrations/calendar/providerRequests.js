@@ -31,9 +31,18 @@ export async function sendRequest(url, { method = "POST", accessToken, headers, 
     });
     const text = await response.text();
     const isJson = text && response.headers.get("Content-Type")?.includes("json");
-    return { ok: response.ok, status: response.status, headers: response.headers, body: isJson ? JSON.parse(text) : {} };
+    return {
+      ok: response.ok,
+      status: response.status,
+      headers: response.headers,
+      body: isJson ? JSON.parse(text) : {},
+    };
   } catch (cause) {
-    throw new CalendarError("unavailable", `${method} to ${new URL(url).host} failed: ${cause.message}`, { cause });
+    throw new CalendarError(
+      "unavailable",
+      `${method} to ${new URL(url).host} failed: ${cause.message}`,
+      { cause },
+    );
   }
 }
 
@@ -45,5 +54,9 @@ function getErrorCode(status) {
 /** Returns the error for an unsuccessful `response`. `reason` is the provider's own error code. */
 export function createResponseError(response, reason, code = getErrorCode(response.status)) {
   const retryAfterSeconds = Number(response.headers.get("Retry-After")) || undefined;
-  return new CalendarError(code, `provider answered status ${response.status} with reason ${reason}`, { retryAfterSeconds });
+  return new CalendarError(
+    code,
+    `provider answered status ${response.status} with reason ${reason}`,
+    { retryAfterSeconds },
+  );
 }

@@ -11,7 +11,10 @@ function findConnection({ dataSource, user }) {
 /** Brings the user's events in every organisation into line with their connection, or its absence. */
 async function resyncUser(context) {
   const userId = context.user.id;
-  for (const { orgId } of await context.dataSource.manager.findBy("membership", { userId, removedAt: IsNull() })) {
+  for (const { orgId } of await context.dataSource.manager.findBy("membership", {
+    userId,
+    removedAt: IsNull(),
+  })) {
     await runWriteBatch(
       await createSystemContext(context, orgId),
       async (batch) => stageCalendarSync(batch, await listCurrentVisits(batch, userId), { userId }),
@@ -24,10 +27,14 @@ async function resyncUser(context) {
 async function revokeConnection(context, connection) {
   const tokens = readTokens(context, connection);
   try {
-    if (tokens) await context.calendarProviders[connection.provider]?.revokeGrant?.(tokens.refreshToken);
+    if (tokens)
+      await context.calendarProviders[connection.provider]?.revokeGrant?.(tokens.refreshToken);
   } catch (error) {
     if (!(error instanceof CalendarError)) throw error;
-    context.logger.warn({ err: error, userId: connection.userId }, "calendar grant was not revoked");
+    context.logger.warn(
+      { err: error, userId: connection.userId },
+      "calendar grant was not revoked",
+    );
   }
 }
 
@@ -47,7 +54,12 @@ export async function readCalendarSettings(context) {
 export async function saveConnection(context, provider, grant) {
   const { dataSource, clock, user } = context;
   const previous = await findConnection(context);
-  const connection = { userId: user.id, provider, encryptedTokens: encryptGrant(context, user.id, grant), connectedAt: clock.now().toISOString() };
+  const connection = {
+    userId: user.id,
+    provider,
+    encryptedTokens: encryptGrant(context, user.id, grant),
+    connectedAt: clock.now().toISOString(),
+  };
   await dataSource.manager.upsert("calendarConnection", connection, ["userId"]);
   await resyncUser(context);
   // Revoking at the same provider would also remove the new grant.

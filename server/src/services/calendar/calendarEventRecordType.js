@@ -5,5 +5,6 @@ export default {
     SELECT FROM inspections
     WHERE inspections.org_id = record.orgId AND inspections.id = record.inspectionId AND inspections.status = 'scheduled'
   )`,
-  serialize: (recordSet, calendarEvents) => calendarEvents.map(({ idempotencyKey, revision, ...calendarEvent }) => calendarEvent),
+  serialize: (recordSet, calendarEvents) =>
+    calendarEvents.map(({ idempotencyKey, revision, ...calendarEvent }) => calendarEvent),
 };

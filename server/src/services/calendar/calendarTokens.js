@@ -4,7 +4,11 @@ import { decryptJson, encryptJson } from "./encryption.js";
 
 const EXPIRY_MARGIN_MS = MINUTE_MS;
 
-export function encryptGrant({ config, clock }, userId, { accessToken, refreshToken, expiresInSeconds }) {
+export function encryptGrant(
+  { config, clock },
+  userId,
+  { accessToken, refreshToken, expiresInSeconds },
+) {
   const expiresAtMs = clock.now().getTime() + expiresInSeconds * 1000;
   return encryptJson(config.encryptionKey, userId, { accessToken, refreshToken, expiresAtMs });
 }
@@ -16,14 +20,22 @@ export function readTokens({ config }, { userId, encryptedTokens }) {
 
 /** Replaces the tokens of `connection`, unless the user has reconnected since it was read. Returns true if it did. */
 export async function replaceTokens({ dataSource }, { userId, connectedAt }, encryptedTokens) {
-  const { affected } = await dataSource.manager.update("calendarConnection", { userId, connectedAt }, { encryptedTokens });
+  const { affected } = await dataSource.manager.update(
+    "calendarConnection",
+    { userId, connectedAt },
+    { encryptedTokens },
+  );
   return affected === 1;
 }
 
 /** Runs `request(accessToken)`, refreshing the token when it has expired or the provider refuses it. */
 export async function runWithAccessToken(dependencies, connection, request) {
   const tokens = readTokens(dependencies, connection);
-  if (!tokens) throw new CalendarError("authorisation_revoked", `user ${connection.userId} has no usable refresh token`);
+  if (!tokens)
+    throw new CalendarError(
+      "authorisation_revoked",
+      `user ${connection.userId} has no usable refresh token`,
+    );
   if (tokens.expiresAtMs - EXPIRY_MARGIN_MS > dependencies.clock.now().getTime()) {
     try {
       return await request(tokens.accessToken);
@@ -31,9 +43,15 @@ export async function runWithAccessToken(dependencies, connection, request) {
       if (error.code !== "token_expired") throw error;
     }
   }
-  const grant = await dependencies.calendarProviders[connection.provider].refreshGrant(tokens.refreshToken);
+  const grant = await dependencies.calendarProviders[connection.provider].refreshGrant(
+    tokens.refreshToken,
+  );
   // Microsoft issues a new refresh token each time; Google omits it.
   const refreshToken = grant.refreshToken ?? tokens.refreshToken;
-  await replaceTokens(dependencies, connection, encryptGrant(dependencies, connection.userId, { ...grant, refreshToken }));
+  await replaceTokens(
+    dependencies,
+    connection,
+    encryptGrant(dependencies, connection.userId, { ...grant, refreshToken }),
+  );
   return request(grant.accessToken);
 }

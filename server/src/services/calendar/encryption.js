@@ -14,8 +14,12 @@ export function encryptJson(key, userId, value) {
 
 /** Returns null if `encrypted` does not authenticate, as after a change of ENCRYPTION_KEY. */
 export function decryptJson(key, userId, encrypted) {
-  const [iv, authTag, ciphertext] = encrypted.split(".").map((part) => Buffer.from(part, "base64url"));
-  const decipher = createDecipheriv(ALGORITHM, key, iv, CIPHER_OPTIONS).setAAD(Buffer.from(userId)).setAuthTag(authTag);
+  const [iv, authTag, ciphertext] = encrypted
+    .split(".")
+    .map((part) => Buffer.from(part, "base64url"));
+  const decipher = createDecipheriv(ALGORITHM, key, iv, CIPHER_OPTIONS)
+    .setAAD(Buffer.from(userId))
+    .setAuthTag(authTag);
   try {
     return JSON.parse(Buffer.concat([decipher.update(ciphertext), decipher.final()]));
   } catch {

@@ -18,5 +18,7 @@ export function hasChanged(field, { before, after }) {
 /** True when a visit was booked or cancelled, or its time, place, checklist or inspector changed. */
 export function isBookingChange(change) {
   if (!change.before) return isNewBooking(change);
-  return hasBecome("cancelled", change) || BOOKING_FIELDS.some((field) => hasChanged(field, change));
+  return (
+    hasBecome("cancelled", change) || BOOKING_FIELDS.some((field) => hasChanged(field, change))
+  );
 }

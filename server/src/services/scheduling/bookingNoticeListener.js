@@ -5,8 +5,11 @@ import { formatVisitTime, loadVisitReferences, notifyOfVisit } from "./visitNoti
 
 function describeMove(batch, change) {
   const { before } = change;
-  if (hasChanged("siteId", change)) return `It was ${formatVisitTime(batch, before)} at ${batch.get("site", before.siteId).address}.`;
-  return hasChanged("scheduledStart", change) ? `It was ${formatVisitTime(batch, before)}.` : undefined;
+  if (hasChanged("siteId", change))
+    return `It was ${formatVisitTime(batch, before)} at ${batch.get("site", before.siteId).address}.`;
+  return hasChanged("scheduledStart", change)
+    ? `It was ${formatVisitTime(batch, before)}.`
+    : undefined;
 }
 
 /** Returns `[inspection, notice]` pairs; each goes to the inspector of its inspection. */
@@ -33,9 +36,13 @@ export default {
   async handleChanges(batch, changes) {
     const listVersions = ({ before, after }) => (before ? [before, after] : [after]);
     const isActor = ({ inspectorId }) => inspectorId === batch.userId;
-    const bookingChanges = changes.filter((change) => isBookingChange(change) && !listVersions(change).every(isActor));
+    const bookingChanges = changes.filter(
+      (change) => isBookingChange(change) && !listVersions(change).every(isActor),
+    );
     await loadVisitReferences(batch, bookingChanges.flatMap(listVersions));
-    for (const [inspection, notice] of bookingChanges.flatMap((change) => listNotices(batch, change))) {
+    for (const [inspection, notice] of bookingChanges.flatMap((change) =>
+      listNotices(batch, change),
+    )) {
       if (!isActor(inspection)) notifyOfVisit(batch, inspection, notice);
     }
   },

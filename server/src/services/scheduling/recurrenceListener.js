@@ -7,7 +7,17 @@ import { deriveUuid } from "../sync/conflicts.js";
 import { hasBecome } from "./bookingChanges.js";
 import { loadVisitReferences, notifyOfVisit } from "./visitNotifications.js";
 
-const REPEATED_FIELDS = ["projectId", "siteId", "templateId", "templateName", "discipline", "selfCheck", "inspectorId", "durationMin", "recurrenceIntervalMonths"];
+const REPEATED_FIELDS = [
+  "projectId",
+  "siteId",
+  "templateId",
+  "templateName",
+  "discipline",
+  "selfCheck",
+  "inspectorId",
+  "durationMin",
+  "recurrenceIntervalMonths",
+];
 
 /** Derived, so that completing a reopened inspection books no second successor. */
 function getSuccessorId(inspection) {
@@ -31,20 +41,32 @@ export default {
       .filter((change) => change.after.recurrenceIntervalMonths && hasBecome("completed", change))
       .map(({ after }) => after);
     await batch.load("inspection", inspections.map(getSuccessorId));
-    await batch.load("project", inspections.map(({ projectId }) => projectId));
+    await batch.load(
+      "project",
+      inspections.map(({ projectId }) => projectId),
+    );
     await loadVisitReferences(batch, inspections);
 
     for (const inspection of inspections) {
       const id = getSuccessorId(inspection);
       const site = batch.get("site", inspection.siteId);
-      if (batch.get("inspection", id) || site.archived || batch.get("project", inspection.projectId).archived) continue;
+      if (
+        batch.get("inspection", id) ||
+        site.archived ||
+        batch.get("project", inspection.projectId).archived
+      )
+        continue;
       const successor = createScheduledInspection(batch, {
         id,
         ...pickProperties(inspection, REPEATED_FIELDS),
         scheduledStart: getNextStart(inspection, site.timeZone, batch.now),
       });
       const note = `This visit repeats ${formatRecurrence(inspection.recurrenceIntervalMonths).toLowerCase()}.`;
-      notifyOfVisit(batch, successor, { type: "inspection_assigned", heading: "Next visit booked", note });
+      notifyOfVisit(batch, successor, {
+        type: "inspection_assigned",
+        heading: "Next visit booked",
+        note,
+      });
     }
   },
 };

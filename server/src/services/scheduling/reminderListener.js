@@ -7,7 +7,8 @@ function regenerateReminders(batch, inspection) {
   for (const leadMinutes of REMINDER_LEAD_MINUTES) {
     const id = deriveUuid("reminder", inspection.id, leadMinutes);
     const reminder = upcomingReminders.find((upcoming) => upcoming.leadMinutes === leadMinutes);
-    if (reminder) batch.create("reminder", { id, inspectionId: inspection.id, ...reminder, sent: false });
+    if (reminder)
+      batch.create("reminder", { id, inspectionId: inspection.id, ...reminder, sent: false });
     else if (batch.get("reminder", id)) batch.delete("reminder", id);
   }
 }
@@ -16,8 +17,15 @@ function regenerateReminders(batch, inspection) {
 export default {
   entity: "inspection",
   async handleChanges(batch, changes) {
-    const staleChanges = changes.filter((change) => hasChanged("scheduledStart", change) || hasBecome("cancelled", change));
-    await batch.loadBy("reminder", "inspectionId", staleChanges.map(({ after }) => after.id));
-    for (const { after } of [...changes.filter(isNewBooking), ...staleChanges]) regenerateReminders(batch, after);
+    const staleChanges = changes.filter(
+      (change) => hasChanged("scheduledStart", change) || hasBecome("cancelled", change),
+    );
+    await batch.loadBy(
+      "reminder",
+      "inspectionId",
+      staleChanges.map(({ after }) => after.id),
+    );
+    for (const { after } of [...changes.filter(isNewBooking), ...staleChanges])
+      regenerateReminders(batch, after);
   },
 };

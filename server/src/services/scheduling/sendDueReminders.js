@@ -12,9 +12,18 @@ async function stageDueReminders(batch) {
     .orderBy("record.sendAt", "DESC")
     .getMany();
   batch.addLoaded("reminder", reminders);
-  await loadVisitReferences(batch, await batch.load("inspection", reminders.map(({ inspectionId }) => inspectionId)));
+  await loadVisitReferences(
+    batch,
+    await batch.load(
+      "inspection",
+      reminders.map(({ inspectionId }) => inspectionId),
+    ),
+  );
 
-  for (const [inspectionId, [latest, ...superseded]] of groupBy(reminders, (reminder) => reminder.inspectionId)) {
+  for (const [inspectionId, [latest, ...superseded]] of groupBy(
+    reminders,
+    (reminder) => reminder.inspectionId,
+  )) {
     // Both reminders of a visit are due together only after an outage.
     for (const { id } of superseded) batch.delete("reminder", id);
     const inspection = batch.get("inspection", inspectionId);

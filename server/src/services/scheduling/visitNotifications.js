@@ -6,8 +6,15 @@ import { findMembershipOfUser } from "../team/memberships.js";
 
 /** Loads the sites and inspectors that notifyOfVisit reads. */
 export async function loadVisitReferences(batch, inspections) {
-  await batch.load("site", inspections.map(({ siteId }) => siteId));
-  await batch.loadBy("membership", "userId", inspections.map(({ inspectorId }) => inspectorId));
+  await batch.load(
+    "site",
+    inspections.map(({ siteId }) => siteId),
+  );
+  await batch.loadBy(
+    "membership",
+    "userId",
+    inspections.map(({ inspectorId }) => inspectorId),
+  );
 }
 
 /** "Tue 12 Jan 2027, 9:15 am AEDT", in the site's zone. */
