@@ -18,3 +18,20 @@ export function postSignOut(client) {
 export async function fetchMemberships(client) {
   return (await client.get("/me/memberships")).items;
 }
+
+/** @returns {Promise<import("./schema").components["schemas"]["User"]>} */
+export function patchUser(client, changes) {
+  return client.patch("/me", changes);
+}
+
+export function postPasswordChange(client, passwords) {
+  return client.post("/me/password", passwords);
+}
+
+export function postPasswordResetRequest(client, email) {
+  return client.post("/auth/password-reset", { email });
+}
+
+export function postAccountDeletion(client, password) {
+  return client.post("/me/deletion", { password });
+}

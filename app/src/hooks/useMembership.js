@@ -56,7 +56,11 @@ export function useTeam() {
 
 /** Includes removed members, whose names stay on their records. */
 export function useMembershipOfUser(userId) {
-  return useWorkspaceValue(({ view }) =>
-    view.listRecords("membership").find((membership) => membership.userId === userId),
-  );
+  return useWorkspaceValue(({ view }) => {
+    // Someone who rejoined has a removed membership as well as a current one.
+    const memberships = view
+      .listRecords("membership")
+      .filter((membership) => membership.userId === userId);
+    return memberships.find(({ removedAt }) => !removedAt) ?? memberships[0];
+  });
 }

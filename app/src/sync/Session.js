@@ -1,3 +1,4 @@
+import { indexBy } from "@stringline/domain/collections";
 import { fetchMemberships, postSignOut } from "../api/auth";
 import { createApiClient } from "../api/client";
 import { ScopedStorage } from "../database/ScopedStorage";
@@ -9,6 +10,8 @@ const SIGNED_OUT_STATE = {
   memberships: [],
   currentOrgId: null,
   workspaces: new Map(),
+  /** `{ id, name, unsentCount }` of each organisation that the user left, until it is dismissed. */
+  formerOrganisations: [],
 };
 
 /**
@@ -19,10 +22,12 @@ export class Session {
   state = { ...SIGNED_OUT_STATE, status: "restoring" };
   #token = null;
   #listeners = new Set();
+  #transitionTail = Promise.resolve();
 
-  constructor({ gateways, apiUrl }) {
+  constructor({ gateways, apiUrl, createClient = createApiClient }) {
     this.gateways = gateways;
     this.apiUrl = apiUrl;
+    this.createApiClient = createClient;
     this.storage = new ScopedStorage(gateways.storage, "device");
   }
 
@@ -36,10 +41,18 @@ export class Session {
     for (const listener of this.#listeners) listener();
   }
 
+  /** Runs one transition at a time, and skips it if the session has ended or changed meanwhile. */
+  #runTransition(transition, token = this.#token) {
+    const result = this.#transitionTail.then(() => token === this.#token && transition());
+    this.#transitionTail = Promise.allSettled([result]);
+    return result;
+  }
+
   /** Without `orgId`, the client suits the routes that need no organisation. */
   createClient(orgId, token = this.#token) {
-    const onUnauthenticated = () => token === this.#token && this.#end({ hasExpired: true });
-    return createApiClient({ baseUrl: this.apiUrl, token, orgId, onUnauthenticated });
+    const onUnauthenticated = () =>
+      this.#runTransition(() => this.#end({ hasExpired: true }), token);
+    return this.createApiClient({ baseUrl: this.apiUrl, token, orgId, onUnauthenticated });
   }
 
   async #readDeviceId() {
@@ -60,6 +73,38 @@ export class Session {
     }).open();
   }
 
+  /** The server's refusal is enough to close a workspace, so that it needs no further request. */
+  #startWorkspace(workspace) {
+    const unsubscribe = workspace.subscribe(() => {
+      if (workspace.engine.status.error?.code !== "membership_not_found") return;
+      unsubscribe();
+      this.closeOrganisation(workspace.orgId);
+    });
+    workspace.engine.start();
+  }
+
+  /** Every organisation that has had a workspace on this phone, so that no queue is orphaned. */
+  async #readKnownOrganisations(user) {
+    return (await this.storage.read(`organisations/${user.id}`)) ?? [];
+  }
+
+  async #listFormerOrganisations(user, memberships) {
+    const current = memberships.map(({ organisation: { id, name } }) => ({ id, name }));
+    const currentById = indexBy(current);
+    const former = (await this.#readKnownOrganisations(user)).filter(
+      ({ id }) => !currentById.has(id),
+    );
+    await this.storage.write(`organisations/${user.id}`, [...current, ...former]);
+    const formerOrganisations = [];
+    for (const organisation of former) {
+      const workspace =
+        this.state.workspaces.get(organisation.id) ??
+        (await this.openWorkspace(user, organisation.id));
+      formerOrganisations.push({ ...organisation, unsentCount: workspace.countUnsentWork() });
+    }
+    return formerOrganisations;
+  }
+
   async #enter({ user, memberships, currentOrgId }) {
     const previousWorkspaces = this.state.workspaces;
     const workspaces = new Map();
@@ -68,23 +113,38 @@ export class Session {
         orgId,
         previousWorkspaces.get(orgId) ?? (await this.openWorkspace(user, orgId)),
       );
-    const soleOrgId = memberships.length === 1 ? memberships[0].orgId : null;
     const account = {
       user,
       memberships,
-      currentOrgId: workspaces.has(currentOrgId) ? currentOrgId : soleOrgId,
+      currentOrgId: workspaces.has(currentOrgId) ? currentOrgId : null,
     };
-    this.#setState({ status: "signedIn", hasExpired: false, workspaces, ...account });
+    const formerOrganisations = await this.#listFormerOrganisations(user, memberships);
+    this.#setState({
+      status: "signedIn",
+      hasExpired: false,
+      workspaces,
+      formerOrganisations,
+      ...account,
+    });
 
-    for (const [orgId, { engine }] of workspaces) {
+    for (const [orgId, workspace] of workspaces) {
+      const { engine } = workspace;
       const wasActive = engine.isActive;
       engine.isActive = orgId === account.currentOrgId;
-      if (!previousWorkspaces.has(orgId)) engine.start();
+      if (!previousWorkspaces.has(orgId)) this.#startWorkspace(workspace);
       else if (engine.isActive && !wasActive) engine.sync();
     }
-    await this.storage.write("account", account);
     await closeWorkspaces(
       [...previousWorkspaces.values()].filter(({ orgId }) => !workspaces.has(orgId)),
+    );
+    await this.storage.write("account", account);
+  }
+
+  /** `getChanges(state)` returns any of user, memberships and currentOrgId. */
+  #update(getChanges, token) {
+    return this.#runTransition(
+      () => this.#enter({ ...this.state, ...getChanges(this.state) }),
+      token,
     );
   }
 
@@ -96,35 +156,72 @@ export class Session {
     ]);
     if (!token || !account) return this.#setState(SIGNED_OUT_STATE);
     this.#token = token;
-    return this.#enter(account);
+    return this.#update(() => account);
   }
 
-  /** Takes the response of sign-in or sign-up. */
-  async begin({ token, user }, currentOrgId) {
+  /** Takes the response of sign-in or sign-up. Opens `orgId`, or the user's only organisation. */
+  async begin({ token, user }, orgId) {
     const memberships = await fetchMemberships(this.createClient(undefined, token));
     await this.gateways.tokenStore.saveToken(token);
     this.#token = token;
-    await this.#enter({ user, memberships, currentOrgId });
+    const soleOrgId = memberships.length === 1 ? memberships[0].orgId : null;
+    await this.#update(() => ({ user, memberships, currentOrgId: orgId ?? soleOrgId }));
   }
 
   /** Reads the memberships again, and optionally switches to `orgId`. */
   async refreshMemberships(orgId) {
     const token = this.#token;
     const memberships = await fetchMemberships(this.createClient());
-    if (token === this.#token)
-      await this.#enter({
-        ...this.state,
-        memberships,
-        currentOrgId: orgId ?? this.state.currentOrgId,
-      });
+    await this.#update(
+      ({ currentOrgId }) => ({ memberships, currentOrgId: orgId ?? currentOrgId }),
+      token,
+    );
   }
 
   selectOrganisation(currentOrgId) {
-    return this.#enter({ ...this.state, currentOrgId });
+    return this.#update(() => ({ currentOrgId }));
+  }
+
+  saveUser(user) {
+    return this.#update(() => ({ user }));
+  }
+
+  /** For an organisation that the user no longer belongs to. Its unsent work stays on the phone. */
+  closeOrganisation(closedOrgId) {
+    return this.#update(({ memberships }) => ({
+      memberships: memberships.filter(({ orgId }) => orgId !== closedOrgId),
+    }));
+  }
+
+  async #discardWorkspace(user, orgId) {
+    const workspace = await this.openWorkspace(user, orgId);
+    await workspace.discardUnsentWork();
+    await workspace.clearCache();
+  }
+
+  /** Deletes what the phone holds of a former organisation, unsent work included. */
+  dismissFormerOrganisation(orgId) {
+    return this.#runTransition(async () => {
+      const { user } = this.state;
+      await this.#discardWorkspace(user, orgId);
+      const known = await this.#readKnownOrganisations(user);
+      await this.storage.write(
+        `organisations/${user.id}`,
+        known.filter(({ id }) => id !== orgId),
+      );
+      await this.#enter(this.state);
+    });
   }
 
   listWorkspaces() {
     return [...this.state.workspaces.values()];
+  }
+
+  countUnsentWork() {
+    return this.listWorkspaces().reduce(
+      (count, workspace) => count + workspace.countUnsentWork(),
+      0,
+    );
   }
 
   async #end({ hasExpired }) {
@@ -139,8 +236,16 @@ export class Session {
   /** Unsent work stays on the phone for this user. Offline, the server's session lasts until it expires. */
   async signOut() {
     const client = this.createClient();
-    await this.#end({ hasExpired: false });
+    await this.#runTransition(() => this.#end({ hasExpired: false }));
     await Promise.allSettled([postSignOut(client)]);
+  }
+
+  /** Follows account deletion, when no queue of `user` can ever be sent. */
+  async eraseUser(user) {
+    await this.#runTransition(() => this.#end({ hasExpired: false }));
+    for (const { id } of await this.#readKnownOrganisations(user))
+      await this.#discardWorkspace(user, id);
+    await this.storage.remove([`organisations/${user.id}`]);
   }
 }
 

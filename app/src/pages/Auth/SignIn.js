@@ -6,6 +6,8 @@ import EmailField from "../../components/Form/EmailField";
 import PasswordField from "../../components/Form/PasswordField";
 import Button from "../../components/ui/Button";
 import Notice from "../../components/ui/Notice";
+import Row from "../../components/ui/Row";
+import TextButton from "../../components/ui/TextButton";
 import { useSession, useSessionState } from "../../context/SessionContext";
 import { useAppForm } from "../../hooks/useAppForm";
 
@@ -42,6 +44,13 @@ export default function SignIn({ navigation }) {
         variant="secondary"
         onPress={() => navigation.navigate("SignUp")}
       />
+      <Row justify="space-around" wrap>
+        <TextButton
+          label="Forgot password?"
+          onPress={() => navigation.navigate("ForgotPassword", { email: form.getValues("email") })}
+        />
+        <TextButton label="I have an invite" onPress={() => navigation.navigate("InviteLink")} />
+      </Row>
     </AuthLayout>
   );
 }

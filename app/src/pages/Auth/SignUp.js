@@ -1,10 +1,10 @@
-import { MIN_PASSWORD_LENGTH, TRIAL_DAYS } from "@stringline/domain/limits";
+import { TRIAL_DAYS } from "@stringline/domain/limits";
 import { createSignUpSchema } from "@stringline/domain/schemas/account";
 import { z } from "zod";
 import { postSignUp } from "../../api/auth";
+import NewPasswordField from "../../components/Auth/NewPasswordField";
 import EmailField from "../../components/Form/EmailField";
 import FormScreen from "../../components/Form/FormScreen";
-import PasswordField from "../../components/Form/PasswordField";
 import TextField from "../../components/Form/TextField";
 import Notice from "../../components/ui/Notice";
 import { useSession } from "../../context/SessionContext";
@@ -12,7 +12,7 @@ import { useAppForm } from "../../hooks/useAppForm";
 
 const schema = createSignUpSchema(z);
 
-export default function SignUp() {
+export default function SignUp({ navigation }) {
   const session = useSession();
   const form = useAppForm({
     schema,
@@ -25,7 +25,8 @@ export default function SignUp() {
     <FormScreen form={form} title="Create an account" submitLabel="Start free trial">
       <Notice
         icon="gift-outline"
-        message={`Everything is free for ${TRIAL_DAYS} days. No card needed.`}
+        message={`Everything is free for ${TRIAL_DAYS} days. No card needed. Joining a team instead?`}
+        action={{ label: "I have an invite", onPress: () => navigation.navigate("InviteLink") }}
       />
       <TextField
         name="name"
@@ -43,14 +44,7 @@ export default function SignUp() {
         nextName="email"
       />
       <EmailField nextName="password" />
-      <PasswordField
-        isNew
-        name="password"
-        label="Password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
-        returnKeyType="go"
-        onSubmitEditing={() => form.submit()}
-      />
+      <NewPasswordField onSubmitEditing={() => form.submit()} />
     </FormScreen>
   );
 }

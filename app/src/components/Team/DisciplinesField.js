@@ -1,0 +1,45 @@
+import { DISCIPLINES } from "@stringline/domain/enums";
+import { DISCIPLINE_LABELS } from "@stringline/domain/labels";
+import { useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { DISCIPLINE_ICONS } from "../../styles/icons";
+import FieldFrame from "../Form/FieldFrame";
+import PillButton from "../ui/PillButton";
+import Row from "../ui/Row";
+
+/** Holds an array in the order chosen, because the first discipline is the member's default. */
+export default function DisciplinesField() {
+  const { field } = useController({ name: "disciplines" });
+  return (
+    <FieldFrame
+      label="Disciplines"
+      isOptional
+      hint="Schedule and Defects open on these. They don't limit access."
+    >
+      <Row wrap style={styles.pills}>
+        {DISCIPLINES.map((discipline) => {
+          const isSelected = field.value.includes(discipline);
+          return (
+            <PillButton
+              key={discipline}
+              label={DISCIPLINE_LABELS[discipline]}
+              icon={isSelected ? "checkmark" : DISCIPLINE_ICONS[discipline]}
+              isSelected={isSelected}
+              onPress={() =>
+                field.onChange(
+                  isSelected
+                    ? field.value.filter((value) => value !== discipline)
+                    : [...field.value, discipline],
+                )
+              }
+            />
+          );
+        })}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: { rowGap: 0 },
+});
