@@ -7,13 +7,19 @@ test.each([
   ["Australia/Perth", "2027-03-15T09:00:00Z"],
   ["Australia/Eucla", "2027-03-15T08:15:00Z"],
 ])("a defect in %s becomes overdue at %s", (timeZone, dueInstant) => {
-  const isOverdueAt = (offsetMs) => isDefectOverdue(DEFECT, new Date(Date.parse(dueInstant) + offsetMs), timeZone);
+  const isOverdueAt = (offsetMs) =>
+    isDefectOverdue(DEFECT, new Date(Date.parse(dueInstant) + offsetMs), timeZone);
   expect([isOverdueAt(-1), isOverdueAt(0)]).toEqual([false, true]);
 });
 
-test.each([{ status: "closed" }, { dueDate: null }])("a defect with %j is never overdue", (overrides) => {
-  expect(isDefectOverdue({ ...DEFECT, ...overrides }, new Date("2030-01-01"), "Australia/Sydney")).toBe(false);
-});
+test.each([{ status: "closed" }, { dueDate: null }])(
+  "a defect with %j is never overdue",
+  (overrides) => {
+    expect(
+      isDefectOverdue({ ...DEFECT, ...overrides }, new Date("2030-01-01"), "Australia/Sydney"),
+    ).toBe(false);
+  },
+);
 
 test("counts days from the site's date, not the UTC date", () => {
   expect(countDaysUntilDue(DEFECT, new Date("2027-03-13T20:00:00Z"), "Australia/Sydney")).toBe(1);
@@ -25,5 +31,7 @@ test.each([
   ["medium", { priority: "P2", dueDate: "2028-01-07" }],
   ["low", { priority: "P3", dueDate: "2028-01-14" }],
 ])("severity %s defaults to %j", (severity, expected) => {
-  expect(getSeverityDefaults(severity, new Date("2027-12-30T22:00:00Z"), "Australia/Sydney")).toEqual(expected);
+  expect(
+    getSeverityDefaults(severity, new Date("2027-12-30T22:00:00Z"), "Australia/Sydney"),
+  ).toEqual(expected);
 });

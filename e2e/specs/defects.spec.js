@@ -1,7 +1,12 @@
 import { readFile } from "node:fs/promises";
 import { addMembership } from "../../server/dev/apiClient.js";
 import { drawSitePhoto } from "../../server/dev/sitePhotos.js";
-import { createDefect, createMember, createOwner, createSite } from "../../server/test/support/factories.js";
+import {
+  createDefect,
+  createMember,
+  createOwner,
+  createSite,
+} from "../../server/test/support/factories.js";
 import { expect, test } from "../support/fixtures.js";
 import { APP_ORIGIN } from "../support/Phone.js";
 
@@ -9,21 +14,38 @@ const TITLE = "Tie-down straps missing";
 
 async function createTeam(server) {
   const owner = await createOwner(server);
-  const contractor = await createMember(owner, "contractor", { name: "Dan Ruiz", company: "Apex Carpentry" });
+  const contractor = await createMember(owner, "contractor", {
+    name: "Dan Ruiz",
+    company: "Apex Carpentry",
+  });
   return { owner, contractor, ...(await createSite(owner)) };
 }
 
 async function providePhoto(phone, openPicker) {
-  await phone.provideFiles(openPicker, [{ name: "site.jpg", mimeType: "image/jpeg", buffer: await drawSitePhoto("frame", { width: 800, height: 600 }) }]);
+  await phone.provideFiles(openPicker, [
+    {
+      name: "site.jpg",
+      mimeType: "image/jpeg",
+      buffer: await drawSitePhoto("frame", { width: 800, height: 600 }),
+    },
+  ]);
 }
 
 function countPushTokens(server, { user }) {
-  return server.dependencies.dataSource.query("SELECT count(push_token)::int FROM sessions WHERE user_id = $1", [user.id]).then(([{ count }]) => count);
+  return server.dependencies.dataSource
+    .query("SELECT count(push_token)::int FROM sessions WHERE user_id = $1", [user.id])
+    .then(([{ count }]) => count);
 }
 
-test("acceptance 7: review is refused without a photo, then succeeds and pushes to the assigner", async ({ openPhone, server }) => {
+test("acceptance 7: review is refused without a photo, then succeeds and pushes to the assigner", async ({
+  openPhone,
+  server,
+}) => {
   const { owner, contractor, siteId } = await createTeam(server);
-  const defectId = await createDefect(owner, { siteId, contractorMembershipId: contractor.membership.id });
+  const defectId = await createDefect(owner, {
+    siteId,
+    contractorMembershipId: contractor.membership.id,
+  });
   const ownerPhone = await openPhone(owner);
   const phone = await openPhone(contractor);
 
@@ -31,8 +53,13 @@ test("acceptance 7: review is refused without a photo, then succeeds and pushes 
   await phone.tap("Start work");
   await phone.expectText("Add a photo of the finished work first.");
   await expect(phone.getControl("Send for review")).toBeDisabled();
-  await expect.poll(async () => (await owner.read(`/defects/${defectId}`)).status).toBe("in_progress");
-  const { error } = await contractor.sendOp("defectTransition", defectId, { from: "in_progress", to: "pending_review" });
+  await expect
+    .poll(async () => (await owner.read(`/defects/${defectId}`)).status)
+    .toBe("in_progress");
+  const { error } = await contractor.sendOp("defectTransition", defectId, {
+    from: "in_progress",
+    to: "pending_review",
+  });
   expect(error.code).toBe("evidence_required");
   await phone.tap("Add photo");
   await providePhoto(phone, () => phone.tapOption("Take a photo"));
@@ -48,7 +75,10 @@ test("acceptance 7: review is refused without a photo, then succeeds and pushes 
   await phone.expectText("One strap short");
 });
 
-test("acceptance 8: a defect raised offline and assigned emails the contractor with its photo", async ({ openPhone, server }) => {
+test("acceptance 8: a defect raised offline and assigned emails the contractor with its photo", async ({
+  openPhone,
+  server,
+}) => {
   const { owner, contractor } = await createTeam(server);
   const phone = await openPhone(owner);
   await phone.openTab("Defects");
@@ -67,11 +97,20 @@ test("acceptance 8: a defect raised offline and assigned emails the contractor w
 
   await phone.expectText("D-0001 · Lot 14");
   await expect
-    .poll(() => server.inbox.listMessagesTo(contractor.user.email).map(({ subject, attachments }) => [subject, attachments.length]), { timeout: 30_000 })
+    .poll(
+      () =>
+        server.inbox
+          .listMessagesTo(contractor.user.email)
+          .map(({ subject, attachments }) => [subject, attachments.length]),
+      { timeout: 30_000 },
+    )
     .toEqual([[`Defect assigned: D-0001 ${TITLE}`, 1]]);
 });
 
-test("assigns a selection in one step and exports the filtered register", async ({ openPhone, server }) => {
+test("assigns a selection in one step and exports the filtered register", async ({
+  openPhone,
+  server,
+}) => {
   const { owner, siteId } = await createTeam(server);
   for (const severity of ["high", "high", "low"]) await createDefect(owner, { siteId, severity });
   const phone = await openPhone(owner);
@@ -90,7 +129,10 @@ test("assigns a selection in one step and exports the filtered register", async 
   expect(rows.map((row) => row.includes("Apex Carpentry"))).toEqual([true, true]);
 });
 
-test("failure case 10: a due date reads the same in Perth and Los Angeles", async ({ openPhone, server }) => {
+test("failure case 10: a due date reads the same in Perth and Los Angeles", async ({
+  openPhone,
+  server,
+}) => {
   const { owner, siteId } = await createTeam(server);
   await createDefect(owner, { siteId, dueDate: "2099-03-15" });
 
@@ -102,7 +144,10 @@ test("failure case 10: a due date reads the same in Perth and Los Angeles", asyn
   }
 });
 
-test("a link and a tapped push open a defect in the user's other organisation", async ({ openPhone, server }) => {
+test("a link and a tapped push open a defect in the user's other organisation", async ({
+  openPhone,
+  server,
+}) => {
   const { owner, siteId } = await createTeam(server);
   const plumber = await createOwner(server, { organisationName: "Flowrite Plumbing" });
   const ownDefectId = await createDefect(plumber, { title: "Own leaking trap" });
@@ -117,7 +162,11 @@ test("a link and a tapped push open a defect in the user's other organisation", 
   await phone.tap("Mark all as read");
   await phone.expectText("All read");
 
-  const message = { wasOpened: true, orgId: plumber.orgId, target: { entity: "defect", id: ownDefectId } };
+  const message = {
+    wasOpened: true,
+    orgId: plumber.orgId,
+    target: { entity: "defect", id: ownDefectId },
+  };
   await phone.page.evaluate((value) => globalThis.stringlinePush.fireMessage(value), message);
   await phone.expectText("Own leaking trap");
 });

@@ -3,6 +3,7 @@ import { createDefectSchema } from "@stringline/domain/schemas/defect";
 import { z } from "zod";
 import { createRecordSchema, createResourceRoutes } from "../http/resourceRoutes.js";
 import { exportDefectRegister } from "../services/defects/defectRegister.js";
+import { SPREADSHEET_FORMATS } from "../services/spreadsheets/writeSpreadsheet.js";
 import { fieldSchemas } from "../validation.js";
 import { attachmentListsShape } from "./inspectionController.js";
 
@@ -35,13 +36,9 @@ const filterShape = {
     .pipe(z.array(z.enum(DISCIPLINES)))
     .meta({ description: "One or more disciplines, separated by commas" }),
   overdue: z.stringbool(),
-  search: z
-    .string()
-    .trim()
-    .max(100)
-    .meta({
-      description: "Words that must all occur in the defect, its site or its contractor's name",
-    }),
+  search: z.string().trim().max(100).meta({
+    description: "Words that must all occur in the defect, its site or its contractor's name",
+  }),
 };
 
 export default [
@@ -73,7 +70,7 @@ export default [
     query: z
       .object(filterShape)
       .partial()
-      .extend({ format: z.enum(["csv", "xlsx"]) }),
+      .extend({ format: z.enum(SPREADSHEET_FORMATS) }),
     contentType: "application/octet-stream",
     async handle({ context, query, response }) {
       const content = await exportDefectRegister(context, query);

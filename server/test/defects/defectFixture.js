@@ -1,6 +1,12 @@
 import { createEvidenceOwnerRef } from "@stringline/domain/ownerRef";
 import { beforeEach } from "vitest";
-import { attachPhoto, createDefect, createMember, createOwner, createSite } from "../support/factories.js";
+import {
+  attachPhoto,
+  createDefect,
+  createMember,
+  createOwner,
+  createSite,
+} from "../support/factories.js";
 
 /** Returns an object that holds a new organisation's clients and site in each test. */
 export function setUpDefectFixture(server) {
@@ -13,7 +19,12 @@ export function setUpDefectFixture(server) {
       createSite(owner, { accessNotes: "Gate code 4412" }),
     ]);
     /** Raises a defect as the inspector, assigned to the contractor. Returns its id. */
-    const raiseDefect = (overrides) => createDefect(inspector, { siteId: site.siteId, contractorMembershipId: contractor.membership.id, ...overrides });
+    const raiseDefect = (overrides) =>
+      createDefect(inspector, {
+        siteId: site.siteId,
+        contractorMembershipId: contractor.membership.id,
+        ...overrides,
+      });
     Object.assign(fixture, { owner, inspector, contractor, ...site, raiseDefect });
   });
   return fixture;

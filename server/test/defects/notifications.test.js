@@ -25,7 +25,14 @@ async function listNotificationTypes(client) {
 
 function createAssignmentOp(title) {
   const { inspector, contractor, siteId } = fixture;
-  return inspector.createOp("defect", randomUUID(), { siteId, title, severity: "low", priority: "P3", trade: "Painter", contractorMembershipId: contractor.membership.id });
+  return inspector.createOp("defect", randomUUID(), {
+    siteId,
+    title,
+    severity: "low",
+    priority: "P3",
+    trade: "Painter",
+    contractorMembershipId: contractor.membership.id,
+  });
 }
 
 describe("assignment email", () => {
@@ -33,7 +40,11 @@ describe("assignment email", () => {
     const { inspector, raiseDefect } = fixture;
     const mediaId = randomUUID();
     const ownerRef = createDefectOwnerRef(await raiseDefect());
-    await inspector.createRecord("photo", { ownerRef, originalUrl: `/media/${mediaId}`, takenAt: server.clock.now().toISOString() });
+    await inspector.createRecord("photo", {
+      ownerRef,
+      originalUrl: `/media/${mediaId}`,
+      takenAt: server.clock.now().toISOString(),
+    });
     return mediaId;
   }
 
@@ -45,16 +56,31 @@ describe("assignment email", () => {
     const [email] = await readEmails();
 
     expect(email.subject).toBe("Defect assigned: D-0001 <b>Strap</b> missing");
-    for (const text of ["#0F5E66", "&lt;b&gt;Strap", "15 Mar 2099", "Gate code 4412", `/open/${owner.orgId}/defect/${defectId}`]) expect(email.html).toContain(text);
+    for (const text of [
+      "#0F5E66",
+      "&lt;b&gt;Strap",
+      "15 Mar 2099",
+      "Gate code 4412",
+      `/open/${owner.orgId}/defect/${defectId}`,
+    ])
+      expect(email.html).toContain(text);
   });
 
   test("waits for a photo that is still uploading", async () => {
     const { inspector, contractor } = fixture;
     const mediaId = await raiseWithUnsentPhoto();
-    await prepareAssignmentEmail(server.dependencies, { orgId: contractor.orgId, membershipId: contractor.membership.id, checkCount: 0 });
-    await inspector.upload(await drawSitePhoto("frame", { width: 400, height: 300 }), { id: mediaId });
+    await prepareAssignmentEmail(server.dependencies, {
+      orgId: contractor.orgId,
+      membershipId: contractor.membership.id,
+      checkCount: 0,
+    });
+    await inspector.upload(await drawSitePhoto("frame", { width: 400, height: 300 }), {
+      id: mediaId,
+    });
 
-    expect((await readEmails()).map(({ attachments }) => attachments.map(({ cid }) => cid))).toEqual([[mediaId]]);
+    expect(
+      (await readEmails()).map(({ attachments }) => attachments.map(({ cid }) => cid)),
+    ).toEqual([[mediaId]]);
   });
 
   test("is sent without a photo that never arrives", async () => {
@@ -63,13 +89,17 @@ describe("assignment email", () => {
   });
 
   test("is one message for 40 defects sent in two batches", async () => {
-    const ops = Array.from({ length: 40 }, (value, index) => createAssignmentOp(`Paint run ${index + 1}`));
+    const ops = Array.from({ length: 40 }, (value, index) =>
+      createAssignmentOp(`Paint run ${index + 1}`),
+    );
     await fixture.inspector.applyOps(ops.slice(0, 25));
     await fixture.inspector.applyOps(ops.slice(25));
 
     const emails = await readEmails();
 
-    expect(emails.map(({ subject }) => subject)).toEqual(["40 defects assigned by Harbourline Certifiers"]);
+    expect(emails.map(({ subject }) => subject)).toEqual([
+      "40 defects assigned by Harbourline Certifiers",
+    ]);
     expect(emails[0].text).toContain("D-0040 Paint run 40");
   });
 
@@ -80,7 +110,11 @@ describe("assignment email", () => {
     await server.runJobs();
     await inspector.applyOps([op]);
 
-    expect((await inspector.read("/defects")).items.map(({ history }) => history.map(({ type }) => type))).toEqual([["created", "assignment"]]);
+    expect(
+      (await inspector.read("/defects")).items.map(({ history }) =>
+        history.map(({ type }) => type),
+      ),
+    ).toEqual([["created", "assignment"]]);
     expect(await readEmails()).toHaveLength(1);
     expect(await listNotificationTypes(contractor)).toEqual(["defect_assigned"]);
   });
@@ -96,11 +130,17 @@ describe("assignment email", () => {
 
   test("links an invited contractor to their invite", async () => {
     const email = `${randomUUID()}@example.com`;
-    await fixture.owner.post("/invites", { id: randomUUID(), email, role: "contractor" }).expect(201);
-    const membership = (await fixture.owner.pullRecords("membership")).find((candidate) => candidate.email === email);
+    await fixture.owner
+      .post("/invites", { id: randomUUID(), email, role: "contractor" })
+      .expect(201);
+    const membership = (await fixture.owner.pullRecords("membership")).find(
+      (candidate) => candidate.email === email,
+    );
     await fixture.raiseDefect({ contractorMembershipId: membership.id });
 
-    expect((await readEmails(email)).find(({ subject }) => subject.startsWith("Defect assigned")).text).toMatch(/\/invites\/[\w-]+\?token=/);
+    expect(
+      (await readEmails(email)).find(({ subject }) => subject.startsWith("Defect assigned")).text,
+    ).toMatch(/\/invites\/[\w-]+\?token=/);
   });
 });
 
@@ -113,8 +153,13 @@ describe("inbox and push", () => {
     await sendTransition(inspector, defectId, "pending_review", "in_progress", "One strap short");
 
     expect(await listNotificationTypes(inspector)).toEqual(["defect_comment", "defect_review"]);
-    expect(await listNotificationTypes(contractor)).toEqual(["defect_assigned", "defect_sent_back"]);
-    expect((await readEmails()).find(({ subject }) => subject === "D-0001 was sent back").text).toContain("One strap short");
+    expect(await listNotificationTypes(contractor)).toEqual([
+      "defect_assigned",
+      "defect_sent_back",
+    ]);
+    expect(
+      (await readEmails()).find(({ subject }) => subject === "D-0001 was sent back").text,
+    ).toContain("One strap short");
   });
 
   test("notifies the contractor of a closure and a reopen", async () => {
@@ -124,7 +169,11 @@ describe("inbox and push", () => {
     await sendTransition(owner, defectId, "pending_review", "closed");
     await sendTransition(owner, defectId, "closed", "open");
 
-    expect(await listNotificationTypes(contractor)).toEqual(["defect_assigned", "defect_closed", "defect_reopened"]);
+    expect(await listNotificationTypes(contractor)).toEqual([
+      "defect_assigned",
+      "defect_closed",
+      "defect_reopened",
+    ]);
   });
 
   test("notifies the contractor of a new due date and a withdrawal", async () => {
@@ -133,7 +182,11 @@ describe("inbox and push", () => {
     await owner.sendOp("defect", defectId, { dueDate: "2099-03-15" });
     await owner.sendOp("defect", defectId, { contractorMembershipId: null });
 
-    expect(await listNotificationTypes(contractor)).toEqual(["defect_assigned", "defect_rescheduled", "defect_withdrawn"]);
+    expect(await listNotificationTypes(contractor)).toEqual([
+      "defect_assigned",
+      "defect_rescheduled",
+      "defect_withdrawn",
+    ]);
   });
 
   test("pushes to a registered token until sign-out", async () => {
@@ -146,8 +199,16 @@ describe("inbox and push", () => {
     await raiseDefect();
     await server.runJobs();
 
-    expect(server.fakes.push.sentMessages.filter(({ pushToken }) => pushToken === token)).toMatchObject([
-      { message: { orgId: contractor.orgId, type: "defect_assigned", target: { entity: "defect", id: defectId } } },
+    expect(
+      server.fakes.push.sentMessages.filter(({ pushToken }) => pushToken === token),
+    ).toMatchObject([
+      {
+        message: {
+          orgId: contractor.orgId,
+          type: "defect_assigned",
+          target: { entity: "defect", id: defectId },
+        },
+      },
     ]);
   });
 
@@ -163,7 +224,9 @@ describe("inbox and push", () => {
 
   test("serves a page that opens an emailed link in the app", async () => {
     const path = `open/${randomUUID()}/defect/${randomUUID()}`;
-    expect((await supertest(server.url).get(`/${path}`).expect(200)).text).toContain(`href="stringline://${path}"`);
+    expect((await supertest(server.url).get(`/${path}`).expect(200)).text).toContain(
+      `href="stringline://${path}"`,
+    );
   });
 });
 
@@ -179,8 +242,12 @@ describe("deadline alert", () => {
 
   async function countAlertsAt(timeMs, client = fixture.contractor) {
     server.clock.setTime(timeMs);
-    await Promise.all([sendDeadlineAlerts(server.dependencies), sendDeadlineAlerts(server.dependencies)]);
-    return (await listNotificationTypes(client)).filter((type) => type === "defect_deadline").length;
+    await Promise.all([
+      sendDeadlineAlerts(server.dependencies),
+      sendDeadlineAlerts(server.dependencies),
+    ]);
+    return (await listNotificationTypes(client)).filter((type) => type === "defect_deadline")
+      .length;
   }
 
   test("goes once to the contractor and the assigner, 48 hours before 17:00 site time", async () => {
@@ -190,7 +257,9 @@ describe("deadline alert", () => {
     expect(await countAlertsAt(alertTimeMs)).toBe(1);
     expect(await countAlertsAt(alertTimeMs + DAY_MS)).toBe(1);
     expect(await countAlertsAt(alertTimeMs + DAY_MS, fixture.inspector)).toBe(1);
-    expect((await readEmails()).filter(({ subject }) => subject.startsWith("D-0001 is due"))).toHaveLength(1);
+    expect(
+      (await readEmails()).filter(({ subject }) => subject.startsWith("D-0001 is due")),
+    ).toHaveLength(1);
   });
 
   test("goes again for a new due date", async () => {

@@ -13,9 +13,25 @@ beforeAll(async () => {
   owner = await createOwner(server);
   contractor = await createMember(owner, "contractor", { company: "Nguyễn Roofing" });
   const { siteId } = await createSite(owner);
-  await createDefect(owner, { siteId, title: FORMULA_TITLE, description: 'Line one, "quoted"\nline\u0007 two', dueDate: "2020-03-15", contractorMembershipId: contractor.membership.id });
-  await createDefect(owner, { title: "Café tap drips 100%", severity: "low", discipline: "plumbing", dueDate: "2999-01-01" });
-  const closedId = await createDefect(owner, { siteId, title: "Exit sign unlit", discipline: "fire", dueDate: "2020-03-15" });
+  await createDefect(owner, {
+    siteId,
+    title: FORMULA_TITLE,
+    description: 'Line one, "quoted"\nline\u0007 two',
+    dueDate: "2020-03-15",
+    contractorMembershipId: contractor.membership.id,
+  });
+  await createDefect(owner, {
+    title: "Café tap drips 100%",
+    severity: "low",
+    discipline: "plumbing",
+    dueDate: "2999-01-01",
+  });
+  const closedId = await createDefect(owner, {
+    siteId,
+    title: "Exit sign unlit",
+    discipline: "fire",
+    dueDate: "2020-03-15",
+  });
   await submitForReview(owner, closedId);
   await sendTransition(owner, closedId, "pending_review", "closed");
 });
@@ -42,9 +58,12 @@ test.each([
   expect(body.items.map(({ sequenceNumber }) => sequenceNumber)).toEqual(expectedNumbers);
 });
 
-test.each(["/defects?discipline=roofing", "/defects/export?format=pdf"])("%s is invalid", (path) => owner.get(path).expect(400));
+test.each(["/defects?discipline=roofing", "/defects/export?format=pdf"])("%s is invalid", (path) =>
+  owner.get(path).expect(400),
+);
 
-test("forbids a contractor to export", () => contractor.get("/defects/export?format=csv").expect(403));
+test("forbids a contractor to export", () =>
+  contractor.get("/defects/export?format=csv").expect(403));
 
 test("failure case 20: XLSX holds a formula-like title as text and the due date as a date", async () => {
   const [header, row] = await readSheet(await downloadRegister("format=xlsx"));
@@ -55,10 +74,21 @@ test("failure case 20: XLSX holds a formula-like title as text and the due date 
 test("failure case 20: CSV has a BOM and a tab before a formula-like title", async () => {
   const content = await downloadRegister("format=csv");
   expect([...content.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
-  expect(parse(content, { bom: true, columns: true })[0]).toMatchObject({ Number: "D-0001", Title: `\t${FORMULA_TITLE}`, Contractor: "Nguyễn Roofing", Overdue: "Yes", Description: 'Line one, "quoted"\nline\u0007 two' });
+  expect(parse(content, { bom: true, columns: true })[0]).toMatchObject({
+    Number: "D-0001",
+    Title: `\t${FORMULA_TITLE}`,
+    Contractor: "Nguyễn Roofing",
+    Overdue: "Yes",
+    Description: 'Line one, "quoted"\nline\u0007 two',
+  });
 });
 
 test("exports only the defects that match the filters", async () => {
-  const rows = parse(await downloadRegister("format=csv&status=closed"), { bom: true, columns: true });
-  expect(rows).toMatchObject([{ Title: "Exit sign unlit", Status: "Closed", "Closed by": "Grace Holloway" }]);
+  const rows = parse(await downloadRegister("format=csv&status=closed"), {
+    bom: true,
+    columns: true,
+  });
+  expect(rows).toMatchObject([
+    { Title: "Exit sign unlit", Status: "Closed", "Closed by": "Grace Holloway" },
+  ]);
 });

@@ -10,6 +10,7 @@ import DateField from "../Form/DateField";
 import SegmentedField from "../Form/SegmentedField";
 import SelectField from "../Form/SelectField";
 import TextField from "../Form/TextField";
+import PlanPinField from "../Plan/PlanPinField";
 import ContractorField from "./ContractorField";
 import LocationField from "./LocationField";
 
@@ -67,6 +68,7 @@ export default function DefectFields({ defect }) {
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      <PlanPinField projectId={site?.projectId} />
       <SelectField
         name="discipline"
         label="Discipline"

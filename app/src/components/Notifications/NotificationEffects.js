@@ -23,13 +23,10 @@ export default function NotificationEffects() {
     showToast(message.title, { label: "Open", onPress: () => openRequest(message) });
   });
 
-  const handleLink = useEffectEvent((url) => {
-    const request = parseTargetLink(url);
-    if (request) openRequest(request);
-  });
+  const handleLink = useEffectEvent(openRequest);
 
   useEffect(() => push?.onMessage((message) => handleMessage(message)), [push]);
-  useEffect(() => links?.subscribe((url) => handleLink(url)), [links]);
+  useEffect(() => links?.subscribe(parseTargetLink, (request) => handleLink(request)), [links]);
 
   // After an offline sign-out the server still holds the token, so the device stops listening too.
   useEffect(

@@ -5,6 +5,7 @@ import DefectHistory from "../../components/Defect/DefectHistory";
 import DefectMenu from "../../components/Defect/DefectMenu";
 import DefectSummary from "../../components/Defect/DefectSummary";
 import SiteAccessCard from "../../components/Defect/SiteAccessCard";
+import PlanCrop from "../../components/Plan/PlanCrop";
 import RecordPlaceholder from "../../components/Screen/RecordPlaceholder";
 import Screen from "../../components/Screen/Screen";
 import ScrollBody from "../../components/Screen/ScrollBody";
@@ -47,6 +48,7 @@ function DefectPage({ defect }) {
           />
         )}
         <DefectSummary defect={defect} site={site} permissions={permissions} />
+        <PlanCrop defect={defect} />
         {defect.site && <SiteAccessCard site={defect.site} />}
         <SectionHeader
           title="History"

@@ -9,7 +9,7 @@ import { useRecord } from "../../hooks/useRecords";
  * Edits `defectId`, or raises a defect from `defaults` (payload fields, and `projectId` to narrow the
  * sites) with `copiedPhotos`, existing photos whose files it shares, and `draftPhotos`.
  */
-export default function DefectForm({ route }) {
+export default function DefectForm({ navigation, route }) {
   const { defectId, defaults, copiedPhotos, draftPhotos } = route.params ?? {};
   const query = useRecord("defect", defectId);
   const disabledReason = useIsReadOnly() ? "Read-only until the plan is renewed." : undefined;
@@ -21,15 +21,19 @@ export default function DefectForm({ route }) {
     draftPhotos,
   });
 
+  function handleAddAnother(nextDefaults) {
+    // The params hold what pickers returned to the previous form, such as its plan pin.
+    navigation.replaceParams({});
+    setNewDefect({ savedCount: savedCount + 1, defaults: nextDefaults });
+  }
+
   if (!defectId) {
     return (
       <NewDefectForm
         key={savedCount}
         {...newDefectProps}
         disabledReason={disabledReason}
-        onAddAnother={(nextDefaults) =>
-          setNewDefect({ savedCount: savedCount + 1, defaults: nextDefaults })
-        }
+        onAddAnother={handleAddAnother}
       />
     );
   }

@@ -2,7 +2,7 @@ import { formatCount } from "@stringline/domain/labels";
 import { createDefectOwnerRef } from "@stringline/domain/ownerRef";
 import { loadAttachments } from "../attachments/attachmentRecordType.js";
 import { enqueueEmail } from "../email/emails.js";
-import { createRecordLink } from "../notifications/notifyMember.js";
+import { createEmailAction } from "../notifications/notifyMember.js";
 import { createSystemContext, runWriteBatch } from "../records/runWriteBatch.js";
 import { createDefectListBlocks, formatDefectTitle, getDefectsTarget } from "./defectMessages.js";
 
@@ -68,10 +68,12 @@ function createAssignmentEmail(batch, contractor, defects, leadPhotos) {
       `${assignerName} assigned ${isSingle ? "this defect" : "these defects"} to you. When the work is done, add a photo in the app and send it for review.`,
       ...createDefectListBlocks(batch, defects, imageUrls),
     ],
-    action: {
-      label: isSingle ? "Open the defect" : "Open your defects",
-      url: createRecordLink(batch.context, getDefectsTarget(defects)),
-    },
+    action: createEmailAction(
+      batch,
+      contractor,
+      getDefectsTarget(defects),
+      isSingle ? "Open the defect" : "Open your defects",
+    ),
   };
 }
 

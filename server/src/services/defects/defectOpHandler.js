@@ -4,6 +4,7 @@ import { createDefectSchema } from "@stringline/domain/schemas/defect";
 import { z } from "zod";
 import { ApiError, assertAllowed, createNotFoundError } from "../../errors.js";
 import { parseInput } from "../../validation.js";
+import { assertDefectNotReported, loadReportedDefects } from "../reports/reportedDefects.js";
 import { assertFieldsUnchanged } from "../sync/immutableFields.js";
 import { mergeFields } from "../sync/mergeFields.js";
 import { createHistoryEvent, findWritableDefect } from "./defectAccess.js";
@@ -72,6 +73,7 @@ export default {
     .partial()
     .extend({ status: z.never("status changes through defectTransition").optional() }),
   async load(batch, ops) {
+    await loadReportedDefects(batch, ops);
     const payloads = ops.map((op) => op.payload);
     await batch.load(
       "defect",
@@ -97,6 +99,7 @@ export default {
   applyDelete(batch, op) {
     assertAllowed(isManager(batch.membership), "delete defects");
     if (!batch.get("defect", op.recordId)) throw createNotFoundError("defect", op.recordId);
+    assertDefectNotReported(batch, op.recordId);
     batch.delete("defect", op.recordId);
   },
 };

@@ -6,15 +6,13 @@ import {
   SEVERITY_LABELS,
   STATUS_LABELS,
 } from "@stringline/domain/labels";
-import { stringify } from "csv-stringify/sync";
-import writeExcelFile from "write-excel-file/node";
 import { formatInZone } from "../../dates.js";
 import { applyFilters, createVisibleQuery } from "../records/readRecords.js";
 import { RecordSet } from "../records/RecordSet.js";
+import { writeSpreadsheet } from "../spreadsheets/writeSpreadsheet.js";
 import { defectFilters } from "./defectFilters.js";
 
 const PAGE_SIZE = 1000;
-const FORMULA_PREFIX = /^\s*[=+\-@＝＋－＠]/;
 
 function formatSiteDate(instant, site) {
   return instant && formatInZone(instant, site.timeZone, "yyyy-MM-dd");
@@ -117,34 +115,8 @@ async function readRows(context, filterValues) {
   return rows;
 }
 
-/** Excel needs the BOM to read UTF-8. A leading tab, which it does not show, keeps a formula as text. */
-function writeCsv(rows) {
-  return stringify([COLUMNS.map(({ header }) => header), ...rows], {
-    bom: true,
-    record_delimiter: "windows",
-    quoted_string: true,
-    cast: { string: (text) => (FORMULA_PREFIX.test(text) ? `\t${text}` : text) },
-  });
-}
-
-function createCell(value, columnIndex) {
-  if (value === null) return null;
-  return COLUMNS[columnIndex].isDate
-    ? { type: Date, value: new Date(value), format: "d mmm yyyy", align: "left" }
-    : { type: String, value };
-}
-
-function writeXlsx(rows) {
-  const headerRow = COLUMNS.map(({ header }) => ({ value: header, fontWeight: "bold" }));
-  return writeExcelFile([headerRow, ...rows.map((row) => row.map(createCell))], {
-    sheet: "Defects",
-    stickyRowsCount: 1,
-    columns: COLUMNS.map(({ width }) => ({ width })),
-  }).toBuffer();
-}
-
 /** Returns the content of the register, in number order. `format` is "csv" or "xlsx". */
 export async function exportDefectRegister(context, { format, ...filterValues }) {
   const rows = await readRows(context, filterValues);
-  return format === "csv" ? writeCsv(rows) : writeXlsx(rows);
+  return writeSpreadsheet(format, { sheetName: "Defects", columns: COLUMNS, rows });
 }

@@ -1,12 +1,20 @@
 import { randomUUID } from "node:crypto";
 import { IsNull, MoreThan, Not } from "typeorm";
 import { enqueueEmail } from "../email/emails.js";
+import { createJoinAction } from "../team/inviteLinks.js";
 
 export const SEND_PUSH_JOB = "send-push";
 
 /** Returns the link that opens `target`, `{ entity, id }`, in the app. */
 export function createRecordLink({ config, organisation }, target) {
   return `${config.publicUrl}/open/${organisation.id}/${target.entity}/${target.id}`;
+}
+
+/** Returns the button of an email about `target`. A contractor with no account gets an invite instead. */
+export function createEmailAction(batch, membership, target, label = "Open in Stringline") {
+  return membership.userId
+    ? { label, url: createRecordLink(batch.context, target) }
+    : createJoinAction(batch, membership);
 }
 
 /**
@@ -31,7 +39,7 @@ export function notifyMember(batch, membership, { type, title, body, target, ema
     });
   }
   if (email) {
-    const action = { label: "Open in Stringline", url: createRecordLink(batch.context, target) };
+    const action = email.action ?? createEmailAction(batch, membership, target);
     enqueueEmail(batch, {
       to: membership.email,
       subject: title,
