@@ -26,6 +26,15 @@ async function runTransfer(transfer, onProgress) {
   }
 }
 
+/** Returns null for a proxy's or captive portal's HTML, and for truncated JSON. */
+function parseBody(body) {
+  try {
+    return JSON.parse(body);
+  } catch {
+    return null;
+  }
+}
+
 /** Posts the local file at `path` to `route` as multipart, and returns the response body. */
 export async function uploadFile(client, files, { route, path, fields, onProgress }) {
   const request = { url: client.baseUrl + route, headers: client.headers, fields };
@@ -33,8 +42,7 @@ export async function uploadFile(client, files, { route, path, fields, onProgres
     (options) => files.uploadFile(path, { ...request, ...options }),
     onProgress,
   );
-  // A proxy or captive portal answers with HTML.
-  const data = body.startsWith("{") ? JSON.parse(body) : null;
+  const data = parseBody(body);
   if (status >= 300 || !data) throw createHttpError(status, data);
   return data;
 }

@@ -127,6 +127,12 @@ function createCorrection(op, rejectedOp, pendingOps, getRecord) {
   ];
 }
 
+/** A pending result hides any version that arrives after it, so the user has not seen that one. */
+function getSeenVersion(op, pendingOps) {
+  if (op.entity !== "itemResult") return op.baseVersion;
+  return (pendingOps.find((pendingOp) => pendingOp.chainKey === op.chainKey) ?? op).baseVersion;
+}
+
 /**
  * Returns the queue entries for one edit: the new op first, then any pending op that it rewrites.
  * `edit` is `{ entity, recordId, op?, payload?, isCreate?, baseVersion?, ownerRef? }`; an edit of an
@@ -152,5 +158,6 @@ export function createOpEntries(edit, { id, sequence, updatedAt, pendingOps, get
   };
   const rejectedOp = findCorrectedOp(op, pendingOps);
   if (rejectedOp) return createCorrection(op, rejectedOp, pendingOps, getRecord);
-  return [{ ...op, dependsOn: listDependencyIds(op, pendingOps, getRecord) }];
+  const dependsOn = listDependencyIds(op, pendingOps, getRecord);
+  return [{ ...op, baseVersion: getSeenVersion(op, pendingOps), dependsOn }];
 }

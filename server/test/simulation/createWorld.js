@@ -33,6 +33,6 @@ export async function createWorld(server, users) {
     templateId,
     inspectorId: members.inspector.user.id,
   });
-  await createDefect(owner, { siteId: site.siteId });
-  return { server, members, inspectionId, ...site };
+  const defectId = await createDefect(owner, { siteId: site.siteId });
+  return { server, members, inspectionId, defectId, ...site };
 }
