@@ -9,6 +9,7 @@ import { useVoiceNotes } from "../../../hooks/useVoiceNotes";
 import { spacing } from "../../../styles/tokens";
 import { findFixableDefect } from "../../../utils/Run/fixOnSite";
 import { createDefectDefaults } from "../../../utils/Run/runEdits";
+import LinkedDocumentButtons from "../../Document/LinkedDocumentButtons";
 import Row from "../../ui/Row";
 import TextButton from "../../ui/TextButton";
 
@@ -24,7 +25,13 @@ export default function ItemActions({ entry, entryState, ownerRef, onEditNote })
   const { addPhotos } = usePhotos();
   const { recordVoiceNote } = useVoiceNotes();
   const { result, photos, defects } = entryState;
-  const documentButtons = null;
+  const documentButtons = (
+    <LinkedDocumentButtons
+      projectId={inspection.projectId}
+      templateId={inspection.templateId}
+      itemId={entry.itemId}
+    />
+  );
   if (!isEditable) return documentButtons;
   const canFix =
     inspection.selfCheck &&
