@@ -1,30 +1,10 @@
 import express from "express";
 import helmet from "helmet";
-import { pinoHttp } from "pino-http";
 import { ApiError } from "./errors.js";
 import { createRouter } from "./http/createRouter.js";
 import { routes } from "./http/routes.js";
 import { handleError } from "./middleware/handleError.js";
-
-// The route's pattern is logged in place of the URL, which can hold a token or search text.
-function createRequestLogger(logger) {
-  const describeRequest = (request, response, { responseTime }) => ({
-    method: request.method,
-    route: request.route?.path,
-    status: response.statusCode,
-    responseTime,
-  });
-  return pinoHttp({
-    logger,
-    quietReqLogger: true,
-    quietResLogger: true,
-    wrapSerializers: false,
-    serializers: { err: logger[Symbol.for("pino.serializers")].err },
-    customSuccessObject: describeRequest,
-    customErrorObject: (request, response, error, values) =>
-      describeRequest(request, response, values),
-  });
-}
+import { createRequestLogger } from "./middleware/logRequest.js";
 
 /**
  * `dependencies` holds config, logger, dataSource, jobQueue, clock, mailer, mediaStore and

@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { getDeviceTimeZone } from "../utils/Date/nativeIntl";
 import { haptics } from "./haptics";
+import { links } from "./links";
 import { location } from "./location";
 import { viewCapture } from "./viewCapture";
 
@@ -9,6 +10,7 @@ export const commonGateways = {
   clock: { now: () => new Date(), getTimeZone: getDeviceTimeZone },
   createId: randomUUID,
   haptics,
+  links,
   location,
   viewCapture,
 };

@@ -17,6 +17,7 @@ export async function createDataSource(databaseUrl) {
     type: "postgres",
     url: databaseUrl,
     poolSize: POOL_SIZE,
+    extra: { pipeline: true },
     installExtensions: false,
     namingStrategy: new SnakeCaseNamingStrategy(),
     entities: entityModules.map((module) => module.default),

@@ -4,6 +4,8 @@ import { mkdir, open, rename, rm } from "node:fs/promises";
 import { dirname, join, resolve } from "node:path";
 import { pipeline } from "node:stream/promises";
 
+const WRITE_BUFFER_BYTES = 1024 * 1024;
+
 async function syncDirectory(path) {
   await using directory = await open(path, "r");
   await directory.sync();
@@ -31,7 +33,10 @@ export function createMediaStore(mediaDirectory) {
     async writeTemporaryFile(source) {
       const path = join(temporaryDirectory, randomUUID());
       const hash = createHash("sha256");
-      const destination = createWriteStream(path, { flush: true });
+      const destination = createWriteStream(path, {
+        flush: true,
+        highWaterMark: WRITE_BUFFER_BYTES,
+      });
       async function* hashChunks(chunks) {
         for await (const chunk of chunks) {
           hash.update(chunk);

@@ -14,7 +14,8 @@ function toApiError(error) {
 export function handleError(error, request, response, next) {
   if (response.headersSent) return next(error);
   const apiError = toApiError(error);
-  if (apiError.status >= 500) request.log.error({ err: error }, "request failed");
+  if (apiError.status >= 500)
+    request.log.error({ err: error, route: request.route?.path }, "request failed");
   if (apiError.details?.retryAfterSeconds)
     response.set("Retry-After", apiError.details.retryAfterSeconds);
   response.removeHeader("Content-Disposition");

@@ -19,6 +19,7 @@ export default function FormScreen({
   subtitle,
   headerActions,
   submitLabel = "Save",
+  submitVariant,
   disabledReason,
   secondaryAction,
   guardsDiscard = true,
@@ -41,6 +42,7 @@ export default function FormScreen({
       <Button
         fill
         label={submitLabel}
+        variant={submitVariant}
         isLoading={isSubmitting}
         disabled={Boolean(disabledReason)}
         onPress={form.submit}

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   GestureDetector,
+  useExclusiveGestures,
   useLongPressGesture,
   usePanGesture,
   usePinchGesture,
@@ -12,6 +13,7 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue } from "react-native-
 import { fitSize } from "../../utils/Drawing/paths";
 
 const DOUBLE_TAP_SCALE = 2.5;
+const TAP_DISTANCE = 10;
 const SWIPE_DISTANCE = 60;
 
 /** Limits an offset so that the content's edge never moves inside the frame's. */
@@ -21,7 +23,7 @@ function clampOffset(offset, contentLength, frameLength) {
   return clamp(offset, -limit, limit);
 }
 
-function ZoomSurface({ frame, size, maxScale, onLongPress, onSwipe, children }) {
+function ZoomSurface({ frame, size, maxScale, onTap, onLongPress, onSwipe, children }) {
   const transform = useSharedValue({ scale: 1, x: 0, y: 0 });
 
   function moveTo(scale, x, y) {
@@ -43,14 +45,14 @@ function ZoomSurface({ frame, size, maxScale, onLongPress, onSwipe, children }) 
     moveTo(scale * ratio, focusX - (focusX - x) * ratio, focusY - (focusY - y) * ratio);
   }
 
-  function handleLongPress(event) {
+  function reportPosition(event, listener) {
     const { scale, x, y } = transform.get();
     const position = {
       x: 0.5 + (event.x - frame.width / 2 - x) / (size.width * scale),
       y: 0.5 + (event.y - frame.height / 2 - y) / (size.height * scale),
     };
     if (Object.values(position).every((fraction) => fraction >= 0 && fraction <= 1))
-      onLongPress(position);
+      listener(position);
   }
 
   function handleSwipe({ translationX }) {
@@ -79,10 +81,17 @@ function ZoomSurface({ frame, size, maxScale, onLongPress, onSwipe, children }) 
       zoomAround(transform.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE, x, y);
     },
   });
+  const tap = useTapGesture({
+    runOnJS: true,
+    enabled: Boolean(onTap),
+    maxDistance: TAP_DISTANCE,
+    onActivate: (event) => reportPosition(event, onTap),
+  });
+  const taps = useExclusiveGestures(doubleTap, tap);
   const longPress = useLongPressGesture({
     runOnJS: true,
     enabled: Boolean(onLongPress),
-    onActivate: handleLongPress,
+    onActivate: (event) => reportPosition(event, onLongPress),
   });
   const swipe = usePanGesture({
     runOnJS: true,
@@ -90,7 +99,7 @@ function ZoomSurface({ frame, size, maxScale, onLongPress, onSwipe, children }) 
     maxPointers: 1,
     onDeactivate: handleSwipe,
   });
-  const gesture = useSimultaneousGestures(pinch, pan, doubleTap, longPress, swipe);
+  const gesture = useSimultaneousGestures(pinch, pan, taps, longPress, swipe);
 
   const animatedStyle = useAnimatedStyle(() => {
     const { scale, x, y } = transform.get();
@@ -110,7 +119,7 @@ function ZoomSurface({ frame, size, maxScale, onLongPress, onSwipe, children }) 
 /**
  * Fits content with the proportions of `contentSize`, and lets the user pinch, pan and double-tap it.
  * `children` may be a function of `{ size, transform }`: the fitted size, and a shared value of
- * `{ scale, x, y }`. `onLongPress` receives `{ x, y }` as fractions of the content. `onSwipe`
+ * `{ scale, x, y }`. `onTap` and `onLongPress` receive `{ x, y }` as fractions of the content. `onSwipe`
  * receives 1 or -1 for a swipe while not zoomed.
  */
 export default function ZoomView({ contentSize, maxScale = 6, ...props }) {

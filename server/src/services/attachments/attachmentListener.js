@@ -21,15 +21,13 @@ const uploadListener = {
 /** Sends the parent through the feed again, since it carries its attachments. */
 const parentListener = {
   entity: "attachment",
-  async handleChanges(batch, changes) {
+  handleChanges(batch, changes) {
     const owners = changes.map(({ after }) => parseOwnerRef(after.ownerRef));
     for (const entity of ["inspection", "defect"]) {
       const parentIds = owners
         .filter(({ parentEntity }) => parentEntity === entity)
         .map(({ parentId }) => parentId);
-      for (const parent of await batch.load(entity, parentIds)) {
-        if (parent.changeSequence !== batch.counter.changeSequence) batch.update(entity, parent.id);
-      }
+      batch.touch(entity, parentIds);
     }
   },
 };

@@ -1,4 +1,5 @@
 import { DAY_MS } from "@stringline/domain/limits";
+import { runPreparedStatement } from "../../database/statements.js";
 import { createToken, hashToken } from "./tokens.js";
 
 const IDLE_TIMEOUT_MS = 60 * DAY_MS;
@@ -33,37 +34,44 @@ async function extendSession({ dataSource, clock }, session) {
   await dataSource.manager.update("session", { tokenHash: session.tokenHash }, { expiresAt });
 }
 
+const IDENTITY_ENTITIES = ["session", "user", "membership", "organisation", "syncCounter"];
+
+let identityQuery;
+
+function createIdentityQuery(dataSource) {
+  const columns = IDENTITY_ENTITIES.flatMap((entity) =>
+    dataSource
+      .getMetadata(entity)
+      .columns.map(({ propertyName, databaseName }) => ({ entity, propertyName, databaseName })),
+  );
+  const text = `SELECT ${columns.map(({ entity, databaseName }) => `"${entity}".${databaseName}`)}
+    FROM sessions "session"
+    JOIN users "user" ON "user".id = "session".user_id
+    LEFT JOIN memberships membership ON membership.user_id = "user".id AND membership.org_id = $2 AND membership.removed_at IS NULL
+    LEFT JOIN organisations organisation ON organisation.id = membership.org_id
+    LEFT JOIN sync_counters "syncCounter" ON "syncCounter".org_id = membership.org_id
+    WHERE "session".token_hash = $1 AND "session".expires_at > $3`;
+  return { text, columns };
+}
+
 /**
  * Returns `{ session, user, membership, organisation, syncCounter }` from one query, or null for an
- * unknown or expired token. The last three are null unless the user is a member of `orgId`.
+ * unknown or expired token. The last three are absent unless the user is a member of `orgId`.
  */
 export async function findSession(dependencies, token, orgId) {
-  const found = await dependencies.dataSource
-    .createQueryBuilder("session", "session")
-    .innerJoinAndMapOne("session.user", "user", "user", "user.id = session.userId")
-    .leftJoinAndMapOne(
-      "session.membership",
-      "membership",
-      "membership",
-      "membership.userId = session.userId AND membership.orgId = :orgId AND membership.removedAt IS NULL",
-    )
-    .leftJoinAndMapOne(
-      "session.organisation",
-      "organisation",
-      "organisation",
-      "organisation.id = membership.orgId",
-    )
-    .leftJoinAndMapOne(
-      "session.syncCounter",
-      "syncCounter",
-      "counter",
-      "counter.orgId = membership.orgId",
-    )
-    .where("session.tokenHash = :tokenHash AND session.expiresAt > :now")
-    .setParameters({ tokenHash: hashToken(token), now: dependencies.clock.now(), orgId })
-    .getOne();
-  if (!found) return null;
-  const { user, membership, organisation, syncCounter, ...session } = found;
-  await extendSession(dependencies, session);
-  return { session, user, membership, organisation, syncCounter };
+  const { dataSource, clock } = dependencies;
+  identityQuery ??= createIdentityQuery(dataSource);
+  const [row] = await runPreparedStatement(
+    dataSource.manager,
+    identityQuery.text,
+    [hashToken(token), orgId, clock.now()],
+    { rowMode: "array" },
+  );
+  if (!row) return null;
+  const identity = Object.fromEntries(IDENTITY_ENTITIES.map((entity) => [entity, {}]));
+  identityQuery.columns.forEach(
+    ({ entity, propertyName }, index) => (identity[entity][propertyName] = row[index]),
+  );
+  await extendSession(dependencies, identity.session);
+  return identity.membership.id ? identity : { session: identity.session, user: identity.user };
 }

@@ -19,7 +19,7 @@ const AUDIO_TYPES = [
   "video/webm",
   "video/3gpp",
 ];
-const IMAGE_RULE = { maxBytes: MAX_PHOTO_BYTES, contentTypes: IMAGE_TYPES };
+const IMAGE_RULE = { maxBytes: MAX_PHOTO_BYTES, contentTypes: IMAGE_TYPES, inspect: inspectImage };
 
 const RULES_BY_KIND = {
   photo: IMAGE_RULE,
@@ -29,13 +29,14 @@ const RULES_BY_KIND = {
   document: { maxBytes: MAX_DOCUMENT_BYTES },
 };
 
-async function assertImageDimensions(path) {
-  const { width, height } = await sharp(path, { limitInputPixels: false })
+/** Returns the content type, from the image's header. */
+async function inspectImage(path) {
+  const { format, width, height } = await sharp(path, { limitInputPixels: false })
     .metadata()
-    .catch((error) => {
+    .catch(() => {
       throw new ApiError(
         "unsupported_media_type",
-        `image header is unreadable: ${error.message.split("\n")[0]}`,
+        `file is not an image of type ${IMAGE_TYPES.join(", ")}`,
       );
     });
   if (width * height > MAX_PHOTO_PIXELS)
@@ -43,27 +44,32 @@ async function assertImageDimensions(path) {
       "too_large",
       `pixel count ${width * height} exceeds MAX_PHOTO_PIXELS ${MAX_PHOTO_PIXELS}`,
     );
+  return `image/${format}`;
 }
 
-/** Returns the content type, as read from the file's leading bytes. */
+/** Returns the content type, from the file's leading bytes. */
+async function inspectFile(path) {
+  return (await fileTypeFromFile(path))?.mime ?? "application/octet-stream";
+}
+
+/** Returns the content type. */
 async function validateFile(kind, { path, sizeBytes }) {
-  const { maxBytes, contentTypes } = RULES_BY_KIND[kind];
+  const { maxBytes, contentTypes, inspect = inspectFile } = RULES_BY_KIND[kind];
   if (sizeBytes === 0) throw new ApiError("invalid_input", "file size is 0");
   if (sizeBytes > maxBytes)
     throw new ApiError("too_large", `file size ${sizeBytes} exceeds the ${kind} limit ${maxBytes}`);
-  const contentType = (await fileTypeFromFile(path))?.mime ?? "application/octet-stream";
+  const contentType = await inspect(path);
   if (contentTypes && !contentTypes.includes(contentType)) {
     throw new ApiError(
       "unsupported_media_type",
       `content type ${contentType} of a ${kind} is not one of ${contentTypes.join(", ")}`,
     );
   }
-  if (contentTypes === IMAGE_TYPES) await assertImageDimensions(path);
   return contentType;
 }
 
-async function recordUpload(batch, id, properties) {
-  const [media] = await batch.load("media", [id]);
+function recordUpload(batch, id, properties) {
+  const media = batch.get("media", id);
   if (!media) {
     batch.create("media", { id, referencedBy: [], ...properties });
   } else if (
@@ -91,9 +97,10 @@ export async function saveUpload(context, { id, kind, sha256 }, file) {
     );
   const contentType = await validateFile(kind, file);
   await context.mediaStore.commitFile(file.path, { orgId: context.organisation.id, id, sha256 });
-  await runWriteBatch(context, (batch) =>
-    recordUpload(batch, id, { kind, sha256, contentType, sizeBytes: file.sizeBytes }),
-  );
+  const properties = { kind, sha256, contentType, sizeBytes: file.sizeBytes };
+  await runWriteBatch(context, (batch) => recordUpload(batch, id, properties), {
+    preload: (batch) => batch.load("media", [id]),
+  });
   return { url: createMediaUrl(id) };
 }
 

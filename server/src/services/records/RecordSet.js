@@ -1,5 +1,5 @@
 import { groupBy } from "@stringline/domain/collections";
-import { createRecordQuery } from "../../database/recordTable.js";
+import { createRecordQuery, selectRecords } from "../../database/recordTable.js";
 import { createNotFoundError } from "../../errors.js";
 
 /**
@@ -41,9 +41,7 @@ export class RecordSet {
     if (missingValues.length === 0) return;
     this.addLoaded(
       entity,
-      await this.createQuery(entity)
-        .andWhere(`record.${property} = ANY(:missingValues)`, { missingValues })
-        .getMany(),
+      await selectRecords(this.manager, entity, this.orgId, property, missingValues),
     );
     for (const value of missingValues) this.#loadedKeys.add(`${entity}.${property}=${value}`);
   }

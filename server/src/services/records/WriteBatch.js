@@ -1,5 +1,7 @@
 import { groupBy } from "@stringline/domain/collections";
-import { createNullRecord, upsertRecords } from "../../database/recordTable.js";
+import { runPreparedStatement } from "../../database/statements.js";
+import { createNullRecord, setChangeSequence, upsertRecords } from "../../database/recordTable.js";
+import { createNotFoundError } from "../../errors.js";
 import { RecordSet } from "./RecordSet.js";
 import { listChangeListeners } from "./registry.js";
 
@@ -8,14 +10,25 @@ export class WriteBatch extends RecordSet {
   /** `{ entity, id, before }` for each put, in order. */
   #journal = [];
   #jobs = [];
+  #statements = [];
   #sequenceNumbers;
 
-  constructor(context, manager, counter) {
+  constructor(context, manager) {
     super(context, manager);
-    this.counter = counter;
-    this.#sequenceNumbers = counter.sequenceNumbers;
     this.now = context.clock.now().toISOString();
     this.userId = context.membership?.userId ?? null;
+  }
+
+  /** Must resolve before a change is staged. Loads that start after this call see the locked state. */
+  async lockCounter() {
+    [this.counter] = await runPreparedStatement(
+      this.manager,
+      `UPDATE sync_counters SET change_sequence = change_sequence + 1 WHERE org_id = $1
+       RETURNING change_sequence AS "changeSequence", sequence_numbers AS "sequenceNumbers"`,
+      [this.orgId],
+    );
+    if (!this.counter) throw createNotFoundError("organisation", this.orgId);
+    this.#sequenceNumbers = this.counter.sequenceNumbers;
   }
 
   #put(entity, record) {
@@ -46,6 +59,19 @@ export class WriteBatch extends RecordSet {
   /** Leaves a tombstone, so that the feed reports the deletion and later edits lose to it. */
   delete(entity, id) {
     return this.update(entity, id, { deleted: true });
+  }
+
+  /** Sends records through the feed again without loading them or telling listeners. */
+  touch(entity, ids) {
+    if (ids.length > 0)
+      this.addStatement(() =>
+        setChangeSequence(this.manager, entity, this.orgId, ids, this.counter.changeSequence),
+      );
+  }
+
+  /** `startStatement` must start one statement of database/statements.js. It runs when the batch is saved. */
+  addStatement(startStatement) {
+    this.#statements.push(startStatement);
   }
 
   allocateSequenceNumber(entity) {
@@ -100,15 +126,12 @@ export class WriteBatch extends RecordSet {
     }
   }
 
-  async flush() {
+  /**
+   * Saves the batch. `commit`, if given, is sent right behind the writes; PostgreSQL turns it into a
+   * rollback if one of them fails.
+   */
+  async flush(commit) {
     await this.#notifyListeners();
-    for (const [entity, changes] of groupBy(this.listChanges(), (change) => change.entity)) {
-      await upsertRecords(
-        this.manager,
-        entity,
-        changes.map((change) => change.after),
-      );
-    }
     if (this.#sequenceNumbers !== this.counter.sequenceNumbers) {
       await this.manager.update(
         "syncCounter",
@@ -117,5 +140,18 @@ export class WriteBatch extends RecordSet {
       );
     }
     await this.context.jobQueue.enqueue(this.manager, this.#jobs);
+    const upserts = [...groupBy(this.listChanges(), (change) => change.entity)].map(
+      ([entity, changes]) =>
+        upsertRecords(
+          this.manager,
+          entity,
+          changes.map((change) => change.after),
+        ),
+    );
+    await Promise.all([
+      ...upserts,
+      ...this.#statements.map((startStatement) => startStatement()),
+      commit?.(),
+    ]);
   }
 }

@@ -1,6 +1,6 @@
 import { isLapsed } from "@stringline/domain/plan";
 import pLimit from "p-limit";
-import { ApiError, createNotFoundError } from "../../errors.js";
+import { ApiError } from "../../errors.js";
 import { WriteBatch } from "./WriteBatch.js";
 
 /** One transaction holds the counter's lock and one waits for it; the rest hold no connection. */
@@ -27,27 +27,40 @@ export function assertPlanActive({ organisation, clock }) {
 }
 
 /** Runs `stageChanges(batch)` within the open transaction of `manager`, and saves the batch. */
-export async function writeInTransaction(context, manager, stageChanges) {
-  const [[counter]] = await manager.query(
-    `UPDATE sync_counters SET change_sequence = change_sequence + 1 WHERE org_id = $1
-     RETURNING change_sequence::float8 AS "changeSequence", sequence_numbers AS "sequenceNumbers"`,
-    [context.organisation.id],
-  );
-  if (!counter) throw createNotFoundError("organisation", context.organisation.id);
-  const batch = new WriteBatch(context, manager, counter);
-  const result = await stageChanges(batch);
-  await batch.flush();
+export async function writeInTransaction(context, manager, stageChanges, { preload, commit } = {}) {
+  const batch = new WriteBatch(context, manager);
+  const [, preloaded] = await Promise.all([batch.lockCounter(), preload?.(batch)]);
+  const result = await stageChanges(batch, preloaded);
+  await batch.flush(commit);
   return result;
+}
+
+async function writeInOwnTransaction(context, stageChanges, preload) {
+  const queryRunner = context.dataSource.createQueryRunner();
+  try {
+    await queryRunner.startTransaction();
+    return await writeInTransaction(context, queryRunner.manager, stageChanges, {
+      preload,
+      commit: () => queryRunner.commitTransaction(),
+    });
+  } catch (error) {
+    // The rollback fails if the connection or the transaction has ended; `error` is the cause.
+    await Promise.allSettled([queryRunner.rollbackTransaction()]);
+    throw error;
+  } finally {
+    await queryRunner.release();
+  }
 }
 
 /**
  * The one way to change an organisation's records. The counter row stays locked until commit, so
- * change sequences become visible in order. `stageChanges` must do no file or network I/O.
+ * change sequences become visible in order. `stageChanges(batch, preloaded)` must do no file or
+ * network I/O. The loads that `preload(batch)` starts share a round trip with the lock.
  */
-export async function runWriteBatch(context, stageChanges, { allowLapsed = false } = {}) {
+export async function runWriteBatch(context, stageChanges, { allowLapsed = false, preload } = {}) {
   if (!allowLapsed) assertPlanActive(context);
   return limitByOrganisation(context.organisation.id, () =>
-    context.dataSource.transaction((manager) => writeInTransaction(context, manager, stageChanges)),
+    writeInOwnTransaction(context, stageChanges, preload),
   );
 }
 

@@ -1,21 +1,22 @@
 import { randomUUID } from "node:crypto";
-import { groupBy, indexBy } from "@stringline/domain/collections";
-import { upsertRecords } from "../../database/recordTable.js";
+import { groupBy } from "@stringline/domain/collections";
 import { ApiError } from "../../errors.js";
 import { runWriteBatch } from "../records/runWriteBatch.js";
+import { insertAppliedOps, loadAppliedOps } from "./appliedOps.js";
 import { readFeedEntries } from "./feed.js";
 import { parseOps } from "./parseOps.js";
 
-async function loadAppliedOps(batch, ops) {
-  const ids = ops
-    .flatMap((op) => [op.id, op.payload.templateSaveOpId, ...(op.dependsOn ?? [])])
-    .filter(Boolean);
-  return indexBy(
-    await batch
-      .createQuery("appliedOp")
-      .andWhere("record.id = ANY(:ids)", { ids: [...new Set(ids)] })
-      .getMany(),
-  );
+/** Returns the applied ops, having also loaded what nearly every batch from the field needs. */
+async function preloadBatch(batch, ops) {
+  const inspectionIds = ops
+    .filter(({ entity }) => entity === "inspection" || entity === "itemResult")
+    .map((op) => op.recordId);
+  const [appliedOps] = await Promise.all([
+    loadAppliedOps(batch, ops),
+    batch.load("inspection", inspectionIds),
+    batch.loadBy("attachment", "parentId", inspectionIds),
+  ]);
+  return appliedOps;
 }
 
 function applyOp(batch, op, appliedOps) {
@@ -25,18 +26,10 @@ function applyOp(batch, op, appliedOps) {
       opId: pendingId,
     });
   const output = batch.applyAtomically(() => op.apply(batch, op, appliedOps));
-  return {
-    orgId: batch.orgId,
-    id: op.id,
-    status: op.hasConflict ? "conflict" : "applied",
-    output,
-    appliedAt: batch.now,
-  };
+  return { id: op.id, status: op.hasConflict ? "conflict" : "applied", output };
 }
 
-async function applyParsedOps(batch, ops) {
-  const validOps = ops.filter((op) => !op.error);
-  const appliedOps = await loadAppliedOps(batch, validOps);
+async function applyParsedOps(batch, ops, validOps, appliedOps) {
   for (const [handler, handlerOps] of groupBy(validOps, (op) => op.handler))
     await handler.load(batch, handlerOps, validOps);
 
@@ -55,7 +48,7 @@ async function applyParsedOps(batch, ops) {
       return { id: op.id, status: "rejected", error };
     }
   });
-  if (newAppliedOps.length > 0) await upsertRecords(batch.manager, "appliedOp", newAppliedOps);
+  if (newAppliedOps.length > 0) batch.addStatement(() => insertAppliedOps(batch, newAppliedOps));
   return results;
 }
 
@@ -73,10 +66,15 @@ function listTouchedRecords(batch, ops) {
 /** Applies a batch of ops in order, in one transaction. Returns `{ results, records }`. */
 export async function applyOps(context, request) {
   const ops = parseOps(context, request);
-  const { batch, results } = await runWriteBatch(context, async (batch) => ({
-    batch,
-    results: await applyParsedOps(batch, ops),
-  }));
+  const validOps = ops.filter((op) => !op.error);
+  const { batch, results } = await runWriteBatch(
+    context,
+    async (batch, appliedOps) => ({
+      batch,
+      results: await applyParsedOps(batch, ops, validOps, appliedOps),
+    }),
+    { preload: (batch) => preloadBatch(batch, validOps) },
+  );
   // Read after commit, so that the organisation's lock is not held meanwhile.
   batch.manager = context.dataSource.manager;
   return { results, records: await readFeedEntries(batch, listTouchedRecords(batch, ops)) };
