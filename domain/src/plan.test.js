@@ -6,7 +6,11 @@ test.each([
   [{ plan: "trial", trialEndsAt: END }, "2027-02-09T23:59:59.999Z", "trial"],
   [{ plan: "trial", trialEndsAt: END }, END, "lapsed"],
   [{ plan: "starter", planExpiresAt: END }, END, "lapsed"],
-  [{ plan: "enterprise", trialEndsAt: END, planExpiresAt: null }, "2099-01-01T00:00:00Z", "enterprise"],
+  [
+    { plan: "enterprise", trialEndsAt: END, planExpiresAt: null },
+    "2099-01-01T00:00:00Z",
+    "enterprise",
+  ],
 ])("the plan of %j at %s is %s", (organisation, now, expected) => {
   expect(getEffectivePlan(organisation, new Date(now))).toBe(expected);
 });

@@ -1,7 +1,13 @@
 import { PERMISSIONS, ROLES } from "./enums.js";
 import { getInviteStatus, parseInviteLink } from "./invites.js";
 import { getDefaultPerms, hasPermission } from "./permissions.js";
-import { canManageMember, canSetPermission, canTransferOwnership, listAssignableRoles, listGrantableRoles } from "./teamRules.js";
+import {
+  canManageMember,
+  canSetPermission,
+  canTransferOwnership,
+  listAssignableRoles,
+  listGrantableRoles,
+} from "./teamRules.js";
 
 let nextId = 0;
 
@@ -23,11 +29,15 @@ describe("permissions", () => {
   });
 
   test.each(["owner", "admin"])("%s holds every permission whatever is stored", (role) => {
-    expect(listHeldPermissions(createMembership(role, getDefaultPerms("inspector")))).toEqual(PERMISSIONS);
+    expect(listHeldPermissions(createMembership(role, getDefaultPerms("inspector")))).toEqual(
+      PERMISSIONS,
+    );
   });
 
   test("a contractor holds no permission whatever is stored", () => {
-    expect(listHeldPermissions(createMembership("contractor", getDefaultPerms("owner")))).toEqual([]);
+    expect(listHeldPermissions(createMembership("contractor", getDefaultPerms("owner")))).toEqual(
+      [],
+    );
   });
 });
 
@@ -54,7 +64,9 @@ describe("team rules", () => {
     const actor = createMembership("staff", { manageTeam: true });
     const member = createMembership("inspector");
 
-    expect(PERMISSIONS.filter((permission) => canSetPermission(actor, member, permission))).toEqual(["manageTeam", "schedule"]);
+    expect(PERMISSIONS.filter((permission) => canSetPermission(actor, member, permission))).toEqual(
+      ["manageTeam", "schedule"],
+    );
   });
 
   test("a role does not change to or from contractor", () => {
@@ -65,14 +77,20 @@ describe("team rules", () => {
   });
 
   test("ownership does not pass to a contractor", () => {
-    expect(canTransferOwnership(createMembership("owner"), createMembership("contractor"))).toBe(false);
+    expect(canTransferOwnership(createMembership("owner"), createMembership("contractor"))).toBe(
+      false,
+    );
   });
 });
 
 describe("invites", () => {
   const id = "0b1f0c7e-3d52-4a86-9c41-7e0a6f2d8b13";
 
-  test.each([`https://api.example.com/invites/${id}?token=a-B_1`, `stringline://invites/${id}?token=a-B_1`, `Accept invite: <https://example.com/api/invites/${id}?token=a-B_1>.\n`])("parses %j", (text) => {
+  test.each([
+    `https://api.example.com/invites/${id}?token=a-B_1`,
+    `stringline://invites/${id}?token=a-B_1`,
+    `Accept invite: <https://example.com/api/invites/${id}?token=a-B_1>.\n`,
+  ])("parses %j", (text) => {
     expect(parseInviteLink(text)).toEqual({ id, token: "a-B_1" });
   });
 

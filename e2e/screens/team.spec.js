@@ -68,7 +68,9 @@ test("joining", async ({ openPhone, server }) => {
 test("organisations", async ({ openPhone, server }) => {
   const owner = await createOwner(server, createAccount({ email: "grace@harbourline.example" }));
   const staff = await createMember(owner, "staff", { name: "Leo Marino" });
-  const otherOwner = await createOwner(server, { organisationName: "Northern Beaches Fire Protection and Compliance Services" });
+  const otherOwner = await createOwner(server, {
+    organisationName: "Northern Beaches Fire Protection and Compliance Services",
+  });
   await addMembership(server, otherOwner.orgId, staff, { role: "inspector" });
   const phone = await openPhone(staff);
   await phone.capture("organisation-picker");

@@ -1,4 +1,10 @@
-import { createAccount, createMember, createOwner, createSite, scheduleInspection } from "../../server/test/support/factories.js";
+import {
+  createAccount,
+  createMember,
+  createOwner,
+  createSite,
+  scheduleInspection,
+} from "../../server/test/support/factories.js";
 import { expect, test } from "../support/fixtures.js";
 import { inviteByEmail, pasteInviteLink, waitForEmailedUrl } from "../support/invites.js";
 import { APP_ORIGIN } from "../support/Phone.js";
@@ -18,7 +24,10 @@ async function addProject(phone, name) {
   await phone.expectText("Project saved");
 }
 
-test("acceptance 2: an invited inspector accepts the emailed link and appears under Team", async ({ openPhone, server }) => {
+test("acceptance 2: an invited inspector accepts the emailed link and appears under Team", async ({
+  openPhone,
+  server,
+}) => {
   const { email, password } = createAccount();
   const ownerPhone = await openPhone(await createOwner(server));
   await openTeam(ownerPhone);
@@ -40,9 +49,14 @@ test("acceptance 2: an invited inspector accepts the emailed link and appears un
   await expect(ownerPhone.getControl(/^Mei Chen/)).toContainText("Inspector");
 });
 
-test("a deep link adds a second organisation, and the first one's unsent work still syncs", async ({ openPhone, server }) => {
+test("a deep link adds a second organisation, and the first one's unsent work still syncs", async ({
+  openPhone,
+  server,
+}) => {
   const plumber = await createOwner(server, { organisationName: "Flowrite Plumbing" });
-  const { pathname, search } = new URL(await inviteByEmail(await createOwner(server), plumber.user.email));
+  const { pathname, search } = new URL(
+    await inviteByEmail(await createOwner(server), plumber.user.email),
+  );
   const phone = await openPhone(plumber);
   await phone.page.goto(APP_ORIGIN + pathname + search);
   await phone.tap("Accept invite");
@@ -59,10 +73,15 @@ test("a deep link adds a second organisation, and the first one's unsent work st
   await phone.expectText("No projects yet");
   await phone.setOffline(false);
 
-  await expect.poll(async () => (await plumber.pullRecords("project")).map(({ name }) => name)).toContain("Bathroom refit");
+  await expect
+    .poll(async () => (await plumber.pullRecords("project")).map(({ name }) => name))
+    .toContain("Bathroom refit");
 });
 
-test("acceptance 12: past trialEndsAt creating is refused and viewing works, until a plan is bought", async ({ openPhone, server }) => {
+test("acceptance 12: past trialEndsAt creating is refused and viewing works, until a plan is bought", async ({
+  openPhone,
+  server,
+}) => {
   const owner = await createOwner(server);
   await createSite(owner);
   server.clock.advance(31 * DAY_MS);
@@ -71,7 +90,9 @@ test("acceptance 12: past trialEndsAt creating is refused and viewing works, unt
   await phone.openTab("Projects");
   await phone.expectText("Wattle Rise");
   await expect(phone.getControl("Add a project")).toBeHidden();
-  await owner.post("/projects", { id: crypto.randomUUID(), name: "Refused", reference: "" }).expect(402);
+  await owner
+    .post("/projects", { id: crypto.randomUUID(), name: "Refused", reference: "" })
+    .expect(402);
 
   await phone.tapText("Read-only. Your plan has ended.");
   await phone.tap(/^Subscribe for /);
@@ -85,14 +106,19 @@ test("a 401 returns to Sign in", async ({ openPhone, server }) => {
   const phone = await openPhone(owner);
   await phone.waitUntilSynced();
 
-  await owner.post("/me/password", { currentPassword: owner.password, newPassword: "true-to-the-string" }).expect(204);
+  await owner
+    .post("/me/password", { currentPassword: owner.password, newPassword: "true-to-the-string" })
+    .expect(204);
   await phone.restart();
 
   await phone.expectText("You were signed out.");
   await expect(phone.getControl("Sign in")).toBeVisible();
 });
 
-test("removing a member reassigns their inspection, and their phone offers its unsent work", async ({ openPhone, server }) => {
+test("removing a member reassigns their inspection, and their phone offers its unsent work", async ({
+  openPhone,
+  server,
+}) => {
   const owner = await createOwner(server);
   const staff = await createMember(owner, "staff", { name: "Leo Marino" });
   const inspectionId = await scheduleInspection(owner, { inspectorId: staff.user.id });
@@ -113,10 +139,15 @@ test("removing a member reassigns their inspection, and their phone offers its u
 
   expect((await owner.read(`/inspections/${inspectionId}`)).inspectorId).toBe(owner.user.id);
   await phone.expectText("You're no longer a member of Harbourline Certifiers");
-  expect((await phone.receiveFile(() => phone.tap("Export unsent work"))).fileName).toMatch(/\.zip$/);
+  expect((await phone.receiveFile(() => phone.tap("Export unsent work"))).fileName).toMatch(
+    /\.zip$/,
+  );
 });
 
-test("a user resets a forgotten password, exports their data and deletes their account", async ({ openPhone, server }) => {
+test("a user resets a forgotten password, exports their data and deletes their account", async ({
+  openPhone,
+  server,
+}) => {
   const owner = await createOwner(server);
   const password = "true-to-the-string";
   const phone = await openPhone();

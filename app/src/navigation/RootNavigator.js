@@ -3,8 +3,10 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import DialogProvider from "../components/Modal/DialogProvider";
 import { useSessionState } from "../context/SessionContext";
 import { WorkspaceContext } from "../context/WorkspaceContext";
+import { useMembershipRefresh } from "../hooks/useMembershipRefresh";
 import { colours } from "../styles/tokens";
 import Home from "./Home";
+import InviteLinkHandler from "./InviteLinkHandler";
 import { accountScreens, noWorkspaceScreens, signedOutScreens } from "./screens/accountScreens";
 import { defectScreens } from "./screens/defectScreens";
 import { mediaScreens } from "./screens/mediaScreens";
@@ -51,6 +53,7 @@ function selectScreens(status, workspace) {
 export default function RootNavigator() {
   const { status, workspaces, currentOrgId } = useSessionState();
   const workspace = workspaces.get(currentOrgId) ?? null;
+  useMembershipRefresh();
   // The key discards every page when the user or the organisation changes.
   return (
     <WorkspaceContext key={`${status}/${currentOrgId}`} value={workspace}>
@@ -61,6 +64,7 @@ export default function RootNavigator() {
               <Stack.Screen key={name} name={name} component={component} />
             ))}
           </Stack.Navigator>
+          <InviteLinkHandler />
         </DialogProvider>
       </NavigationContainer>
     </WorkspaceContext>

@@ -12,13 +12,25 @@ let sessions;
 /** Serves memberships and a feed of one project. A push never arrives, so queues stay as they are. */
 function createClient({ orgId }) {
   function assertMember() {
-    if (orgId && !memberOrgIds.includes(orgId)) throw new AppError("membership_not_found", "user is not a member", { status: 404 });
+    if (orgId && !memberOrgIds.includes(orgId))
+      throw new AppError("membership_not_found", "user is not a member", { status: 404 });
   }
   return {
     async get(path) {
       assertMember();
-      if (path === "/me/memberships") return { items: memberOrgIds.map((id) => ({ id: `membership-${id}`, orgId: id, organisation: { id, name: id } })) };
-      return { cursor: "1", hasMore: false, records: [{ entity: "project", id: "cached", data: { id: "cached" } }] };
+      if (path === "/me/memberships")
+        return {
+          items: memberOrgIds.map((id) => ({
+            id: `membership-${id}`,
+            orgId: id,
+            organisation: { id, name: id },
+          })),
+        };
+      return {
+        cursor: "1",
+        hasMore: false,
+        records: [{ entity: "project", id: "cached", data: { id: "cached" } }],
+      };
     },
     async post() {
       assertMember();
@@ -80,7 +92,11 @@ test("membership_not_found clears the cache and keeps the queue", async () => {
   await workspace.engine.sync();
   await session.saveUser(USER);
 
-  expect(session.state).toMatchObject({ currentOrgId: null, memberships: [], formerOrganisations: [{ id: "first", unsentCount: 1 }] });
+  expect(session.state).toMatchObject({
+    currentOrgId: null,
+    memberships: [],
+    formerOrganisations: [{ id: "first", unsentCount: 1 }],
+  });
   expect(await workspace.cache.listReferences()).toEqual([]);
 });
 
@@ -90,7 +106,9 @@ test("finds the queue of an organisation that removed the user while signed out"
   await session.signOut();
   memberOrgIds = [];
 
-  expect((await signIn()).state.formerOrganisations).toEqual([{ id: "first", name: "first", unsentCount: 1 }]);
+  expect((await signIn()).state.formerOrganisations).toEqual([
+    { id: "first", name: "first", unsentCount: 1 },
+  ]);
 });
 
 test("dismissing a former organisation deletes its queue", async () => {

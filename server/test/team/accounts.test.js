@@ -3,9 +3,22 @@ import { join } from "node:path";
 import { DAY_MS, HOUR_MS } from "@stringline/domain/limits";
 import { beforeEach, describe, expect, test } from "vitest";
 import { ApiClient } from "../../dev/apiClient.js";
-import { attachPhoto, createAccount, createDefect, createMember, createOwner, scheduleInspection } from "../support/factories.js";
+import {
+  attachPhoto,
+  createAccount,
+  createDefect,
+  createMember,
+  createOwner,
+  scheduleInspection,
+} from "../support/factories.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
-import { getRefusal, receiveEmail, requestAnonymously, requestSignIn, sendInvite } from "./support.js";
+import {
+  getRefusal,
+  receiveEmail,
+  requestAnonymously,
+  requestSignIn,
+  sendInvite,
+} from "./support.js";
 
 const NEW_PASSWORD = "true-to-the-string";
 
@@ -15,16 +28,21 @@ beforeEach(async () => {
   owner = await createOwner(server);
 });
 
-const requestSignUp = (overrides) => requestAnonymously(server, "post", "/auth/signup").send(createAccount(overrides));
-const submitPage = (path, values) => requestAnonymously(server, "post", path).type("form").send(values);
-const createSecondSession = async (client) => new ApiClient(server, (await requestSignIn(server, client).expect(200)).body);
+const requestSignUp = (overrides) =>
+  requestAnonymously(server, "post", "/auth/signup").send(createAccount(overrides));
+const submitPage = (path, values) =>
+  requestAnonymously(server, "post", path).type("form").send(values);
+const createSecondSession = async (client) =>
+  new ApiClient(server, (await requestSignIn(server, client).expect(200)).body);
 
 describe("sign-up and sign-in", () => {
   test("sign-up with a business name starts a 30-day trial as its owner", async () => {
     const { role, organisation } = owner.membership;
 
     expect(role).toBe("owner");
-    expect(Date.parse(organisation.trialEndsAt) - Date.parse(organisation.createdAt)).toBe(30 * DAY_MS);
+    expect(Date.parse(organisation.trialEndsAt) - Date.parse(organisation.createdAt)).toBe(
+      30 * DAY_MS,
+    );
   });
 
   test.each([
@@ -37,18 +55,24 @@ describe("sign-up and sign-in", () => {
   });
 
   test("rejects sign-up with a taken email in upper case", async () => {
-    expect(await getRefusal(requestSignUp({ email: owner.user.email.toUpperCase() }))).toBe("409 email_taken");
+    expect(await getRefusal(requestSignUp({ email: owner.user.email.toUpperCase() }))).toBe(
+      "409 email_taken",
+    );
   });
 
   test("a wrong password and an unknown email get the same answer", async () => {
     const wrongPassword = await requestSignIn(server, { ...owner, password: "wrong" }).expect(401);
-    const unknownEmail = await requestSignIn(server, { user: createAccount(), password: "wrong" }).expect(401);
+    const unknownEmail = await requestSignIn(server, {
+      user: createAccount(),
+      password: "wrong",
+    }).expect(401);
 
     expect(wrongPassword.body).toEqual(unknownEmail.body);
   });
 
   test("throttles one account after 10 failures, and no other", async () => {
-    for (let attemptIndex = 0; attemptIndex < 10; attemptIndex++) await requestSignIn(server, { ...owner, password: "wrong" }).expect(401);
+    for (let attemptIndex = 0; attemptIndex < 10; attemptIndex++)
+      await requestSignIn(server, { ...owner, password: "wrong" }).expect(401);
 
     await requestSignIn(server, owner).expect(429).expect("Retry-After", /^\d+$/);
     await requestSignIn(server, await createOwner(server)).expect(200);
@@ -58,7 +82,10 @@ describe("sign-up and sign-in", () => {
 describe("sessions", () => {
   test("stores neither the password nor the token", async () => {
     const { manager } = server.dependencies.dataSource;
-    const storedText = JSON.stringify([await manager.findBy("user", { id: owner.user.id }), await manager.findBy("session", { userId: owner.user.id })]);
+    const storedText = JSON.stringify([
+      await manager.findBy("user", { id: owner.user.id }),
+      await manager.findBy("session", { userId: owner.user.id }),
+    ]);
 
     expect(storedText).toContain("$argon2id$");
     expect(storedText).not.toContain(owner.password);
@@ -106,7 +133,9 @@ describe("profile and password", () => {
   test("a password change ends only the other sessions", async () => {
     const secondSession = await createSecondSession(owner);
 
-    await owner.post("/me/password", { currentPassword: owner.password, newPassword: NEW_PASSWORD }).expect(204);
+    await owner
+      .post("/me/password", { currentPassword: owner.password, newPassword: NEW_PASSWORD })
+      .expect(204);
 
     await secondSession.get("/me/memberships").expect(401);
     await owner.get("/me/memberships").expect(200);
@@ -114,7 +143,11 @@ describe("profile and password", () => {
   });
 
   test("rejects a password change with a wrong current password", async () => {
-    expect(await getRefusal(owner.post("/me/password", { currentPassword: "wrong", newPassword: NEW_PASSWORD }))).toBe("400 wrong_password");
+    expect(
+      await getRefusal(
+        owner.post("/me/password", { currentPassword: "wrong", newPassword: NEW_PASSWORD }),
+      ),
+    ).toBe("400 wrong_password");
   });
 
   test("a reset link sets the password once and ends every session", async () => {
@@ -155,16 +188,26 @@ describe("account deletion", () => {
   const requestDeletion = (client) => client.post("/me/deletion", { password: client.password });
 
   test("removes the login, email and licences, and keeps the name", async () => {
-    const inspector = await createMember(owner, "inspector", { name: "Mei Chen", licences: [{ state: "NSW", type: "Plumber", number: "1", expiry: null }] });
+    const inspector = await createMember(owner, "inspector", {
+      name: "Mei Chen",
+      licences: [{ state: "NSW", type: "Plumber", number: "1", expiry: null }],
+    });
 
     await requestDeletion(inspector).expect(204);
 
     await requestSignIn(server, inspector).expect(401);
-    expect(await owner.read(`/memberships/${inspector.membership.id}`)).toMatchObject({ name: "Mei Chen", email: "", licences: [], removedAt: expect.any(String) });
+    expect(await owner.read(`/memberships/${inspector.membership.id}`)).toMatchObject({
+      name: "Mei Chen",
+      email: "",
+      licences: [],
+      removedAt: expect.any(String),
+    });
   });
 
   test("rejects a wrong password", async () => {
-    expect(await getRefusal(owner.post("/me/deletion", { password: "wrong" }))).toBe("400 wrong_password");
+    expect(await getRefusal(owner.post("/me/deletion", { password: "wrong" }))).toBe(
+      "400 wrong_password",
+    );
   });
 
   test("rejects the owner of an organisation with other members", async () => {
@@ -178,21 +221,36 @@ describe("account deletion", () => {
     const { dataSource, mediaStore } = server.dependencies;
     const { invite } = await sendInvite(owner, { role: "contractor" });
     await scheduleInspection(owner);
-    await attachPhoto(owner, `defect:${await createDefect(owner, { contractorMembershipId: invite.membershipId })}`);
+    await attachPhoto(
+      owner,
+      `defect:${await createDefect(owner, { contractorMembershipId: invite.membershipId })}`,
+    );
 
     await requestDeletion(owner).expect(204);
 
-    const ownedTables = dataSource.entityMetadatas.filter((metadata) => metadata.findColumnWithPropertyName("orgId"));
-    for (const { name } of ownedTables) expect([name, await dataSource.manager.countBy(name, { orgId: owner.orgId })]).toEqual([name, 0]);
+    const ownedTables = dataSource.entityMetadatas.filter((metadata) =>
+      metadata.findColumnWithPropertyName("orgId"),
+    );
+    for (const { name } of ownedTables)
+      expect([name, await dataSource.manager.countBy(name, { orgId: owner.orgId })]).toEqual([
+        name,
+        0,
+      ]);
     expect(existsSync(join(mediaStore.rootDirectory, owner.orgId))).toBe(false);
     await server.runJobs();
   });
 
   test("the web page deletes an account only with its password", async () => {
     const { email } = owner.user;
-    await submitPage("/account/delete", { email, password: "wrong" }).expect(401, /don&#39;t match/);
+    await submitPage("/account/delete", { email, password: "wrong" }).expect(
+      401,
+      /don&#39;t match/,
+    );
 
-    await submitPage("/account/delete", { email, password: owner.password }).expect(200, /Account deleted/);
+    await submitPage("/account/delete", { email, password: owner.password }).expect(
+      200,
+      /Account deleted/,
+    );
 
     await owner.get("/me/memberships").expect(401);
   });

@@ -21,7 +21,12 @@ export async function receiveInviteLink(server, email) {
 }
 
 export function requestInvite(client, overrides) {
-  return client.post("/invites", { id: randomUUID(), email: `${randomUUID()}@example.com`, role: "inspector", ...overrides });
+  return client.post("/invites", {
+    id: randomUUID(),
+    email: `${randomUUID()}@example.com`,
+    role: "inspector",
+    ...overrides,
+  });
 }
 
 /** Returns `{ invite, link }`, with the link as read from the email. */

@@ -5,7 +5,16 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { signUp } from "../../dev/apiClient.js";
 import { createAccount, createDefect, createMember, createOwner } from "../support/factories.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
-import { getRefusal, receiveEmail, receiveInviteLink, requestAcceptance, requestAnonymously, requestInvite, requestSignIn, sendInvite } from "./support.js";
+import {
+  getRefusal,
+  receiveEmail,
+  receiveInviteLink,
+  requestAcceptance,
+  requestAnonymously,
+  requestInvite,
+  requestSignIn,
+  sendInvite,
+} from "./support.js";
 
 const server = setUpTestServer();
 let owner;
@@ -26,7 +35,14 @@ describe("invites", () => {
 
     await requestAcceptance(user, link).expect(200);
 
-    expect(await owner.pullRecords("membership")).toContainEqual(expect.objectContaining({ name: "Mei Chen", role: "staff", disciplines: ["fire"], perms: expect.objectContaining({ schedule: true }) }));
+    expect(await owner.pullRecords("membership")).toContainEqual(
+      expect.objectContaining({
+        name: "Mei Chen",
+        role: "staff",
+        disciplines: ["fire"],
+        perms: expect.objectContaining({ schedule: true }),
+      }),
+    );
     expect((await owner.read("/invites")).items).toEqual([]);
   });
 
@@ -34,7 +50,10 @@ describe("invites", () => {
     const { invite, link } = await sendInvite(owner);
     const url = `${server.url}/${createInvitePath(link)}`;
 
-    expect(await receiveEmail(server, invite.email)).toMatchObject({ html: expect.stringContaining(url), text: expect.stringContaining(url) });
+    expect(await receiveEmail(server, invite.email)).toMatchObject({
+      html: expect.stringContaining(url),
+      text: expect.stringContaining(url),
+    });
   });
 
   test("the landing page links to the app and escapes the organisation's name", async () => {
@@ -52,20 +71,26 @@ describe("invites", () => {
 
     const member = await signUp(server, createAccount({ email: invite.email, invite: link }));
 
-    expect((await member.read("/me/memberships")).items).toMatchObject([{ orgId: owner.orgId, role: "inspector" }]);
+    expect((await member.read("/me/memberships")).items).toMatchObject([
+      { orgId: owner.orgId, role: "inspector" },
+    ]);
   });
 
   test("sign-up with a refused invite creates no account", async () => {
     const account = createAccount({ invite: (await sendInvite(owner)).link });
 
-    expect(await getRefusal(requestAnonymously(server, "post", "/auth/signup").send(account))).toBe("409 invite_email_mismatch");
+    expect(await getRefusal(requestAnonymously(server, "post", "/auth/signup").send(account))).toBe(
+      "409 invite_email_mismatch",
+    );
     await requestSignIn(server, { user: account, password: account.password }).expect(401);
   });
 
   test("rejects acceptance with a wrong token", async () => {
     const { user, link } = await inviteUser();
 
-    expect(await getRefusal(requestAcceptance(user, { ...link, token: "wrong" }))).toBe("404 not_found");
+    expect(await getRefusal(requestAcceptance(user, { ...link, token: "wrong" }))).toBe(
+      "404 not_found",
+    );
   });
 
   test("an invite expires after 7 days, and a resend replaces its link", async () => {
@@ -106,11 +131,15 @@ describe("invites", () => {
   });
 
   test("rejects an invite to a member's email in upper case", async () => {
-    expect(await getRefusal(requestInvite(owner, { email: owner.user.email.toUpperCase() }))).toBe("409 already_member");
+    expect(await getRefusal(requestInvite(owner, { email: owner.user.email.toUpperCase() }))).toBe(
+      "409 already_member",
+    );
   });
 
   test("rejects a malformed email", async () => {
-    expect(await getRefusal(requestInvite(owner, { email: "a@example.com, b@example.com" }))).toBe("400 invalid_input");
+    expect(await getRefusal(requestInvite(owner, { email: "a@example.com, b@example.com" }))).toBe(
+      "400 invalid_input",
+    );
   });
 
   test("a removed member needs a new invite to rejoin", async () => {
@@ -119,14 +148,21 @@ describe("invites", () => {
     await owner.delete(`/memberships/${membership.id}`).expect(204);
 
     await requestAcceptance(user, link).expect(409);
-    await requestAcceptance(user, (await sendInvite(owner, { email: invite.email })).link).expect(200);
+    await requestAcceptance(user, (await sendInvite(owner, { email: invite.email })).link).expect(
+      200,
+    );
   });
 
   test("an invite omits the default permissions that the inviter lacks", async () => {
-    const manager = await createMember(owner, "manager", { perms: { manageTeam: true, schedule: true, viewReports: false } });
+    const manager = await createMember(owner, "manager", {
+      perms: { manageTeam: true, schedule: true, viewReports: false },
+    });
     const { invite, link } = await sendInvite(manager, { role: "manager" });
 
-    const { membership } = await signUp(server, createAccount({ email: invite.email, invite: link }));
+    const { membership } = await signUp(
+      server,
+      createAccount({ email: invite.email, invite: link }),
+    );
 
     expect(membership.perms).toMatchObject({ schedule: true, viewReports: false });
   });
@@ -142,7 +178,10 @@ describe("contractor invites", () => {
     const link = await receiveInviteLink(server, invite.email);
     const contractor = await signUp(server, createAccount({ email: invite.email, invite: link }));
 
-    expect(contractor.membership).toMatchObject({ id: invite.membershipId, company: "Apex Carpentry" });
+    expect(contractor.membership).toMatchObject({
+      id: invite.membershipId,
+      company: "Apex Carpentry",
+    });
     expect(await contractor.pullRecords("defect")).toMatchObject([{ id: defectId }]);
     expect((await manager.read("/invites")).items).toEqual([]);
   });
@@ -169,7 +208,9 @@ describe("memberships", () => {
     const manager = await createMember(owner, "manager");
     const { cursor } = await manager.pull();
 
-    const { body } = await owner.patch(getMembershipPath(manager), { role: "inspector" }).expect(200);
+    const { body } = await owner
+      .patch(getMembershipPath(manager), { role: "inspector" })
+      .expect(200);
 
     expect(Object.values(body.perms)).not.toContain(true);
     expect((await manager.pull(cursor)).resetCache).toBe(true);
@@ -178,9 +219,16 @@ describe("memberships", () => {
   test("a permission toggle leaves the other permissions unchanged", async () => {
     const staff = await createMember(owner, "staff");
 
-    const { body } = await owner.patch(getMembershipPath(staff), { perms: { editTemplates: true } }).expect(200);
+    const { body } = await owner
+      .patch(getMembershipPath(staff), { perms: { editTemplates: true } })
+      .expect(200);
 
-    expect(body.perms).toEqual({ editTemplates: true, manageTeam: false, schedule: true, viewReports: false });
+    expect(body.perms).toEqual({
+      editTemplates: true,
+      manageTeam: false,
+      schedule: true,
+      viewReports: false,
+    });
   });
 
   test("a member saves their own licences", async () => {
@@ -193,7 +241,11 @@ describe("memberships", () => {
   });
 
   test("rejects a licence without a number", async () => {
-    await owner.patch(getMembershipPath(owner), { licences: [{ state: "VIC", type: "Plumber", number: " " }] }).expect(400);
+    await owner
+      .patch(getMembershipPath(owner), {
+        licences: [{ state: "VIC", type: "Plumber", number: " " }],
+      })
+      .expect(400);
   });
 
   test("answers 404 for an unknown membership", async () => {
@@ -221,9 +273,13 @@ describe("memberships", () => {
   test("concurrent transfers leave exactly one owner", async () => {
     const candidates = [await createMember(owner, "admin"), await createMember(owner, "admin")];
 
-    await Promise.all(candidates.map((candidate) => owner.post(`${getMembershipPath(candidate)}/ownership`)));
+    await Promise.all(
+      candidates.map((candidate) => owner.post(`${getMembershipPath(candidate)}/ownership`)),
+    );
 
-    expect((await owner.pullRecords("membership")).filter(({ role }) => role === "owner")).toHaveLength(1);
+    expect(
+      (await owner.pullRecords("membership")).filter(({ role }) => role === "owner"),
+    ).toHaveLength(1);
   });
 
   test("a repeated request creates one further organisation", async () => {
@@ -232,12 +288,17 @@ describe("memberships", () => {
     await owner.post("/organisations", organisation).expect(201);
     await owner.post("/organisations", organisation).expect(201);
 
-    expect((await owner.read("/me/memberships")).items).toMatchObject([{ orgId: owner.orgId }, { role: "owner", organisation: { ...organisation, plan: "trial" } }]);
+    expect((await owner.read("/me/memberships")).items).toMatchObject([
+      { orgId: owner.orgId },
+      { role: "owner", organisation: { ...organisation, plan: "trial" } },
+    ]);
   });
 
   test("rejects a new organisation with the id of another", async () => {
     const stranger = await createOwner(server);
 
-    await stranger.post("/organisations", { id: owner.orgId, name: "Flowrite Plumbing" }).expect(400);
+    await stranger
+      .post("/organisations", { id: owner.orgId, name: "Flowrite Plumbing" })
+      .expect(400);
   });
 });

@@ -1,5 +1,4 @@
 import { TRIAL_DAYS } from "@stringline/domain/limits";
-import { useQuery } from "@tanstack/react-query";
 import Screen from "../../components/Screen/Screen";
 import ScrollBody from "../../components/Screen/ScrollBody";
 import StackHeader from "../../components/Screen/StackHeader";
@@ -12,6 +11,7 @@ import FormerOrganisationCard from "../../components/Workspace/FormerOrganisatio
 import OrganisationRow from "../../components/Workspace/OrganisationRow";
 import { useSession, useSessionState } from "../../context/SessionContext";
 import { useAction } from "../../hooks/useAction";
+import { useMembershipRefresh } from "../../hooks/useMembershipRefresh";
 import { useSignOut } from "../../hooks/useSignOut";
 
 function NoOrganisation() {
@@ -36,11 +36,7 @@ export default function OrgPicker({ navigation }) {
   const [selectOrganisation] = useAction((orgId) =>
     orgId === currentOrgId ? navigation.goBack() : session.selectOrganisation(orgId),
   );
-  // Offline, the stored memberships stay on screen.
-  useQuery({
-    queryKey: ["memberships"],
-    queryFn: () => session.refreshMemberships().then(() => true),
-  });
+  useMembershipRefresh();
 
   return (
     <Screen header={<StackHeader title="Your organisations" subtitle={user.email} />}>
