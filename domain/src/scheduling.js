@@ -18,13 +18,17 @@ export function isVisitOverdue(inspection, now) {
   return inspection.status === "scheduled" && getScheduledEnd(inspection) < now.toISOString();
 }
 
-/** Returns `{ leadMinutes, sendAt }` for each reminder that is later than `now`. */
-export function listUpcomingReminders({ status, scheduledStart }, now) {
+/** Returns `{ leadMinutes, sendAt }` for each reminder. Only a scheduled visit has any. */
+export function listReminderTimes({ status, scheduledStart }) {
   if (status !== "scheduled") return [];
   return REMINDER_LEAD_MINUTES.map((leadMinutes) => ({
     leadMinutes,
     sendAt: new Date(Date.parse(scheduledStart) - leadMinutes * MINUTE_MS).toISOString(),
-  })).filter(({ sendAt }) => sendAt > now.toISOString());
+  }));
+}
+
+export function listUpcomingReminders(inspection, now) {
+  return listReminderTimes(inspection).filter(({ sendAt }) => sendAt > now.toISOString());
 }
 
 /** Returns the inspector's other unfinished visits that overlap `booking`. Touching ends do not. */

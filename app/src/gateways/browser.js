@@ -1,9 +1,12 @@
-import { openURL } from "expo-linking";
+import { createURL, openURL } from "expo-linking";
 import { openAuthSessionAsync } from "expo-web-browser";
 
 export const browser = {
   /** Opens `url` in the app that handles it: the browser, maps or the dialler. */
   openUrl: (url) => openURL(url),
+
+  /** Returns the URL that leads from the browser back to this app: "stringline://calendar" for "calendar". */
+  createReturnUrl: (path) => createURL(path),
 
   /** Resolves with the URL that matched `returnUrl`, or null if the user closes the browser. */
   async openAuthSession(url, returnUrl) {

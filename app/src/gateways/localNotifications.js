@@ -1,1 +1,54 @@
-export const localNotifications = {};
+import * as Notifications from "expo-notifications";
+
+const CHANNEL_ID = "reminders";
+const FOREGROUND_BEHAVIOUR = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
+
+async function requestPermission() {
+  // Android shows its permission prompt only once a channel exists. On iOS this call does nothing.
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: "Visit reminders",
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  const { granted, status } = await Notifications.getPermissionsAsync();
+  return (
+    granted ||
+    (status === "undetermined" && (await Notifications.requestPermissionsAsync()).granted)
+  );
+}
+
+export const localNotifications = {
+  /** Replaces every scheduled notification. Each is `{ id, sendAt, title, body, data }`. Calls must not overlap. */
+  async replaceScheduled(notifications) {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    if (notifications.length === 0 || !(await requestPermission())) return;
+    Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOUR });
+    for (const { id, sendAt, ...content } of notifications) {
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { ...content, sound: true },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: new Date(sendAt),
+          channelId: CHANNEL_ID,
+        },
+      });
+    }
+  },
+
+  /** Calls `listener` with the `data` of each tapped notification, including one that launched the app. */
+  subscribeToTaps(listener) {
+    function handleResponse(response) {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      listener(response.notification.request.content.data);
+    }
+    handleResponse(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+};

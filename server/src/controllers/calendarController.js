@@ -77,7 +77,7 @@ export default [
     },
   },
   {
-    method: "put",
+    method: "post",
     path: "/me/calendar",
     summary: "Finish connecting a calendar, in the session that started",
     access: "user",

@@ -1,5 +1,8 @@
 import { canRecordResults, isAssignedInspector } from "@stringline/domain/permissions";
 import { formatVisitName } from "@stringline/domain/scheduling";
+import CompletedActions from "../../components/Inspection/CompletedActions";
+import VisitCalendar from "../../components/Schedule/VisitCalendar";
+import VisitReminders from "../../components/Schedule/VisitReminders";
 import VisitSite from "../../components/Schedule/VisitSite";
 import VisitSummary from "../../components/Schedule/VisitSummary";
 import Footer from "../../components/Screen/Footer";
@@ -53,6 +56,7 @@ function RunFooter({ inspection, onOpenRun }) {
 function LoadedInspection({ navigation, inspection }) {
   const site = useCachedRecord("site", inspection.siteId);
   const actions = useBookingActions(inspection);
+  const isCompleted = inspection.status === "completed";
   return (
     <Screen
       header={<StackHeader title={formatVisitName(inspection)} subtitle={formatSiteLine(site)} />}
@@ -65,7 +69,10 @@ function LoadedInspection({ navigation, inspection }) {
     >
       <ScrollBody>
         <VisitSummary inspection={inspection} timeZone={site?.timeZone} actions={actions} />
+        {isCompleted && <CompletedActions inspection={inspection} />}
         {site && <VisitSite site={site} />}
+        {!isCompleted && <VisitCalendar inspection={inspection} />}
+        <VisitReminders inspection={inspection} timeZone={site?.timeZone} />
       </ScrollBody>
     </Screen>
   );
