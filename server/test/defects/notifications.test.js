@@ -74,6 +74,10 @@ describe("assignment email", () => {
       membershipId: contractor.membership.id,
       checkCount: 0,
     });
+    const defect = await server.dependencies.dataSource.manager.findOneBy("defect", {
+      orgId: contractor.orgId,
+    });
+    expect(defect.unemailedAssignmentAt).not.toBeNull();
     await inspector.upload(await drawSitePhoto("frame", { width: 400, height: 300 }), {
       id: mediaId,
     });
