@@ -8,7 +8,7 @@ export default function InviteLinkHandler() {
   const navigation = useNavigation();
   const { links } = useGateways();
   useEffect(
-    () => links?.subscribe(parseInviteLink, (link) => navigation.navigate("AcceptInvite", link)),
+    () => links.subscribe(parseInviteLink, (link) => navigation.navigate("AcceptInvite", link)),
     [links, navigation],
   );
   return null;
