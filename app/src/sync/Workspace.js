@@ -1,4 +1,4 @@
-import { fetchRecord, fetchRecordPage } from "../api/records";
+import { fetchRecord, fetchRecordPage, fetchTemplateVersion } from "../api/records";
 import { PendingWrites } from "../database/PendingWrites";
 import { PersistentQueue } from "../database/PersistentQueue";
 import { getRecordKey, RecordCache } from "../database/RecordCache";
@@ -22,7 +22,7 @@ const REFERENCE_ENTITIES = [
 
 /** One user's data for one organisation on this phone: the cache, the queues and their engine. */
 export class Workspace {
-  /** `cursor` and `lastSyncedAt`. Replaced on every change. */
+  /** `cursor`, `lastSyncedAt` and `prunedAtMs`. Replaced on every change. */
   syncState = {};
   /** The keys of the records that pages have fetched since launch, which are not pruned. */
   fetchedKeys = new Set();
@@ -148,6 +148,14 @@ export class Workspace {
 
   fetchRecord(entity, id) {
     return this.requestRecords(entity, (client) => fetchRecord(client, entity, id));
+  }
+
+  fetchTemplateVersion({ templateId, templateVersion }) {
+    return this.requestRecords(
+      "templateVersion",
+      (client) => fetchTemplateVersion(client, templateId, templateVersion),
+      (template) => [{ ...template, id: `${templateId}.${template.version}`, templateId }],
+    );
   }
 
   /** Caches one page of the list route, for records older than the feed's first pull. */

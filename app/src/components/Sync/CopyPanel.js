@@ -9,9 +9,6 @@ import Column from "../ui/Column";
 import StatusChip from "../ui/StatusChip";
 import TextButton from "../ui/TextButton";
 
-/** Longer text is in the ZIP export, and whole on the clipboard. */
-const MAX_LINE_COUNT = 12;
-
 function OpenFileButton({ url, label, icon, fileName, mimeType }) {
   const { media } = useWorkspace();
   const { sharing } = useGateways();
@@ -40,7 +37,7 @@ export default function CopyPanel({ caption, status, text, lines, photoUrl, audi
         <AppText
           key={field}
           variant="label"
-          numberOfLines={MAX_LINE_COUNT}
+
           selectable
           style={styles.line}
         >
