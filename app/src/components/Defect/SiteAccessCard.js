@@ -1,16 +1,13 @@
 import { useGateways } from "../../context/GatewayContext";
 import { useAction } from "../../hooks/useAction";
+import { createDirectionsUrl } from "../../utils/Sites/createDirectionsUrl";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 
 /** How a contractor finds the site and gets in. */
 export default function SiteAccessCard({ site }) {
   const { browser } = useGateways();
-  const [openDirections] = useAction(() =>
-    browser.openUrl(
-      `https://www.google.com/maps/dir/?api=1&destination=${encodeURIComponent(site.address)}`,
-    ),
-  );
+  const [openDirections] = useAction(() => browser.openUrl(createDirectionsUrl(site)));
   return (
     <ListCard>
       <ListRow
