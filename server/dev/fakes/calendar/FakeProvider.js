@@ -59,6 +59,11 @@ export class FakeProvider {
     this.#failures = Array(count).fill(failure);
   }
 
+  /** Deletes an event beyond restoring. Its id stays reserved. */
+  purgeEvent(accountName, id) {
+    this.getAccount(accountName).events.set(id, { id, status: "cancelled", isPurged: true });
+  }
+
   clearFailures() {
     this.#failures = [];
   }

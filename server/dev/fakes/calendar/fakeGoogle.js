@@ -13,18 +13,16 @@ const DEFAULT_REASONS = {
 };
 
 function sendError(response, code, reason = DEFAULT_REASONS[code]) {
-  response
-    .status(code)
-    .json({
-      error: { code, message: reason, errors: [{ domain: "global", reason, message: reason }] },
-    });
+  response.status(code).json({
+    error: { code, message: reason, errors: [{ domain: "global", reason, message: reason }] },
+  });
 }
 
 function hasValidTimes({ start, end }) {
   return Date.parse(start?.dateTime) < Date.parse(end?.dateTime);
 }
 
-/** A deleted event keeps its id with status "cancelled". Setting `isPurged` on it makes updates fail too. */
+/** A deleted event keeps its id with status "cancelled". */
 export function createFakeGoogle(settings) {
   const fake = new FakeProvider({
     ...settings,

@@ -15,16 +15,14 @@ const DEFAULT_CODES = {
 };
 
 function sendError(response, status, code = DEFAULT_CODES[status], annotations = {}) {
-  response
-    .status(status)
-    .json({
-      error: {
-        code,
-        message: code,
-        innerError: { "request-id": randomUUID(), date: new Date().toISOString() },
-        ...annotations,
-      },
-    });
+  response.status(status).json({
+    error: {
+      code,
+      message: code,
+      innerError: { "request-id": randomUUID(), date: new Date().toISOString() },
+      ...annotations,
+    },
+  });
 }
 
 function hasValidTimes({ start, end }) {
@@ -68,7 +66,7 @@ export function createFakeOutlook(settings) {
 
   fake.router.patch(`${EVENTS_PATH}/:id`, ({ params: { id }, body }, response) => {
     const { events } = response.locals;
-    if (!events.has(id)) return sendError(response, 404);
+    if (!events.has(id) || events.get(id).isPurged) return sendError(response, 404);
     const event = { ...events.get(id), ...body };
     if (!hasValidTimes(event)) return sendError(response, 400);
     events.set(id, event);
