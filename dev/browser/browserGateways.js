@@ -1,4 +1,4 @@
-import { browser } from "@stringline/app/src/gateways/browser";
+import { browser } from "./browser";
 import { camera } from "@stringline/app/src/gateways/camera";
 import { commonGateways } from "@stringline/app/src/gateways/commonGateways";
 import { documentPicker } from "@stringline/app/src/gateways/documentPicker";
