@@ -1,6 +1,8 @@
 import { createAttendeeSchema, createInductionSchema } from "@stringline/domain/schemas/induction";
 import { z } from "zod";
 import { createRecordSchema, createResourceRoutes } from "../http/resourceRoutes.js";
+import { sendPdf } from "../http/sendPdf.js";
+import { renderInductionRegister } from "../services/inductions/inductionRegister.js";
 import { fieldSchemas } from "../validation.js";
 
 const { id } = fieldSchemas;
@@ -19,4 +21,13 @@ export default [
     filterShape: { projectId: id, siteId: id },
     actions: ["list", "read", "create", "update", "delete"],
   }),
+  {
+    method: "get",
+    path: "/sites/{id}/induction-register",
+    summary: "Render a site's induction register as a PDF",
+    contentType: "application/pdf",
+    async handle({ context, params, response }) {
+      await sendPdf(response, await renderInductionRegister(context, params.id), "Induction register.pdf");
+    },
+  },
 ];

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import ProjectDocuments from "../../components/Document/ProjectDocuments";
+import ProjectInductions from "../../components/Induction/ProjectInductions";
 import OptionsButton from "../../components/Project/OptionsButton";
 import ProjectInspections from "../../components/Project/ProjectInspections";
 import ProjectOverview from "../../components/Project/ProjectOverview";
@@ -17,6 +18,7 @@ const SECTIONS_BY_LABEL = {
   Sites: ProjectSites,
   Inspections: ProjectInspections,
   Documents: ProjectDocuments,
+  Inductions: ProjectInductions,
 };
 
 function ProjectContent({ navigation, project }) {

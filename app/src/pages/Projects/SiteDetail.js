@@ -1,4 +1,5 @@
 import { compareValues } from "@stringline/domain/collections";
+import { formatCount } from "@stringline/domain/labels";
 import { hasPermission } from "@stringline/domain/permissions";
 import { isUnfinished } from "@stringline/domain/scheduling";
 import { canChangeSite } from "@stringline/domain/siteRules";
@@ -16,9 +17,11 @@ import ListRow from "../../components/ui/ListRow";
 import Notice from "../../components/ui/Notice";
 import SectionHeader from "../../components/ui/SectionHeader";
 import { useArchiveOption } from "../../hooks/useArchiveOption";
+import { useInductions } from "../../hooks/useInductions";
 import { useIsReadOnly, useMembership } from "../../hooks/useMembership";
 import { useOpenDefects } from "../../hooks/useProjects";
 import { useCachedRecord, useRecord, useRecords } from "../../hooks/useRecords";
+import { listEntries } from "../../utils/Inductions/attendees";
 import { describeOpenDefects, getDefectsTone } from "../../utils/Sites/defectSummary";
 
 const MAX_LISTED_INSPECTIONS = 10;
@@ -29,6 +32,7 @@ function SiteContent({ navigation, site, project }) {
   const isReadOnly = useIsReadOnly();
   const archiveOption = useArchiveOption("site", site);
   const openDefects = useOpenDefects().filter((defect) => defect.siteId === siteId);
+  const { inductions } = useInductions("siteId", siteId);
   const dueInspections = useRecords("inspection")
     .records.filter((inspection) => inspection.siteId === siteId && isUnfinished(inspection))
     .sort((left, right) => compareValues(left.scheduledStart, right.scheduledStart));
@@ -88,6 +92,7 @@ function SiteContent({ navigation, site, project }) {
             subtitle={describeOpenDefects(openDefects)}
             onPress={() => navigation.navigate("DefectList", { projectId, siteId })}
           />
+          <ListRow icon="people-outline" title="Induction register" subtitle={formatCount(listEntries(inductions).length, "signature")} onPress={() => navigation.navigate("InductionRegister", { siteId })} />
           <ListRow
             icon="business-outline"
             title="Project"
