@@ -73,7 +73,12 @@ test("an empty project, and a plan that cannot be rendered", async ({ openPhone,
   await phone.capture("project-overview-empty");
   await phone.openTab("Documents");
   await phone.capture("document-list-empty");
-  await providePdf(phone, "Upload a document", "A101_Ground_floor.pdf", await drawPlanPdf({ userPassword: "secret" }));
+  await providePdf(
+    phone,
+    "Upload a document",
+    "A101_Ground_floor.pdf",
+    await drawPlanPdf({ userPassword: "secret" }),
+  );
   await phone.capture("document-form");
   await phone.tap("Upload");
   await expect(phone.getText("password-protected")).toBeVisible({ timeout: 60_000 });

@@ -8,5 +8,8 @@ export async function openProject(phone, projectName, sectionLabel) {
 
 /** Taps the button `label` and answers the file picker that it opens. */
 export function providePdf(phone, label, name, buffer) {
-  return phone.provideFiles(() => phone.tap(label), [{ name, mimeType: "application/pdf", buffer }]);
+  return phone.provideFiles(
+    () => phone.tap(label),
+    [{ name, mimeType: "application/pdf", buffer }],
+  );
 }

@@ -20,8 +20,23 @@ const ROOMS = [
   ["ENSUITE", 760, 470, 120, 190],
 ];
 /** `[x, y, width]` of each opening in a horizontal wall. */
-const WINDOWS = [[170, 130, 100], [390, 130, 90], [580, 130, 100], [760, 130, 90], [490, 660, 130], [795, 660, 50], [135, 660, 180]];
-const DOORS = [[368, 660], [355, 300], [445, 470], [150, 400], [265, 400], [285, 300]];
+const WINDOWS = [
+  [170, 130, 100],
+  [390, 130, 90],
+  [580, 130, 100],
+  [760, 130, 90],
+  [490, 660, 130],
+  [795, 660, 50],
+  [135, 660, 180],
+];
+const DOORS = [
+  [368, 660],
+  [355, 300],
+  [445, 470],
+  [150, 400],
+  [265, 400],
+  [285, 300],
+];
 
 function drawText(x, y, size, text, anchor = "middle") {
   return `<text x="${x}" y="${y}" font-size="${size}" text-anchor="${anchor}" fill="${INK}" stroke="none">${text}</text>`;
@@ -36,7 +51,9 @@ function drawRoom([name, x, y, width, height]) {
 function drawDimensions() {
   const stops = [110, 340, 530, 730, 880];
   const ticks = stops.map((x) => `M${x} 78v30M${x - 4} 94l8-8`).join("");
-  const labels = stops.slice(1).map((x, index) => drawText((x + stops[index]) / 2, 85, 9, (x - stops[index]) * 20));
+  const labels = stops
+    .slice(1)
+    .map((x, index) => drawText((x + stops[index]) / 2, 85, 9, (x - stops[index]) * 20));
   return `<path d="M110 90H880${ticks}M70 130V660M58 130h30M58 660h30" stroke-width="0.6"/>${labels.join("")}`;
 }
 
@@ -57,8 +74,14 @@ function drawTitleBlock({ title, number, revision, project, notes }) {
 }
 
 function drawSheet(sheet) {
-  const openings = WINDOWS.map(([x, y, width]) => `<rect x="${x}" y="${y - 4}" width="${width}" height="8" fill="white"/><path d="M${x} ${y}h${width}"/>`);
-  const doors = DOORS.map(([x, y]) => `<path d="M${x} ${y}h38" stroke="white" stroke-width="9"/><path d="M${x} ${y}v-38a38 38 0 0 1 38 38"/>`);
+  const openings = WINDOWS.map(
+    ([x, y, width]) =>
+      `<rect x="${x}" y="${y - 4}" width="${width}" height="8" fill="white"/><path d="M${x} ${y}h${width}"/>`,
+  );
+  const doors = DOORS.map(
+    ([x, y]) =>
+      `<path d="M${x} ${y}h38" stroke="white" stroke-width="9"/><path d="M${x} ${y}v-38a38 38 0 0 1 38 38"/>`,
+  );
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1190 842" font-family="Helvetica"><g fill="none" stroke="${INK}" stroke-width="0.8">
     <rect x="24" y="24" width="1142" height="794" stroke-width="1.5"/>
     ${ROOMS.map(drawRoom).join("")}<rect x="110" y="130" width="770" height="530" stroke-width="7"/>
@@ -78,7 +101,11 @@ const DEFAULT_SHEET = {
   number: "A101",
   revision: "A",
   project: "Lot 14, 8 Wattle St",
-  notes: ["Dimensions are in millimetres. Do not scale.", "Timber framing to AS 1684.2.", "Wet areas to AS 3740."],
+  notes: [
+    "Dimensions are in millimetres. Do not scale.",
+    "Timber framing to AS 1684.2.",
+    "Wet areas to AS 3740.",
+  ],
 };
 
 /** Returns a vector PDF with a house plan on each of `sheets`, which override DEFAULT_SHEET. */
@@ -99,7 +126,10 @@ export function drawPlanPdf({ sheets = [{}], pageSize = "A3", userPassword } = {
 export function drawLetterPdf(title, paragraphs) {
   return createPdf({
     pageMargins: 72,
-    content: [{ text: title, fontSize: 20, bold: true }, ...paragraphs.map((text) => ({ text, margin: [0, 14, 0, 0] }))],
+    content: [
+      { text: title, fontSize: 20, bold: true },
+      ...paragraphs.map((text) => ({ text, margin: [0, 14, 0, 0] })),
+    ],
   });
 }
 

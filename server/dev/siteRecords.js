@@ -2,7 +2,12 @@ import { randomUUID } from "node:crypto";
 import { drawAttendeeSignature } from "./siteDrawings.js";
 
 /** Uploads `bytes` and returns the version of a document op that names them. */
-export async function uploadVersion(client, bytes, fileName = "plan.pdf", mimeType = "application/pdf") {
+export async function uploadVersion(
+  client,
+  bytes,
+  fileName = "plan.pdf",
+  mimeType = "application/pdf",
+) {
   const fileUrl = await client.upload(bytes, { kind: "document" });
   return { id: randomUUID(), fileUrl, fileName, mimeType, sizeBytes: bytes.length };
 }
@@ -10,7 +15,12 @@ export async function uploadVersion(client, bytes, fileName = "plan.pdf", mimeTy
 /** Creates a document with one version. Returns `{ documentId, versionId, fileUrl }`. */
 export async function createDocument(client, { bytes, fileName, mimeType, ...values }) {
   const version = await uploadVersion(client, bytes, fileName, mimeType);
-  const documentId = await client.createRecord("document", { title: "Ground floor plan", kind: "plan", ...values, versions: [version] });
+  const documentId = await client.createRecord("document", {
+    title: "Ground floor plan",
+    kind: "plan",
+    ...values,
+    versions: [version],
+  });
   return { documentId, versionId: version.id, fileUrl: version.fileUrl };
 }
 

@@ -10,7 +10,10 @@ import { useRecords } from "./useRecords";
 export function useInductions(property, value) {
   const { records, isLoading, error } = useRecords("induction");
   const inductions = useMemo(
-    () => records.filter((induction) => induction[property] === value).sort((left, right) => compareValues(right.heldAt, left.heldAt)),
+    () =>
+      records
+        .filter((induction) => induction[property] === value)
+        .sort((left, right) => compareValues(right.heldAt, left.heldAt)),
     [records, property, value],
   );
   return { inductions, isLoading, error };
@@ -26,7 +29,10 @@ export function useRegisterExport(site) {
       // The server builds the file, so it needs this phone's entries and signatures first.
       await engine.sync();
       await downloadInductionRegister(client, files, path, site.id);
-      await sharing.shareFile(path, { fileName: `Induction register ${site.name}.pdf`, mimeType: "application/pdf" });
+      await sharing.shareFile(path, {
+        fileName: `Induction register ${site.name}.pdf`,
+        mimeType: "application/pdf",
+      });
       await files.deleteFile(path);
     },
     { offline: "The PDF needs a connection. Every signature is safe on this phone." },

@@ -27,7 +27,11 @@ export default [
     summary: "Render a site's induction register as a PDF",
     contentType: "application/pdf",
     async handle({ context, params, response }) {
-      await sendPdf(response, await renderInductionRegister(context, params.id), "Induction register.pdf");
+      await sendPdf(
+        response,
+        await renderInductionRegister(context, params.id),
+        "Induction register.pdf",
+      );
     },
   },
 ];

@@ -9,7 +9,9 @@ export default function ItemDocumentsButton({ templateId, itemId, style }) {
   const navigation = useNavigation();
   const canLink = useCanMaintainProjects();
   const hasDocuments = useRecords("document").records.length > 0;
-  const links = useRecords("documentLink").records.filter((link) => link.itemId === itemId && link.templateId === templateId);
+  const links = useRecords("documentLink").records.filter(
+    (link) => link.itemId === itemId && link.templateId === templateId,
+  );
   const documentCount = new Set(links.map(({ documentId }) => documentId)).size;
   if (!canLink || !hasDocuments) return null;
   return (

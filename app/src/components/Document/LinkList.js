@@ -28,16 +28,27 @@ export default function LinkList({ title, subtitle, noun, rows }) {
         </StackHeader>
       }
       footer={
-        <Footer hint={`${formatCount(checkedRows.filter(({ isChecked }) => isChecked).length, noun)} linked`}>
+        <Footer
+          hint={`${formatCount(checkedRows.filter(({ isChecked }) => isChecked).length, noun)} linked`}
+        >
           <Button fill label="Done" onPress={navigation.goBack} />
         </Footer>
       }
     >
       <RecordList
         data={checkedRows.filter((row) => matchesSearch(row.title, row.subtitle))}
-        emptyState={<EmptyState icon="search-outline" title="No matches" message="Try another word." />}
+        emptyState={
+          <EmptyState icon="search-outline" title="No matches" message="Try another word." />
+        }
         ItemSeparatorComponent={Divider}
-        renderItem={({ item }) => <CheckRow title={item.title} subtitle={item.subtitle} isChecked={item.isChecked} onPress={() => toggleLink(item.link)} />}
+        renderItem={({ item }) => (
+          <CheckRow
+            title={item.title}
+            subtitle={item.subtitle}
+            isChecked={item.isChecked}
+            onPress={() => toggleLink(item.link)}
+          />
+        )}
       />
     </Screen>
   );

@@ -20,10 +20,19 @@ export default function AttendeeCard({ attendee, timeZone, onPress }) {
             </AppText>
           ) : null}
         </Column>
-        <MediaImage url={signatureUrl} label={`Signature of ${name}`} contentFit="contain" style={styles.signature} />
+        <MediaImage
+          url={signatureUrl}
+          label={`Signature of ${name}`}
+          contentFit="contain"
+          style={styles.signature}
+        />
       </Row>
       <Row wrap gap="xs" justify="space-between">
-        <AppText variant="caption" weight="medium" colour={whiteCardNumber ? "secondaryText" : "amber"}>
+        <AppText
+          variant="caption"
+          weight="medium"
+          colour={whiteCardNumber ? "secondaryText" : "amber"}
+        >
           {whiteCardNumber ? `White card ${whiteCardNumber}` : "No white card given"}
         </AppText>
         <AppText variant="caption" colour="secondaryText">

@@ -24,9 +24,14 @@ function SignatureField({ padRef, topics }) {
   return (
     <FieldFrame label="Signature">
       <AppText variant="label" colour="secondaryText">
-        I confirm that these topics were explained to me, and I will follow the site&apos;s rules: {topics.join("; ")}.
+        I confirm that these topics were explained to me, and I will follow the site&apos;s rules:{" "}
+        {topics.join("; ")}.
       </AppText>
-      <SignaturePad ref={padRef} error={fieldState.error?.message} onChange={() => field.onChange(true)} />
+      <SignaturePad
+        ref={padRef}
+        error={fieldState.error?.message}
+        onChange={() => field.onChange(true)}
+      />
     </FieldFrame>
   );
 }
@@ -38,7 +43,11 @@ export default function AttendeeForm({ induction, subtitle, onSigned }) {
   const padRef = useRef(null);
 
   async function saveEntry({ name, company, whiteCardNumber }) {
-    if (hasSigned(induction, { name, company })) throw new AppError("already_signed", `induction ${induction.id} has an attendee with this name and company`);
+    if (hasSigned(induction, { name, company }))
+      throw new AppError(
+        "already_signed",
+        `induction ${induction.id} has an attendee with this name and company`,
+      );
     const signature = await padRef.current.saveSignature();
     if (!signature) throw new AppError("signature_required", "signature pad is empty");
     const attendee = {
@@ -62,7 +71,8 @@ export default function AttendeeForm({ induction, subtitle, onSigned }) {
     defaultValues: { name: "", company: "", whiteCardNumber: "", hasStrokes: false },
     fieldsByErrorCode: { already_signed: "name", signature_required: "hasStrokes" },
     messagesByCode: {
-      already_signed: "Someone with this name and company has already signed. If that wasn't you, add your middle name.",
+      already_signed:
+        "Someone with this name and company has already signed. If that wasn't you, add your middle name.",
       signature_required: SIGNATURE_MESSAGE,
     },
     onSubmit: saveEntry,
@@ -71,10 +81,31 @@ export default function AttendeeForm({ induction, subtitle, onSigned }) {
   // Autofill is off, because it would offer the phone's owner to each attendee.
   return (
     <FormScreen form={form} title="Sign the induction" subtitle={subtitle} submitLabel="Sign">
-      <TextField name="name" label="Full name" autoCapitalize="words" autoComplete="off" autoCorrect={false} nextName="company" />
+      <TextField
+        name="name"
+        label="Full name"
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        nextName="company"
+      />
       <AttendeeSuggestions induction={induction} />
-      <TextField name="company" label="Company" isOptional autoCapitalize="words" autoComplete="off" nextName="whiteCardNumber" />
-      <TextField name="whiteCardNumber" label="White card number" isOptional autoCapitalize="characters" autoComplete="off" autoCorrect={false} />
+      <TextField
+        name="company"
+        label="Company"
+        isOptional
+        autoCapitalize="words"
+        autoComplete="off"
+        nextName="whiteCardNumber"
+      />
+      <TextField
+        name="whiteCardNumber"
+        label="White card number"
+        isOptional
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
       <SignatureField padRef={padRef} topics={induction.topics} />
     </FormScreen>
   );

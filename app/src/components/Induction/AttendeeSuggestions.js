@@ -10,13 +10,16 @@ import AppText from "../ui/AppText";
 /** Earlier attendees who match the form's `name`, until a company is entered. Choosing one fills the form. */
 export default function AttendeeSuggestions({ induction }) {
   const { setValue } = useFormContext();
-  const [name, company, whiteCardNumber] = useWatch({ name: ["name", "company", "whiteCardNumber"] });
+  const [name, company, whiteCardNumber] = useWatch({
+    name: ["name", "company", "whiteCardNumber"],
+  });
   const { records } = useRecords("induction");
   const entries = useMemo(() => listEntries(records), [records]);
   if (company || whiteCardNumber) return null;
 
   function handleChoose(entry) {
-    for (const field of ["name", "company", "whiteCardNumber"]) setValue(field, entry[field] ?? "", { shouldDirty: true, shouldValidate: true });
+    for (const field of ["name", "company", "whiteCardNumber"])
+      setValue(field, entry[field] ?? "", { shouldDirty: true, shouldValidate: true });
   }
 
   return (
@@ -27,7 +30,11 @@ export default function AttendeeSuggestions({ induction }) {
           leading={<Avatar name={entry.name} size={36} />}
           title={entry.name}
           subtitle={entry.company}
-          trailing={<AppText variant="label" weight="medium" colour="blue">That&apos;s me</AppText>}
+          trailing={
+            <AppText variant="label" weight="medium" colour="blue">
+              That&apos;s me
+            </AppText>
+          }
           onPress={() => handleChoose(entry)}
         />
       ))}

@@ -23,7 +23,10 @@ export default function ProjectInductions({ project, sites }) {
     const options = sites
       .filter(({ id }) => inductions.some(({ siteId }) => siteId === id))
       .map(({ id, name, address }) => ({ value: id, label: name, description: address }));
-    const choice = options.length === 1 ? options[0] : await chooseOption({ title: "Which site's register?", options });
+    const choice =
+      options.length === 1
+        ? options[0]
+        : await chooseOption({ title: "Which site's register?", options });
     if (choice) navigation.navigate("InductionRegister", { siteId: choice.value });
   }
 
@@ -36,7 +39,11 @@ export default function ProjectInductions({ project, sites }) {
         subtitle={`Held by ${inductorName}`}
         onPress={() => navigation.navigate("InductionDetail", { inductionId: id })}
       >
-        {attendees.length > 0 ? <Chip tone="green" icon="checkmark" label={formatCount(attendees.length, "signature")} /> : <Chip tone="amber" label="Nobody has signed" />}
+        {attendees.length > 0 ? (
+          <Chip tone="green" icon="checkmark" label={formatCount(attendees.length, "signature")} />
+        ) : (
+          <Chip tone="amber" label="Nobody has signed" />
+        )}
       </RowCard>
     );
   }
@@ -49,11 +56,21 @@ export default function ProjectInductions({ project, sites }) {
       empty={{
         icon: "people-outline",
         title: "No inductions yet",
-        message: hasCurrentSite ? "Go through the site's rules, then hand the phone round for signatures." : "Add a site first, then hold its induction here.",
+        message: hasCurrentSite
+          ? "Go through the site's rules, then hand the phone round for signatures."
+          : "Add a site first, then hold its induction here.",
       }}
       addLabel="Hold an induction"
       onAdd={canAdd && (() => navigation.navigate("InductionForm", { projectId: project.id }))}
-      ListHeaderComponent={<Button variant="secondary" icon="search" label="Search the register" style={styles.register} onPress={handleOpenRegister} />}
+      ListHeaderComponent={
+        <Button
+          variant="secondary"
+          icon="search"
+          label="Search the register"
+          style={styles.register}
+          onPress={handleOpenRegister}
+        />
+      }
       renderItem={renderInduction}
     />
   );

@@ -32,21 +32,43 @@ export default function TopicsField() {
 
   function handleToggle(toggledTopic) {
     setKnownTopics(topics);
-    field.onChange(topics.filter((topic) => field.value.includes(topic) !== (topic === toggledTopic)));
+    field.onChange(
+      topics.filter((topic) => field.value.includes(topic) !== (topic === toggledTopic)),
+    );
   }
 
   async function handleAdd() {
-    const topic = await promptText({ title: "Add a topic", label: "Topic", requiredMessage: "Enter a topic.", submitLabel: "Add topic" });
+    const topic = await promptText({
+      title: "Add a topic",
+      label: "Topic",
+      requiredMessage: "Enter a topic.",
+      submitLabel: "Add topic",
+    });
     if (topic && !field.value.includes(topic)) field.onChange([...field.value, topic]);
   }
 
   return (
-    <FieldFrame label="Topics covered" error={fieldState.error?.message} hint="Topics lock at the first signature.">
+    <FieldFrame
+      label="Topics covered"
+      error={fieldState.error?.message}
+      hint="Topics lock at the first signature."
+    >
       <ListCard>
         {topics.map((topic) => (
-          <CheckRow key={topic} title={topic} isChecked={field.value.includes(topic)} onPress={() => handleToggle(topic)} />
+          <CheckRow
+            key={topic}
+            title={topic}
+            isChecked={field.value.includes(topic)}
+            onPress={() => handleToggle(topic)}
+          />
         ))}
-        <ListRow leading={<Icon name="add" size={24} colour="primary" />} title="Add another topic" titleColour="blue" trailing={null} onPress={handleAdd} />
+        <ListRow
+          leading={<Icon name="add" size={24} colour="primary" />}
+          title="Add another topic"
+          titleColour="blue"
+          trailing={null}
+          onPress={handleAdd}
+        />
       </ListCard>
     </FieldFrame>
   );

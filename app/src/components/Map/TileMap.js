@@ -15,15 +15,16 @@ const TILE_OVERLAP = 0.5;
 
 /** The app's own pan-and-zoom view of the bundled tiles. See SiteMap for the props. */
 export default function TileMap({ camera, size, tiles, markers, markerHeight, onCameraChange }) {
-  const options = { runOnJS: true, enabled: Boolean(onCameraChange) };
   const gesture = useSimultaneousGestures(
     usePanGesture({
-      ...options,
+      runOnJS: true,
+      enabled: Boolean(onCameraChange),
       onUpdate: ({ changeX, changeY }) =>
         onCameraChange((current) => panCamera(current, changeX, changeY)),
     }),
     usePinchGesture({
-      ...options,
+      runOnJS: true,
+      enabled: Boolean(onCameraChange),
       onUpdate: ({ scaleChange }) =>
         onCameraChange((current) => zoomCamera(current, Math.log2(scaleChange))),
     }),

@@ -14,5 +14,12 @@ export default function DocumentLinkPicker({ route }) {
       subtitle: `Item ${index + 1} · ${section.title}`,
       link: { documentId, templateId, itemId: item.id },
     }));
-  return <LinkList title={template?.name} subtitle={`Link to ${document?.title ?? "the document"}`} noun="item" rows={rows} />;
+  return (
+    <LinkList
+      title={template?.name}
+      subtitle={`Link to ${document?.title ?? "the document"}`}
+      noun="item"
+      rows={rows}
+    />
+  );
 }

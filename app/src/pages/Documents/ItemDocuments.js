@@ -7,7 +7,10 @@ import { groupBy } from "@stringline/domain/collections";
 export default function ItemDocuments({ route }) {
   const { templateId, itemId } = route.params;
   const { projects } = useProjects();
-  const documentsByProjectId = groupBy(sortByText(useRecords("document").records, "title"), (document) => document.projectId);
+  const documentsByProjectId = groupBy(
+    sortByText(useRecords("document").records, "title"),
+    (document) => document.projectId,
+  );
   const rows = projects
     .filter(({ archived }) => !archived)
     .flatMap((project) =>
@@ -18,5 +21,12 @@ export default function ItemDocuments({ route }) {
         link: { documentId: id, templateId, itemId },
       })),
     );
-  return <LinkList title="Linked documents" subtitle="Each shows in its own project's visits" noun="document" rows={rows} />;
+  return (
+    <LinkList
+      title="Linked documents"
+      subtitle="Each shows in its own project's visits"
+      noun="document"
+      rows={rows}
+    />
+  );
 }

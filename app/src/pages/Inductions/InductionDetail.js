@@ -32,17 +32,42 @@ function InductionContent({ navigation, induction }) {
   const membership = useMembership();
   const isReadOnly = useIsReadOnly();
   const site = useCachedRecord("site", siteId);
-  const canChange = !isReadOnly && attendees.length === 0 && canChangeInduction(membership, induction);
+  const canChange =
+    !isReadOnly && attendees.length === 0 && canChangeInduction(membership, induction);
   const isFull = attendees.length >= MAX_INDUCTION_ATTENDEES;
   const [deleteInduction] = useAction(async () => {
-    if (!(await confirm({ title: "Delete this induction?", message: "Nobody has signed it.", confirmLabel: "Delete", isDestructive: true }))) return;
+    if (
+      !(await confirm({
+        title: "Delete this induction?",
+        message: "Nobody has signed it.",
+        confirmLabel: "Delete",
+        isDestructive: true,
+      }))
+    )
+      return;
     navigation.goBack();
     await workspace.deleteRecord("induction", inductionId);
   });
   const options = [
-    { value: "register", icon: "people-outline", label: "Open the site's register", onPress: () => navigation.navigate("InductionRegister", { siteId }) },
-    canChange && { value: "edit", icon: "create-outline", label: "Edit topics", onPress: () => navigation.navigate("InductionForm", { projectId, siteId, inductionId }) },
-    canChange && { value: "delete", icon: "trash-outline", label: "Delete induction", isDestructive: true, onPress: deleteInduction },
+    {
+      value: "register",
+      icon: "people-outline",
+      label: "Open the site's register",
+      onPress: () => navigation.navigate("InductionRegister", { siteId }),
+    },
+    canChange && {
+      value: "edit",
+      icon: "create-outline",
+      label: "Edit topics",
+      onPress: () => navigation.navigate("InductionForm", { projectId, siteId, inductionId }),
+    },
+    canChange && {
+      value: "delete",
+      icon: "trash-outline",
+      label: "Delete induction",
+      isDestructive: true,
+      onPress: deleteInduction,
+    },
   ];
 
   const summary = (
@@ -50,7 +75,10 @@ function InductionContent({ navigation, induction }) {
       <Card>
         <DetailGrid
           details={[
-            { label: "Held", value: `${formatDate(heldAt, site?.timeZone)}, ${formatTime(heldAt, site?.timeZone)}` },
+            {
+              label: "Held",
+              value: `${formatDate(heldAt, site?.timeZone)}, ${formatTime(heldAt, site?.timeZone)}`,
+            },
             { label: "By", value: induction.inductorName },
           ]}
         />
@@ -63,11 +91,27 @@ function InductionContent({ navigation, induction }) {
 
   return (
     <Screen
-      header={<StackHeader title="Induction" subtitle={formatSiteLine(site)} actions={<OptionsButton title="Induction" label="Induction options" options={options} />} />}
+      header={
+        <StackHeader
+          title="Induction"
+          subtitle={formatSiteLine(site)}
+          actions={<OptionsButton title="Induction" label="Induction options" options={options} />}
+        />
+      }
       footer={
         !isReadOnly && (
-          <Footer hint={isFull && `An induction holds up to ${MAX_INDUCTION_ATTENDEES} people. Start another.`}>
-            <Button fill icon="create-outline" label="Collect signatures" disabled={isFull} onPress={() => navigation.navigate("InductionSigning", { inductionId })} />
+          <Footer
+            hint={
+              isFull && `An induction holds up to ${MAX_INDUCTION_ATTENDEES} people. Start another.`
+            }
+          >
+            <Button
+              fill
+              icon="create-outline"
+              label="Collect signatures"
+              disabled={isFull}
+              onPress={() => navigation.navigate("InductionSigning", { inductionId })}
+            />
           </Footer>
         )
       }

@@ -18,8 +18,11 @@ export default function InductionForm({ navigation, route }) {
   const project = useCachedRecord("project", projectId);
   const induction = useCachedRecord("induction", inductionId);
   const { inductions } = useInductions("projectId", projectId);
-  const sites = (useProjects().sitesByProjectId.get(projectId) ?? []).filter((site) => !site.archived || site.id === siteId);
-  const previousInduction = inductions.find((candidate) => candidate.siteId === siteId) ?? inductions[0];
+  const sites = (useProjects().sitesByProjectId.get(projectId) ?? []).filter(
+    (site) => !site.archived || site.id === siteId,
+  );
+  const previousInduction =
+    inductions.find((candidate) => candidate.siteId === siteId) ?? inductions[0];
   const form = useAppForm({
     schema,
     defaultValues: {
@@ -32,14 +35,30 @@ export default function InductionForm({ navigation, route }) {
         navigation.goBack();
       } else {
         const heldAt = workspace.clock.now().toISOString();
-        navigation.replace("InductionDetail", { inductionId: await workspace.createRecord("induction", { ...values, heldAt }) });
+        navigation.replace("InductionDetail", {
+          inductionId: await workspace.createRecord("induction", { ...values, heldAt }),
+        });
       }
     },
   });
 
   return (
-    <FormScreen form={form} title={induction ? "Edit induction" : "New induction"} subtitle={project?.name} submitLabel={induction ? "Save topics" : "Start induction"}>
-      <SelectField name="siteId" label="Site" disabled={Boolean(induction)} options={sites.map(({ id, name, address }) => ({ value: id, label: name, description: address }))} />
+    <FormScreen
+      form={form}
+      title={induction ? "Edit induction" : "New induction"}
+      subtitle={project?.name}
+      submitLabel={induction ? "Save topics" : "Start induction"}
+    >
+      <SelectField
+        name="siteId"
+        label="Site"
+        disabled={Boolean(induction)}
+        options={sites.map(({ id, name, address }) => ({
+          value: id,
+          label: name,
+          description: address,
+        }))}
+      />
       <TopicsField />
     </FormScreen>
   );

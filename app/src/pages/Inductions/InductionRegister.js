@@ -27,12 +27,21 @@ export default function InductionRegister({ navigation, route }) {
   const matchesSearch = createSearchMatcher(searchText);
   const hasEntries = entries.length > 0;
   const canAdd = !isReadOnly && !site.archived;
-  const handleAdd = () => navigation.navigate("InductionForm", { projectId: site.projectId, siteId });
+  const handleAdd = () =>
+    navigation.navigate("InductionForm", { projectId: site.projectId, siteId });
 
   const emptyState = hasEntries ? (
-    <EmptyState icon="search-outline" title="Not on this register" message="Nobody with that name, company or card number has been inducted at this site." />
+    <EmptyState
+      icon="search-outline"
+      title="Not on this register"
+      message="Nobody with that name, company or card number has been inducted at this site."
+    />
   ) : (
-    <EmptyState icon="people-outline" title="Nobody inducted yet" message="Everyone who signs an induction at this site is listed here.">
+    <EmptyState
+      icon="people-outline"
+      title="Nobody inducted yet"
+      message="Everyone who signs an induction at this site is listed here."
+    >
       {canAdd && <Button label="Hold an induction" onPress={handleAdd} />}
     </EmptyState>
   );
@@ -40,25 +49,47 @@ export default function InductionRegister({ navigation, route }) {
   return (
     <Screen
       header={
-        <StackHeader title="Induction register" subtitle={`${site.name} · ${formatCount(entries.length, "signature")}`}>
-          {hasEntries && <SearchField label="Name, company or card" value={searchText} onChangeText={setSearchText} />}
+        <StackHeader
+          title="Induction register"
+          subtitle={`${site.name} · ${formatCount(entries.length, "signature")}`}
+        >
+          {hasEntries && (
+            <SearchField
+              label="Name, company or card"
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          )}
         </StackHeader>
       }
       footer={
         hasEntries && (
           <Footer>
-            <Button fill variant="secondary" icon="share-outline" label="Export as PDF" isLoading={isExporting} onPress={exportRegister} />
+            <Button
+              fill
+              variant="secondary"
+              icon="share-outline"
+              label="Export as PDF"
+              isLoading={isExporting}
+              onPress={exportRegister}
+            />
           </Footer>
         )
       }
     >
       <RecordList
-        data={entries.filter(({ name, company, whiteCardNumber }) => matchesSearch(name, company, whiteCardNumber))}
+        data={entries.filter(({ name, company, whiteCardNumber }) =>
+          matchesSearch(name, company, whiteCardNumber),
+        )}
         isLoading={isLoading}
         error={error}
         emptyState={emptyState}
         renderItem={({ item }) => (
-          <AttendeeCard attendee={item} timeZone={site.timeZone} onPress={() => navigation.push("InductionDetail", { inductionId: item.induction.id })} />
+          <AttendeeCard
+            attendee={item}
+            timeZone={site.timeZone}
+            onPress={() => navigation.push("InductionDetail", { inductionId: item.induction.id })}
+          />
         )}
       />
       {canAdd && hasEntries && <Fab label="Hold an induction" onPress={handleAdd} />}

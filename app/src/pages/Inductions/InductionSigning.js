@@ -18,7 +18,8 @@ export default function InductionSigning({ navigation, route }) {
   const subtitle = formatSiteLine(useCachedRecord("site", induction?.siteId));
   const [signerName, setSignerName] = useState(null);
   if (!induction) return <RecordPlaceholder title="Induction" query={query} />;
-  if (!signerName) return <AttendeeForm induction={induction} subtitle={subtitle} onSigned={setSignerName} />;
+  if (!signerName)
+    return <AttendeeForm induction={induction} subtitle={subtitle} onSigned={setSignerName} />;
 
   const attendeeCount = induction.attendees.length;
   return (
@@ -27,11 +28,17 @@ export default function InductionSigning({ navigation, route }) {
       footer={
         <Footer hint={`${formatCount(attendeeCount, "person has", "people have")} signed`}>
           <Button fill variant="secondary" label="Finish" onPress={navigation.goBack} />
-          {attendeeCount < MAX_INDUCTION_ATTENDEES && <Button fill label="Next person" onPress={() => setSignerName(null)} />}
+          {attendeeCount < MAX_INDUCTION_ATTENDEES && (
+            <Button fill label="Next person" onPress={() => setSignerName(null)} />
+          )}
         </Footer>
       }
     >
-      <EmptyState icon="checkmark-done" title={`Thanks, ${signerName}`} message="Your entry is signed and can't be changed. Pass the phone to the next person." />
+      <EmptyState
+        icon="checkmark-done"
+        title={`Thanks, ${signerName}`}
+        message="Your entry is signed and can't be changed. Pass the phone to the next person."
+      />
     </Screen>
   );
 }

@@ -92,7 +92,12 @@ function SiteContent({ navigation, site, project }) {
             subtitle={describeOpenDefects(openDefects)}
             onPress={() => navigation.navigate("DefectList", { projectId, siteId })}
           />
-          <ListRow icon="people-outline" title="Induction register" subtitle={formatCount(listEntries(inductions).length, "signature")} onPress={() => navigation.navigate("InductionRegister", { siteId })} />
+          <ListRow
+            icon="people-outline"
+            title="Induction register"
+            subtitle={formatCount(listEntries(inductions).length, "signature")}
+            onPress={() => navigation.navigate("InductionRegister", { siteId })}
+          />
           <ListRow
             icon="business-outline"
             title="Project"

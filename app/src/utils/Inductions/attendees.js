@@ -30,7 +30,8 @@ export function suggestAttendees(entries, nameText, induction) {
   for (const entry of entries) {
     if (entriesByPerson.size === MAX_SUGGESTIONS) break;
     const key = getPersonKey(entry);
-    if (!entriesByPerson.has(key) && matchesSearch(entry.name) && !hasSigned(induction, entry)) entriesByPerson.set(key, entry);
+    if (!entriesByPerson.has(key) && matchesSearch(entry.name) && !hasSigned(induction, entry))
+      entriesByPerson.set(key, entry);
   }
   return [...entriesByPerson.values()];
 }

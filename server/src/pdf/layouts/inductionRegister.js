@@ -20,19 +20,30 @@ function createAttendeeRow(attendee, timeZone, images) {
     attendee.company,
     attendee.whiteCardNumber || { text: "Not given", ...TEXT.secondary },
     { text: formatInZone(attendee.at, timeZone, "d MMM yyyy\nh:mm aaa"), ...TEXT.caption },
-    signature ? createFittedImage(signature, 96, 26) : { text: "Not uploaded yet", ...TEXT.caption },
+    signature
+      ? createFittedImage(signature, 96, 26)
+      : { text: "Not uploaded yet", ...TEXT.caption },
   ];
 }
 
 function createInductionSection(induction, { branding, site }, images) {
-  const heading = createHeading(`${formatDateTime(induction.heldAt, site.timeZone)} · Held by ${induction.inductorName}`, branding);
+  const heading = createHeading(
+    `${formatDateTime(induction.heldAt, site.timeZone)} · Held by ${induction.inductorName}`,
+    branding,
+  );
   return [
     createTable({
       heading,
       columns: COLUMNS,
-      rows: induction.attendees.map((attendee) => createAttendeeRow(attendee, site.timeZone, images)),
+      rows: induction.attendees.map((attendee) =>
+        createAttendeeRow(attendee, site.timeZone, images),
+      ),
     }),
-    { text: [{ text: "Topics covered: ", bold: true }, induction.topics.join(" · ")], ...TEXT.caption, margin: [0, 6, 0, 0] },
+    {
+      text: [{ text: "Topics covered: ", bold: true }, induction.topics.join(" · ")],
+      ...TEXT.caption,
+      margin: [0, 6, 0, 0],
+    },
   ];
 }
 
@@ -51,7 +62,10 @@ export default function createRegisterDefinition(data, images) {
       ...createDetailGrid([
         ["Project", project.name],
         ["Client", project.client],
-        ["On record", `${formatCount(inductions.length, "induction")}, ${formatCount(attendeeCount, "signature")}`],
+        [
+          "On record",
+          `${formatCount(inductions.length, "induction")}, ${formatCount(attendeeCount, "signature")}`,
+        ],
       ]),
       ...inductions.flatMap((induction) => createInductionSection(induction, data, images)),
       {

@@ -14,7 +14,9 @@ export async function renderInductionRegister(context, siteId) {
     .filter(({ attendees }) => attendees.length > 0)
     .sort((left, right) => compareValues(left.heldAt, right.heldAt));
   const branding = getBranding(context.organisation);
-  const signatureUrls = inductions.flatMap(({ attendees }) => attendees.map(({ signatureUrl }) => signatureUrl));
+  const signatureUrls = inductions.flatMap(({ attendees }) =>
+    attendees.map(({ signatureUrl }) => signatureUrl),
+  );
   return renderPdfFile(context, {
     layout: "inductionRegister",
     data: { branding, project, site, inductions, createdAt: context.clock.now().toISOString() },
