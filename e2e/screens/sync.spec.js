@@ -53,7 +53,7 @@ test("flagged work", async ({ openPhone, server }) => {
   await phone.setOffline(true);
   await phone.tap("Add a project");
   await phone.fill("Project name", "Banksia Heights stage 2");
-  await phone.fill("Job reference", "BH-02");
+  await phone.fill("Reference", "BH-02");
   await phone.tap("Save project");
   await owner.patch(`/memberships/${manager.membership.id}`, { role: "inspector" }).expect(200);
   await phone.tapText("Offline. Saved on this phone.");

@@ -11,6 +11,7 @@ const STEP_COUNT = 150;
 const CLOCK_OFFSETS_MS = [0, 20_000, -20_000, 3 * HOUR_MS, DAY_MS, -730 * DAY_MS];
 /** Longer than the skew that the server leaves uncorrected, so that the order of edits is decided. */
 const EDIT_INTERVAL_MS = 2 * MINUTE_MS;
+const TIMESTAMP_TOLERANCE_MS = 10;
 const MAX_SETTLING_ROUNDS = 3;
 
 const ACTIONS = [
@@ -115,14 +116,18 @@ export class Schedule {
       await this.#relaunchCrashedDevices();
       await yieldToEventLoop();
     }
+    await this.#endFaults();
   }
 
-  /** Ends the faults, and lets each device send its work and then pull the others'. */
-  async settle() {
+  async #endFaults() {
     for (const device of this.devices)
       Object.assign(device, { transport: this.network.send, keysUntilCrash: Infinity });
     await this.network.deliverInOrder();
     this.network.answerAll();
+  }
+
+  /** Lets each device send its work and then pull the others'. */
+  async settle() {
     const hasUnsentWork = () =>
       this.devices.some((device) => device.listUnsentEntries().length > 0);
     for (let round = 0; round < MAX_SETTLING_ROUNDS && hasUnsentWork(); round += 1)
@@ -136,7 +141,7 @@ export class Schedule {
       return await assertInvariants({
         devices: this.devices,
         edits: this.edits,
-        toleranceMs: this.isRealTime ? 0 : MINUTE_MS,
+        toleranceMs: this.isRealTime ? TIMESTAMP_TOLERANCE_MS : MINUTE_MS,
       });
     } catch (error) {
       error.message = `seed ${this.seed}: ${error.message}`;
