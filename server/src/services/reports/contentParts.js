@@ -1,5 +1,5 @@
 import { pickProperties } from "@stringline/domain/collections";
-import { listTransitions } from "@stringline/domain/defectRules";
+import { getContractorName, listTransitions } from "@stringline/domain/defectRules";
 import { parseOwnerRef } from "@stringline/domain/ownerRef";
 
 const DEFECT_PROPERTIES = [
@@ -35,9 +35,7 @@ export function describePerson(recordSet, userId) {
   };
 }
 
-export function getContractorName(membership) {
-  return membership ? membership.company || membership.name : null;
-}
+
 
 export function describePhoto(recordSet, photo) {
   return {
@@ -64,7 +62,7 @@ export function describeDefect(recordSet, defect, photos) {
   return {
     ...pickProperties(defect, DEFECT_PROPERTIES),
     site: describeSite(recordSet.get("site", defect.siteId)),
-    contractorName: getContractorName(recordSet.get("membership", defect.contractorMembershipId)),
+    contractorName: defect.contractorMembershipId && getContractorName(recordSet.get("membership", defect.contractorMembershipId)),
     history: defect.history.map((entry) => pickProperties(entry, HISTORY_PROPERTIES)),
     closure: getClosure(defect),
     foundPhotos: listPhotos("defect"),

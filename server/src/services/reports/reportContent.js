@@ -1,9 +1,10 @@
 import { pickProperties } from "@stringline/domain/collections";
+import { getContractorName } from "@stringline/domain/defectRules";
 import { DISCIPLINE_LABELS } from "@stringline/domain/labels";
 import { getMediaId } from "@stringline/domain/ownerRef";
 import { loadAttachments } from "../attachments/attachmentRecordType.js";
 import { loadTemplates } from "../templates/templateLookup.js";
-import { describeDefect, describePerson, describeSite, getContractorName } from "./contentParts.js";
+import { describeDefect, describePerson, describeSite } from "./contentParts.js";
 import { describeInspection } from "./inspectionContent.js";
 import { getBranding } from "./renderPdfFile.js";
 
@@ -55,7 +56,7 @@ export async function buildContent(recordSet, report, scope) {
     site: site && describeSite(site),
     filters: [
       scope.inspection?.templateName,
-      getContractorName(scope.contractor),
+      scope.contractor && getContractorName(scope.contractor),
       DISCIPLINE_LABELS[report.scope.discipline],
     ].filter(Boolean),
     inspections: inspections.map((inspection) =>
