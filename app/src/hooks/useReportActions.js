@@ -7,7 +7,12 @@ import { useDialogs } from "../components/Modal/DialogProvider";
 import { showErrorMessage, showToast } from "../components/ui/toasts";
 import { useGateways } from "../context/GatewayContext";
 import { useWorkspace } from "../context/WorkspaceContext";
-import { createCorrection, saveStatutoryReference, sendReportStep, submitDraft } from "../sync/reportRequests";
+import {
+  createCorrection,
+  saveStatutoryReference,
+  sendReportStep,
+  submitDraft,
+} from "../sync/reportRequests";
 import { describeReportError } from "../utils/Reports/reportText";
 import { useIsReadOnly, useMembership } from "./useMembership";
 import { useIsOnline } from "./useSyncStatus";
@@ -28,7 +33,8 @@ export function useReportActions(report) {
   const actions = {
     async submit() {
       const submitted = await submitDraft(workspace, report);
-      if (needsSignatureFrom(submitted, membership)) navigation.navigate("ReportSign", { reportId: report.id });
+      if (needsSignatureFrom(submitted, membership))
+        navigation.navigate("ReportSign", { reportId: report.id });
       else showToast("Sent for signing");
     },
     async approve() {
@@ -36,24 +42,62 @@ export function useReportActions(report) {
       haptics.playSuccess();
     },
     async reject() {
-      const comment = await promptText({ title: "Reject this report", label: "What needs to change?", requiredMessage: "Say what needs to change.", submitLabel: "Reject report", isDestructive: true, multiline: true, maxLength: MAX_NOTE_LENGTH });
+      const comment = await promptText({
+        title: "Reject this report",
+        label: "What needs to change?",
+        requiredMessage: "Say what needs to change.",
+        submitLabel: "Reject report",
+        isDestructive: true,
+        multiline: true,
+        maxLength: MAX_NOTE_LENGTH,
+      });
       if (comment) await sendReportStep(workspace, report, "reject", { comment });
     },
     async revise() {
-      const isConfirmed = report.state === "rejected" || (await confirm({ title: "Return to draft?", message: "Its signatures and approval will be cleared, and it will pick up any changes since it was locked.", confirmLabel: "Return to draft" }));
+      const isConfirmed =
+        report.state === "rejected" ||
+        (await confirm({
+          title: "Return to draft?",
+          message:
+            "Its signatures and approval will be cleared, and it will pick up any changes since it was locked.",
+          confirmLabel: "Return to draft",
+        }));
       if (isConfirmed) await sendReportStep(workspace, report, "revise");
     },
     issue: () => sendReportStep(workspace, report, "issue"),
     async cite() {
-      const text = await promptText({ title: "Statutory certificate", message: "If one was issued separately, the report can quote its number.", label: "Certificate number", initialValue: report.statutoryReference ?? "", maxLength: MAX_TITLE_LENGTH });
+      const text = await promptText({
+        title: "Statutory certificate",
+        message: "If one was issued separately, the report can quote its number.",
+        label: "Certificate number",
+        initialValue: report.statutoryReference ?? "",
+        maxLength: MAX_TITLE_LENGTH,
+      });
       if (text !== null) await saveStatutoryReference(workspace, report, text.trim() || null);
     },
     async correct() {
-      if (!(await confirm({ title: "Issue a correction?", message: "This starts a new draft. Once that is issued, this report shows as superseded.", confirmLabel: "Start a correction" }))) return;
-      navigation.replace("ReportDetail", { reportId: (await createCorrection(workspace, report)).id });
+      if (
+        !(await confirm({
+          title: "Issue a correction?",
+          message: "This starts a new draft. Once that is issued, this report shows as superseded.",
+          confirmLabel: "Start a correction",
+        }))
+      )
+        return;
+      navigation.replace("ReportDetail", {
+        reportId: (await createCorrection(workspace, report)).id,
+      });
     },
     async delete() {
-      if (!(await confirm({ title: "Delete this report?", message: "Its inspections, defects and photos are kept.", confirmLabel: "Delete report", isDestructive: true }))) return;
+      if (
+        !(await confirm({
+          title: "Delete this report?",
+          message: "Its inspections, defects and photos are kept.",
+          confirmLabel: "Delete report",
+          isDestructive: true,
+        }))
+      )
+        return;
       await deleteReport(workspace.client, report.id);
       navigation.goBack();
       await workspace.engine.syncRecords();
@@ -73,6 +117,10 @@ export function useReportActions(report) {
     runAction: mutate,
     runningAction: isPending ? variables : null,
     canManage: canManageReport(membership, report),
-    unavailableReason: isReadOnly ? "Your plan has ended, so this report can’t change." : isOnline ? null : "You need a connection for this step.",
+    unavailableReason: isReadOnly
+      ? "Your plan has ended, so this report can’t change."
+      : isOnline
+        ? null
+        : "You need a connection for this step.",
   };
 }

@@ -5,12 +5,19 @@ import { useGateways } from "../context/GatewayContext";
 import { useWorkspace } from "../context/WorkspaceContext";
 import { useAction } from "./useAction";
 
-const PDF_ERROR_MESSAGES = { offline: "This PDF isn’t on your phone yet. Open it once you have a connection." };
+const PDF_ERROR_MESSAGES = {
+  offline: "This PDF isn’t on your phone yet. Open it once you have a connection.",
+};
 const MAX_SCOPE_NAME_LENGTH = 60;
 
 function describeFile({ type, sequenceNumber, summary, pdfUrl }) {
-  const scopeName = Array.from(summary.site?.name ?? summary.projectName).slice(0, MAX_SCOPE_NAME_LENGTH).join("");
-  return { fileName: `${formatReportNumber(sequenceNumber)} ${REPORT_TYPE_LABELS[type]} - ${scopeName}${pdfUrl ? "" : " DRAFT"}.pdf`, mimeType: "application/pdf" };
+  const scopeName = Array.from(summary.site?.name ?? summary.projectName)
+    .slice(0, MAX_SCOPE_NAME_LENGTH)
+    .join("");
+  return {
+    fileName: `${formatReportNumber(sequenceNumber)} ${REPORT_TYPE_LABELS[type]} - ${scopeName}${pdfUrl ? "" : " DRAFT"}.pdf`,
+    mimeType: "application/pdf",
+  };
 }
 
 /**
@@ -31,7 +38,13 @@ export function useReportPdf() {
     return receiveFile(path, describeFile(report)).finally(() => files.deleteFile(path));
   }
 
-  const [openPdf, isOpening] = useAction(async (report) => handOverPdf(await report, sharing.openFile), PDF_ERROR_MESSAGES);
-  const [sharePdf, isSharing] = useAction(async (report) => handOverPdf(await report, sharing.shareFile), PDF_ERROR_MESSAGES);
+  const [openPdf, isOpening] = useAction(
+    async (report) => handOverPdf(await report, sharing.openFile),
+    PDF_ERROR_MESSAGES,
+  );
+  const [sharePdf, isSharing] = useAction(
+    async (report) => handOverPdf(await report, sharing.shareFile),
+    PDF_ERROR_MESSAGES,
+  );
   return { openPdf, isOpening, sharePdf, isSharing };
 }

@@ -30,14 +30,24 @@ export function useReportReadiness(report) {
   const isOnline = useIsOnline();
   const cursor = useWorkspaceValue(({ syncState }) => syncState.cursor);
   const areLoaded = [useEntityLoad("inspection"), useEntityLoad("defect")].every(Boolean);
-  const unsentCount = useWorkspaceValue(() => (areLoaded && report.state === "draft" ? countUnsentInScope(workspace, report) : 0));
+  const unsentCount = useWorkspaceValue(() =>
+    areLoaded && report.state === "draft" ? countUnsentInScope(workspace, report) : 0,
+  );
   const { data } = useQuery({
     queryKey: [workspace.orgId, "reportReadiness", report.id, report.state, cursor],
-    queryFn: async () => ({ state: report.state, ...(await fetchReadiness(workspace.client, report.id)) }),
+    queryFn: async () => ({
+      state: report.state,
+      ...(await fetchReadiness(workspace.client, report.id)),
+    }),
     enabled: isOnline && (report.state === "draft" || isInReview(report)),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  const stored = { summary: report.summary, requiredSigners: report.requiredSigners, blockers: [], warnings: [] };
+  const stored = {
+    summary: report.summary,
+    requiredSigners: report.requiredSigners,
+    blockers: [],
+    warnings: [],
+  };
   return { ...(data?.state === report.state ? data : stored), unsentCount };
 }

@@ -15,9 +15,24 @@ import SectionHeader from "../ui/SectionHeader";
 
 function ApprovalStatus({ report }) {
   const { approval, state, summary } = report;
-  if (approval) return <ListRow title={approval.name} subtitle={`${ROLE_LABELS[approval.role]} · ${formatDateTime(approval.at, summary.timeZone)}`} trailing={<Chip label="Approved" icon="checkmark" tone="green" />} />;
-  if (state === "awaiting_approval") return <ListRow title="Waiting for a manager" subtitle="Everyone who can approve it has been told." />;
-  return <ListRow title="After signing" subtitle="A manager approves the report before it is issued." />;
+  if (approval)
+    return (
+      <ListRow
+        title={approval.name}
+        subtitle={`${ROLE_LABELS[approval.role]} · ${formatDateTime(approval.at, summary.timeZone)}`}
+        trailing={<Chip label="Approved" icon="checkmark" tone="green" />}
+      />
+    );
+  if (state === "awaiting_approval")
+    return (
+      <ListRow
+        title="Waiting for a manager"
+        subtitle="Everyone who can approve it has been told."
+      />
+    );
+  return (
+    <ListRow title="After signing" subtitle="A manager approves the report before it is issued." />
+  );
 }
 
 /** `actions` comes from useReportActions. */
@@ -34,8 +49,20 @@ export default function ApprovalCard({ report, actions }) {
             {unavailableReason ?? "The content was locked when it went for signing."}
           </AppText>
           <Row align="stretch" style={styles.buttons}>
-            <Button fill variant="secondary" label="Reject" disabled={Boolean(unavailableReason)} onPress={() => runAction("reject")} />
-            <Button fill label="Approve" isLoading={runningAction === "approve"} disabled={Boolean(unavailableReason)} onPress={() => runAction("approve")} />
+            <Button
+              fill
+              variant="secondary"
+              label="Reject"
+              disabled={Boolean(unavailableReason)}
+              onPress={() => runAction("reject")}
+            />
+            <Button
+              fill
+              label="Approve"
+              isLoading={runningAction === "approve"}
+              disabled={Boolean(unavailableReason)}
+              onPress={() => runAction("approve")}
+            />
           </Row>
         </Card>
       ) : (

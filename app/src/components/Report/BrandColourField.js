@@ -24,14 +24,33 @@ export default function BrandColourField({ name }) {
           {Object.entries(BRAND_COLOURS).map(([label, colour]) => {
             const isSelected = field.value.toUpperCase() === colour;
             return (
-              <Touchable key={colour} role="radio" aria-label={label} aria-checked={isSelected} style={styles.target} onPress={() => field.onChange(colour)}>
-                <View style={[styles.swatch, { backgroundColor: colour }]}>{isSelected && <Icon name="checkmark" style={{ color: getReadableTextColour(colour) }} />}</View>
+              <Touchable
+                key={colour}
+                role="radio"
+                aria-label={label}
+                aria-checked={isSelected}
+                style={styles.target}
+                onPress={() => field.onChange(colour)}
+              >
+                <View style={[styles.swatch, { backgroundColor: colour }]}>
+                  {isSelected && (
+                    <Icon name="checkmark" style={{ color: getReadableTextColour(colour) }} />
+                  )}
+                </View>
               </Touchable>
             );
           })}
         </View>
       </FieldFrame>
-      <TextField name={name} label="Colour code" hint="A pale colour is darkened where it is used for text." autoCapitalize="characters" autoCorrect={false} onChangeText={(text) => field.onChange(normaliseColour(text))} nextName="footer" />
+      <TextField
+        name={name}
+        label="Colour code"
+        hint="A pale colour is darkened where it is used for text."
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onChangeText={(text) => field.onChange(normaliseColour(text))}
+        nextName="footer"
+      />
     </>
   );
 }
@@ -39,5 +58,11 @@ export default function BrandColourField({ name }) {
 const styles = StyleSheet.create({
   swatches: { flexDirection: "row", flexWrap: "wrap" },
   target: { width: "20%", height: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
-  swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, alignItems: "center", justifyContent: "center", borderRadius: radii.round },
+  swatch: {
+    width: SWATCH_SIZE,
+    height: SWATCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.round,
+  },
 });

@@ -10,18 +10,32 @@ const TILE_TONES = ["green", "red", "amber", "grey"];
 
 /** A picture of a page, so its text keeps its size. */
 function PageText({ style, ...props }) {
-  return <AppText variant="caption" allowFontScaling={false} style={[styles.smallText, style]} {...props} />;
+  return (
+    <AppText
+      variant="caption"
+      allowFontScaling={false}
+      style={[styles.smallText, style]}
+      {...props}
+    />
+  );
 }
 
 /** The top and the foot of a report's first page, as the server would print them. */
 export default function BrandingPreview({ name, logoUrl, colour, footer, abn }) {
   const abnDigits = abn.replace(/\s/g, "");
   return (
-    <View accessible role="img" aria-label="Preview of a report in this branding" style={styles.page}>
+    <View
+      accessible
+      role="img"
+      aria-label="Preview of a report in this branding"
+      style={styles.page}
+    >
       <View style={[styles.band, { backgroundColor: colour }]} />
       <View style={styles.body}>
         <Row>
-          {logoUrl && <MediaImage url={logoUrl} label="Logo" contentFit="contain" style={styles.logo} />}
+          {logoUrl && (
+            <MediaImage url={logoUrl} label="Logo" contentFit="contain" style={styles.logo} />
+          )}
           <PageText weight="bold" numberOfLines={2} style={styles.name}>
             {name}
           </PageText>
@@ -31,7 +45,12 @@ export default function BrandingPreview({ name, logoUrl, colour, footer, abn }) 
           Frame inspection report
         </AppText>
         <View style={[styles.heading, { borderBottomColor: colour }]}>
-          <AppText variant="caption" weight="bold" allowFontScaling={false} style={{ color: darkenForText(colour) }}>
+          <AppText
+            variant="caption"
+            weight="bold"
+            allowFontScaling={false}
+            style={{ color: darkenForText(colour) }}
+          >
             Outcome
           </AppText>
         </View>
@@ -42,7 +61,9 @@ export default function BrandingPreview({ name, logoUrl, colour, footer, abn }) 
         </Row>
         <Row align="flex-start" style={styles.footer}>
           <PageText colour="secondaryText" style={styles.footerText}>
-            {[footer.trim() || name, abnDigits && `ABN ${formatAbn(abnDigits)}`].filter(Boolean).join(" · ")}
+            {[footer.trim() || name, abnDigits && `ABN ${formatAbn(abnDigits)}`]
+              .filter(Boolean)
+              .join(" · ")}
           </PageText>
           <PageText colour="secondaryText">Page 1 of 4</PageText>
         </Row>
@@ -52,7 +73,14 @@ export default function BrandingPreview({ name, logoUrl, colour, footer, abn }) 
 }
 
 const styles = StyleSheet.create({
-  page: { overflow: "hidden", borderWidth: 1, borderColor: colours.buttonBorder, borderRadius: radii.control, backgroundColor: colours.surface, boxShadow: shadows.card },
+  page: {
+    overflow: "hidden",
+    borderWidth: 1,
+    borderColor: colours.buttonBorder,
+    borderRadius: radii.control,
+    backgroundColor: colours.surface,
+    boxShadow: shadows.card,
+  },
   band: { height: 7 },
   body: { gap: spacing.sm, padding: spacing.card },
   logo: { width: 40, height: 32, borderRadius: 0, backgroundColor: colours.surface },

@@ -23,7 +23,8 @@ export default function InspectionReportButtons({ inspection }) {
   const getReport = () => report ?? ensureInspectionReport(workspace, inspection);
   const [openReport, isOpeningReport] = useAction(async () => {
     const isOwnSelfCheck = inspection.declaration && inspection.inspectorId === membership.userId;
-    if (isOwnSelfCheck && !report && !isReadOnly) navigation.navigate("SelfCheckReport", { inspectionId: inspection.id });
+    if (isOwnSelfCheck && !report && !isReadOnly)
+      navigation.navigate("SelfCheckReport", { inspectionId: inspection.id });
     else navigation.navigate("ReportDetail", { reportId: (await getReport()).id });
   }, REPORT_ERROR_MESSAGES);
 
@@ -36,8 +37,22 @@ export default function InspectionReportButtons({ inspection }) {
   if (inspection.status !== "completed" || !canCreateReport(membership, inspection)) return null;
   return (
     <>
-      <Button fill variant="secondary" icon="document-text-outline" label="Open PDF" isLoading={isOpening} disabled={isOpeningReport} onPress={() => openPdf(handleOpenPdf())} />
-      <Button fill label={report || isReadOnly ? "Open report" : "Create report"} isLoading={isOpeningReport} disabled={isOpening} onPress={openReport} />
+      <Button
+        fill
+        variant="secondary"
+        icon="document-text-outline"
+        label="Open PDF"
+        isLoading={isOpening}
+        disabled={isOpeningReport}
+        onPress={() => openPdf(handleOpenPdf())}
+      />
+      <Button
+        fill
+        label={report || isReadOnly ? "Open report" : "Create report"}
+        isLoading={isOpeningReport}
+        disabled={isOpening}
+        onPress={openReport}
+      />
     </>
   );
 }

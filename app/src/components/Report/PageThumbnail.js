@@ -12,7 +12,11 @@ export default function PageThumbnail() {
     <View aria-hidden style={styles.page}>
       <View style={[styles.band, { backgroundColor: colour }]} />
       <View style={styles.body}>
-        {logoUrl ? <MediaImage url={logoUrl} label="" contentFit="contain" style={styles.logo} /> : <View style={[styles.logo, { backgroundColor: colour }]} />}
+        {logoUrl ? (
+          <MediaImage url={logoUrl} label="" contentFit="contain" style={styles.logo} />
+        ) : (
+          <View style={[styles.logo, { backgroundColor: colour }]} />
+        )}
         {LINE_WIDTHS.map((width) => (
           <View key={width} style={[styles.line, { width }]} />
         ))}
@@ -22,7 +26,15 @@ export default function PageThumbnail() {
 }
 
 const styles = StyleSheet.create({
-  page: { width: 76, height: 106, overflow: "hidden", borderWidth: 1, borderColor: colours.buttonBorder, borderRadius: spacing.xs, backgroundColor: colours.surface },
+  page: {
+    width: 76,
+    height: 106,
+    overflow: "hidden",
+    borderWidth: 1,
+    borderColor: colours.buttonBorder,
+    borderRadius: spacing.xs,
+    backgroundColor: colours.surface,
+  },
   band: { height: 5 },
   body: { gap: 5, padding: 7 },
   logo: { width: 15, height: 15, borderRadius: 3, backgroundColor: colours.surface },

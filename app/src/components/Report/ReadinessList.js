@@ -12,7 +12,6 @@ import Row from "../ui/Row";
 import SectionHeader from "../ui/SectionHeader";
 import Touchable from "../ui/Touchable";
 
-
 const MAX_LISTED_ISSUES = 20;
 
 function IssueRow({ text, tone, onPress }) {
@@ -36,16 +35,44 @@ export default function ReadinessList({ readiness: { blockers, warnings, unsentC
   const { userId } = useMembership();
 
   function getPressHandler(target) {
-    if (target?.entity === "user") return target.id === userId ? () => navigation.navigate("Profile") : undefined;
+    if (target?.entity === "user")
+      return target.id === userId ? () => navigation.navigate("Profile") : undefined;
     return target && (() => openTarget(navigation, target));
   }
 
-  const renderIssues = (issues, tone) => issues.slice(0, MAX_LISTED_ISSUES).map((issue) => <IssueRow key={`${issue.reason}:${issue.target?.id}`} text={describeReportIssue(issue)} tone={tone} onPress={getPressHandler(issue.target)} />);
+  const renderIssues = (issues, tone) =>
+    issues
+      .slice(0, MAX_LISTED_ISSUES)
+      .map((issue) => (
+        <IssueRow
+          key={`${issue.reason}:${issue.target?.id}`}
+          text={describeReportIssue(issue)}
+          tone={tone}
+          onPress={getPressHandler(issue.target)}
+        />
+      ));
   return (
     <>
-      {(blockers.length > 0 || unsentCount > 0) && <SectionHeader title="To resolve first" colour="red" detail={blockers.length > MAX_LISTED_ISSUES ? `${MAX_LISTED_ISSUES} of ${blockers.length}` : undefined} />}
+      {(blockers.length > 0 || unsentCount > 0) && (
+        <SectionHeader
+          title="To resolve first"
+          colour="red"
+          detail={
+            blockers.length > MAX_LISTED_ISSUES
+              ? `${MAX_LISTED_ISSUES} of ${blockers.length}`
+              : undefined
+          }
+        />
+      )}
       <ListCard>
-        {unsentCount > 0 && <IssueRow key="unsent" text={`${formatCount(unsentCount, "change")} on this phone ${unsentCount === 1 ? "has" : "have"} not synced yet.`} tone="red" onPress={() => navigation.navigate("SyncStatus")} />}
+        {unsentCount > 0 && (
+          <IssueRow
+            key="unsent"
+            text={`${formatCount(unsentCount, "change")} on this phone ${unsentCount === 1 ? "has" : "have"} not synced yet.`}
+            tone="red"
+            onPress={() => navigation.navigate("SyncStatus")}
+          />
+        )}
         {renderIssues(blockers, "red")}
       </ListCard>
       {warnings.length > 0 && <SectionHeader title="Worth checking" colour="amber" />}

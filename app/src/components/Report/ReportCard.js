@@ -3,7 +3,12 @@ import { needsApprovalFrom, needsSignatureFrom } from "@stringline/domain/report
 import { StyleSheet } from "react-native";
 import { useMembership } from "../../hooks/useMembership";
 import { formatDate } from "../../utils/Date/dates";
-import { formatReportScope, formatReportTitle, getStageChip, REPORT_TYPE_ICONS } from "../../utils/Reports/reportText";
+import {
+  formatReportScope,
+  formatReportTitle,
+  getStageChip,
+  REPORT_TYPE_ICONS,
+} from "../../utils/Reports/reportText";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Chip from "../ui/Chip";
@@ -12,11 +17,24 @@ import IconTile from "../ui/IconTile";
 import Row from "../ui/Row";
 import StatusChip from "../ui/StatusChip";
 
-const TONES_BY_TYPE = { inspection: "blue", open_defects: "red", resolved_defects: "green", certificate: "amber", compliance: "purple" };
+const TONES_BY_TYPE = {
+  inspection: "blue",
+  open_defects: "red",
+  resolved_defects: "green",
+  certificate: "amber",
+  compliance: "purple",
+};
 
 function getChip(report, membership) {
-  if (needsSignatureFrom(report, membership)) return { label: "Needs your signature", icon: "create", tone: "purple", appearance: "solid" };
-  if (needsApprovalFrom(report, membership)) return { label: "Needs your approval", icon: "checkmark-circle", tone: "purple", appearance: "solid" };
+  if (needsSignatureFrom(report, membership))
+    return { label: "Needs your signature", icon: "create", tone: "purple", appearance: "solid" };
+  if (needsApprovalFrom(report, membership))
+    return {
+      label: "Needs your approval",
+      icon: "checkmark-circle",
+      tone: "purple",
+      appearance: "solid",
+    };
   return getStageChip(report);
 }
 
@@ -26,7 +44,11 @@ export default function ReportCard({ report }) {
   return (
     <Card gap="md" onPress={() => navigation.navigate("ReportDetail", { reportId: report.id })}>
       <Row gap="lg" align="flex-start">
-        <IconTile icon={REPORT_TYPE_ICONS[report.type]} tone={TONES_BY_TYPE[report.type]} size={44} />
+        <IconTile
+          icon={REPORT_TYPE_ICONS[report.type]}
+          tone={TONES_BY_TYPE[report.type]}
+          size={44}
+        />
         <Column fill>
           <AppText weight="medium">{formatReportTitle(report)}</AppText>
           <AppText variant="label" colour="secondaryText" numberOfLines={2}>
@@ -37,7 +59,10 @@ export default function ReportCard({ report }) {
       <Row wrap>
         {chip ? <Chip {...chip} /> : <StatusChip status={report.state} />}
         <AppText variant="label" colour="secondaryText" style={styles.date}>
-          {formatDate(report.issuedAt ?? report.submittedAt ?? report.createdAt, report.summary.timeZone)}
+          {formatDate(
+            report.issuedAt ?? report.submittedAt ?? report.createdAt,
+            report.summary.timeZone,
+          )}
         </AppText>
       </Row>
     </Card>

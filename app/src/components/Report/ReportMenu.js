@@ -11,9 +11,25 @@ function listChangeOptions(report, membership) {
   const isChangeable = isInReview(report) && !isIssuing(report);
   return [
     isChangeable && { value: "revise", label: "Return to draft", icon: "arrow-undo-outline" },
-    isChangeable && canApproveReports(membership) && { value: "reject", label: "Reject", icon: "close-circle-outline", isDestructive: true },
-    state === "issued" && !report.supersededByReportId && { value: "correct", label: "Issue a correction", icon: "duplicate-outline" },
-    (state === "draft" || state === "rejected") && { value: "delete", label: "Delete report", icon: "trash-outline", isDestructive: true },
+    isChangeable &&
+      canApproveReports(membership) && {
+        value: "reject",
+        label: "Reject",
+        icon: "close-circle-outline",
+        isDestructive: true,
+      },
+    state === "issued" &&
+      !report.supersededByReportId && {
+        value: "correct",
+        label: "Issue a correction",
+        icon: "duplicate-outline",
+      },
+    (state === "draft" || state === "rejected") && {
+      value: "delete",
+      label: "Delete report",
+      icon: "trash-outline",
+      isDestructive: true,
+    },
   ].filter(Boolean);
 }
 
@@ -29,9 +45,25 @@ export default function ReportMenu({ report, actions }) {
     const choice = await chooseOption({
       title: "Report options",
       options: [
-        { value: "open", label: `Open the ${entity}`, icon: "open-outline", onPress: () => openTarget(navigation, { entity, id: report[`${entity}Id`] }) },
-        ...(report.pdfUrl ? [] : [{ value: "share", label: "Share a draft copy", icon: "share-outline", onPress: () => sharePdf(report) }]),
-        ...(actions.canManage && !actions.unavailableReason ? listChangeOptions(report, membership) : []),
+        {
+          value: "open",
+          label: `Open the ${entity}`,
+          icon: "open-outline",
+          onPress: () => openTarget(navigation, { entity, id: report[`${entity}Id`] }),
+        },
+        ...(report.pdfUrl
+          ? []
+          : [
+              {
+                value: "share",
+                label: "Share a draft copy",
+                icon: "share-outline",
+                onPress: () => sharePdf(report),
+              },
+            ]),
+        ...(actions.canManage && !actions.unavailableReason
+          ? listChangeOptions(report, membership)
+          : []),
       ],
     });
     if (choice?.onPress) choice.onPress();

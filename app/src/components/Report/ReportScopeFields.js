@@ -10,7 +10,10 @@ import { formatDate } from "../../utils/Date/dates";
 import { createOptions } from "../../utils/Options/createOptions";
 import SelectField from "../Form/SelectField";
 
-const DISCIPLINE_OPTIONS = [{ value: null, label: "All disciplines" }, ...createOptions(DISCIPLINE_LABELS)];
+const DISCIPLINE_OPTIONS = [
+  { value: null, label: "All disciplines" },
+  ...createOptions(DISCIPLINE_LABELS),
+];
 
 /** Without viewReports, a member can report only on one of their own inspections. */
 export function requiresInspection(type, membership) {
@@ -25,22 +28,49 @@ function InspectionField({ projectId, siteId, sites, isRequired }) {
   const membership = useMembership();
   const { inspections, isComplete } = useProjectInspections(projectId);
   const options = inspections
-    .filter((inspection) => inspection.status === "completed" && (!siteId || inspection.siteId === siteId) && canCreateReport(membership, inspection))
+    .filter(
+      (inspection) =>
+        inspection.status === "completed" &&
+        (!siteId || inspection.siteId === siteId) &&
+        canCreateReport(membership, inspection),
+    )
     .sort((left, right) => compareValues(right.completedAt, left.completedAt))
     .map(({ id, templateName, completedAt, siteId: inspectionSiteId }) => {
       const site = sites.find((candidate) => candidate.id === inspectionSiteId);
-      return { value: id, label: `${templateName}, ${formatDate(completedAt, site?.timeZone)}`, description: site?.name };
+      return {
+        value: id,
+        label: `${templateName}, ${formatDate(completedAt, site?.timeZone)}`,
+        description: site?.name,
+      };
     });
   const hasNone = isRequired && isComplete && options.length === 0;
-  return <SelectField name="inspectionId" label="Inspection" hint={hasNone ? "There is no completed inspection here for you to report on." : undefined} disabled={hasNone} options={isRequired ? options : [{ value: null, label: "All inspections" }, ...options]} />;
+  return (
+    <SelectField
+      name="inspectionId"
+      label="Inspection"
+      hint={hasNone ? "There is no completed inspection here for you to report on." : undefined}
+      disabled={hasNone}
+      options={isRequired ? options : [{ value: null, label: "All inspections" }, ...options]}
+    />
+  );
 }
 
 function DefectFilterFields() {
   const { contractors } = useTeam();
-  const contractorOptions = contractors.map((contractor) => ({ value: contractor.id, label: getContractorName(contractor), description: contractor.trade }));
+  const contractorOptions = contractors.map((contractor) => ({
+    value: contractor.id,
+    label: getContractorName(contractor),
+    description: contractor.trade,
+  }));
   return (
     <>
-      {contractors.length > 0 && <SelectField name="contractorMembershipId" label="Contractor" options={[{ value: null, label: "All contractors" }, ...contractorOptions]} />}
+      {contractors.length > 0 && (
+        <SelectField
+          name="contractorMembershipId"
+          label="Contractor"
+          options={[{ value: null, label: "All contractors" }, ...contractorOptions]}
+        />
+      )}
       <SelectField name="discipline" label="Discipline" options={DISCIPLINE_OPTIONS} />
     </>
   );
@@ -55,11 +85,39 @@ export default function ReportScopeFields() {
   const clearFields = (...names) => names.forEach((name) => setValue(name, null));
   return (
     <>
-      <SelectField name="projectId" label="Project" options={projects.map(({ id, name, reference }) => ({ value: id, label: name, description: reference }))} onValueChange={() => clearFields("siteId", "inspectionId")} />
+      <SelectField
+        name="projectId"
+        label="Project"
+        options={projects.map(({ id, name, reference }) => ({
+          value: id,
+          label: name,
+          description: reference,
+        }))}
+        onValueChange={() => clearFields("siteId", "inspectionId")}
+      />
       {(sites.length > 1 || Boolean(siteId)) && (
-        <SelectField name="siteId" label="Site" options={[{ value: null, label: "All sites" }, ...sites.map(({ id, name, address }) => ({ value: id, label: name, description: address }))]} onValueChange={() => clearFields("inspectionId")} />
+        <SelectField
+          name="siteId"
+          label="Site"
+          options={[
+            { value: null, label: "All sites" },
+            ...sites.map(({ id, name, address }) => ({
+              value: id,
+              label: name,
+              description: address,
+            })),
+          ]}
+          onValueChange={() => clearFields("inspectionId")}
+        />
       )}
-      {Boolean(projectId) && offersInspection(type, membership) && <InspectionField projectId={projectId} siteId={siteId} sites={sites} isRequired={requiresInspection(type, membership)} />}
+      {Boolean(projectId) && offersInspection(type, membership) && (
+        <InspectionField
+          projectId={projectId}
+          siteId={siteId}
+          sites={sites}
+          isRequired={requiresInspection(type, membership)}
+        />
+      )}
       {isDefectReport({ type }) && <DefectFilterFields />}
     </>
   );

@@ -32,17 +32,41 @@ export default function ReportSteps({ report }) {
   return (
     <View role="list" aria-label="Progress" style={styles.steps}>
       {STEPS.map((step, index) => {
-        const status = index === currentIndex ? currentStatus : index < currentIndex ? "done" : "pending";
+        const status =
+          index === currentIndex ? currentStatus : index < currentIndex ? "done" : "pending";
         const label = { done: step.doneLabel, rejected: "Rejected" }[status] ?? step.label;
         const colour = { current: "blue", rejected: "red" }[status];
         return (
-          <View key={step.label} accessible role="listitem" aria-label={`${label}, ${{ done: "done", pending: "to come" }[status] ?? "current step"}`} style={styles.step}>
+          <View
+            key={step.label}
+            accessible
+            role="listitem"
+            aria-label={`${label}, ${{ done: "done", pending: "to come" }[status] ?? "current step"}`}
+            style={styles.step}
+          >
             <View style={styles.track}>
-              <View style={[styles.line, index <= currentIndex && styles.doneLine, index === 0 && styles.hidden]} />
+              <View
+                style={[
+                  styles.line,
+                  index <= currentIndex && styles.doneLine,
+                  index === 0 && styles.hidden,
+                ]}
+              />
               <Marker status={status} />
-              <View style={[styles.line, index < currentIndex && styles.doneLine, index === STEPS.length - 1 && styles.hidden]} />
+              <View
+                style={[
+                  styles.line,
+                  index < currentIndex && styles.doneLine,
+                  index === STEPS.length - 1 && styles.hidden,
+                ]}
+              />
             </View>
-            <AppText variant="caption" weight={colour ? "bold" : "regular"} colour={colour ?? "secondaryText"} maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="caption"
+              weight={colour ? "bold" : "regular"}
+              colour={colour ?? "secondaryText"}
+              maxFontSizeMultiplier={1.3}
+            >
               {label}
             </AppText>
           </View>
@@ -59,7 +83,13 @@ const styles = StyleSheet.create({
   line: { flex: 1, height: 2, backgroundColor: colours.buttonBorder },
   doneLine: { backgroundColor: colours.pass },
   hidden: { opacity: 0 },
-  marker: { width: MARKER_SIZE, height: MARKER_SIZE, alignItems: "center", justifyContent: "center", borderRadius: radii.round },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.round,
+  },
   done: { backgroundColor: colours.pass },
   current: { backgroundColor: colours.primary },
   rejected: { backgroundColor: colours.fail },

@@ -10,17 +10,35 @@ import TextButton from "../ui/TextButton";
 import PageThumbnail from "./PageThumbnail";
 
 function getHeadline(type, { outcome, inspectionCount, defectCount }) {
-  if (type === "open_defects") return { text: formatCount(defectCount, "open defect"), colour: defectCount > 0 ? "red" : "green" };
-  if (type === "resolved_defects") return { text: formatCount(defectCount, "resolved defect"), colour: defectCount > 0 ? "green" : "text" };
-  if (type === "inspection" && outcome) return { text: OUTCOME_LABELS[outcome], colour: TONE_BY_VALUE[outcome] };
+  if (type === "open_defects")
+    return {
+      text: formatCount(defectCount, "open defect"),
+      colour: defectCount > 0 ? "red" : "green",
+    };
+  if (type === "resolved_defects")
+    return {
+      text: formatCount(defectCount, "resolved defect"),
+      colour: defectCount > 0 ? "green" : "text",
+    };
+  if (type === "inspection" && outcome)
+    return { text: OUTCOME_LABELS[outcome], colour: TONE_BY_VALUE[outcome] };
   return { text: formatCount(inspectionCount, "inspection"), colour: "text" };
 }
 
 /** `summary` is that of a report of `type`. Without `onOpen`, the card has no action. */
-export default function ReportSummaryCard({ type, summary, isIssued = false, isOpening = false, onOpen }) {
+export default function ReportSummaryCard({
+  type,
+  summary,
+  isIssued = false,
+  isOpening = false,
+  onOpen,
+}) {
   const headline = getHeadline(type, summary);
   const hasDefectHeadline = type === "open_defects" || type === "resolved_defects";
-  const lines = [formatResultCounts(summary.resultCounts), formatContentCounts(hasDefectHeadline ? { photoCount: summary.photoCount } : summary)].filter(Boolean);
+  const lines = [
+    formatResultCounts(summary.resultCounts),
+    formatContentCounts(hasDefectHeadline ? { photoCount: summary.photoCount } : summary),
+  ].filter(Boolean);
   const actionLabel = isIssued ? "Open the PDF" : "Preview the PDF";
   return (
     <Card>
@@ -35,7 +53,15 @@ export default function ReportSummaryCard({ type, summary, isIssued = false, isO
               {line}
             </AppText>
           ))}
-          {onOpen && <TextButton icon={isOpening ? "hourglass-outline" : "eye-outline"} label={isOpening ? "Preparing the PDF…" : actionLabel} disabled={isOpening} style={styles.action} onPress={onOpen} />}
+          {onOpen && (
+            <TextButton
+              icon={isOpening ? "hourglass-outline" : "eye-outline"}
+              label={isOpening ? "Preparing the PDF…" : actionLabel}
+              disabled={isOpening}
+              style={styles.action}
+              onPress={onOpen}
+            />
+          )}
         </Column>
       </Row>
     </Card>

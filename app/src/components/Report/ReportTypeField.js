@@ -32,7 +32,13 @@ export default function ReportTypeField({ name }) {
               tone={isSelected ? "blue" : "grey"}
               title={REPORT_TYPE_LABELS[type]}
               subtitle={DESCRIPTIONS[type]}
-              trailing={<Icon name={isSelected ? "checkmark-circle" : "ellipse-outline"} size={24} colour={isSelected ? "primary" : "inputBorder"} />}
+              trailing={
+                <Icon
+                  name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+                  size={24}
+                  colour={isSelected ? "primary" : "inputBorder"}
+                />
+              }
               onPress={() => field.onChange(type)}
             />
           );

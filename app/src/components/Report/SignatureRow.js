@@ -4,7 +4,20 @@ import MediaImage from "../Media/MediaImage";
 import ListRow from "../ui/ListRow";
 
 export default function SignatureRow({ name, detail, imageUrl }) {
-  return <ListRow title={name} subtitle={detail} trailing={<MediaImage url={imageUrl} label={`Signature of ${name}`} contentFit="contain" style={styles.signature} />} />;
+  return (
+    <ListRow
+      title={name}
+      subtitle={detail}
+      trailing={
+        <MediaImage
+          url={imageUrl}
+          label={`Signature of ${name}`}
+          contentFit="contain"
+          style={styles.signature}
+        />
+      }
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,9 @@
 import { formatAbn } from "@stringline/domain/abn";
 import { canEditOrganisation } from "@stringline/domain/permissions";
-import { createOrganisationSchema, HEX_COLOUR_PATTERN } from "@stringline/domain/schemas/organisation";
+import {
+  createOrganisationSchema,
+  HEX_COLOUR_PATTERN,
+} from "@stringline/domain/schemas/organisation";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
@@ -21,7 +24,8 @@ import { useIsReadOnly, useMembership, useOrganisation } from "../../hooks/useMe
 const schema = createOrganisationSchema(z);
 
 function getDisabledReason(membership, isReadOnly) {
-  if (!canEditOrganisation(membership)) return "Only the owner or an admin can change the branding.";
+  if (!canEditOrganisation(membership))
+    return "Only the owner or an admin can change the branding.";
   return isReadOnly ? "Your plan has ended, so the branding can’t change." : undefined;
 }
 
@@ -33,10 +37,22 @@ export default function Branding({ navigation }) {
   const [logoFile, setLogoFile] = useState(null);
   const form = useAppForm({
     schema,
-    defaultValues: { name: organisation.name, colour: organisation.colour, footer: organisation.footer, logoUrl: organisation.logoUrl ?? null, abn: formatAbn(organisation.abn ?? "") },
+    defaultValues: {
+      name: organisation.name,
+      colour: organisation.colour,
+      footer: organisation.footer,
+      logoUrl: organisation.logoUrl ?? null,
+      abn: formatAbn(organisation.abn ?? ""),
+    },
     async onSubmit(values) {
-      const uploads = logoFile && logoFile.url === values.logoUrl ? [{ ...logoFile, label: "Logo" }] : [];
-      await workspace.updateRecord("organisation", organisation.id, form.pickEditedValues(values), uploads);
+      const uploads =
+        logoFile && logoFile.url === values.logoUrl ? [{ ...logoFile, label: "Logo" }] : [];
+      await workspace.updateRecord(
+        "organisation",
+        organisation.id,
+        form.pickEditedValues(values),
+        uploads,
+      );
       showToast("Branding saved");
       navigation.goBack();
     },
@@ -52,18 +68,49 @@ export default function Branding({ navigation }) {
   });
 
   return (
-    <FormScreen form={form} title="Branding" subtitle="On new reports and emails" submitLabel="Save branding" disabledReason={disabledReason}>
-      <BrandingPreview {...values} colour={HEX_COLOUR_PATTERN.test(values.colour) ? values.colour : organisation.colour} />
+    <FormScreen
+      form={form}
+      title="Branding"
+      subtitle="On new reports and emails"
+      submitLabel="Save branding"
+      disabledReason={disabledReason}
+    >
+      <BrandingPreview
+        {...values}
+        colour={HEX_COLOUR_PATTERN.test(values.colour) ? values.colour : organisation.colour}
+      />
       {!disabledReason && (
         <>
           <FieldFrame label="Logo">
             <Row align="stretch">
-              <Button fill variant="secondary" icon="image-outline" label={values.logoUrl ? "Change" : "Choose a logo"} aria-label="Choose a logo" isLoading={isChoosingLogo} onPress={chooseLogo} />
-              {values.logoUrl && <Button fill variant="dangerOutline" label="Remove" aria-label="Remove the logo" onPress={() => setLogoUrl(null)} />}
+              <Button
+                fill
+                variant="secondary"
+                icon="image-outline"
+                label={values.logoUrl ? "Change" : "Choose a logo"}
+                aria-label="Choose a logo"
+                isLoading={isChoosingLogo}
+                onPress={chooseLogo}
+              />
+              {values.logoUrl && (
+                <Button
+                  fill
+                  variant="dangerOutline"
+                  label="Remove"
+                  aria-label="Remove the logo"
+                  onPress={() => setLogoUrl(null)}
+                />
+              )}
             </Row>
           </FieldFrame>
           <BrandColourField name="colour" />
-          <TextField name="footer" label="Footer text" isOptional hint="At the foot of every page, such as your phone and email." nextName="name" />
+          <TextField
+            name="footer"
+            label="Footer text"
+            isOptional
+            hint="At the foot of every page, such as your phone and email."
+            nextName="name"
+          />
           <TextField name="name" label="Business name" autoCapitalize="words" nextName="abn" />
           <TextField name="abn" label="ABN" isOptional keyboardType="number-pad" />
         </>

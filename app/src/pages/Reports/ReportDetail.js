@@ -27,22 +27,43 @@ function ReportView({ report }) {
   const canCite = canChange && report.state === "draft";
 
   const header = (
-    <StackHeader title={formatReportTitle(report)} subtitle={formatReportScope(readiness.summary)} actions={<ReportMenu report={report} actions={actions} />}>
+    <StackHeader
+      title={formatReportTitle(report)}
+      subtitle={formatReportScope(readiness.summary)}
+      actions={<ReportMenu report={report} actions={actions} />}
+    >
       <ReportSteps report={report} />
     </StackHeader>
   );
   return (
-    <Screen header={header} footer={<ReportFooter report={report} readiness={readiness} actions={actions} />}>
+    <Screen
+      header={header}
+      footer={<ReportFooter report={report} readiness={readiness} actions={actions} />}
+    >
       <ScrollBody>
         <ReportNotices report={report} />
-        <ReportSummaryCard type={report.type} summary={readiness.summary} isIssued={report.state === "issued"} isOpening={isOpening} onOpen={() => openPdf(report)} />
+        <ReportSummaryCard
+          type={report.type}
+          summary={readiness.summary}
+          isIssued={report.state === "issued"}
+          isOpening={isOpening}
+          onOpen={() => openPdf(report)}
+        />
         <ReadinessList readiness={readiness} />
         {(canCite || Boolean(report.statutoryReference)) && (
           <ListCard>
-            <ListRow title="Statutory certificate" subtitle={report.statutoryReference || "Quote its number, if one was issued"} onPress={canCite ? () => actions.runAction("cite") : undefined} />
+            <ListRow
+              title="Statutory certificate"
+              subtitle={report.statutoryReference || "Quote its number, if one was issued"}
+              onPress={canCite ? () => actions.runAction("cite") : undefined}
+            />
           </ListCard>
         )}
-        <SignatureList report={report} requiredSigners={readiness.requiredSigners} canCollect={canChange} />
+        <SignatureList
+          report={report}
+          requiredSigners={readiness.requiredSigners}
+          canCollect={canChange}
+        />
         {report.state !== "rejected" && <ApprovalCard report={report} actions={actions} />}
       </ScrollBody>
     </Screen>
@@ -51,5 +72,9 @@ function ReportView({ report }) {
 
 export default function ReportDetail({ route }) {
   const query = useRecord("report", route.params.reportId);
-  return query.record ? <ReportView report={query.record} /> : <RecordPlaceholder title="Report" query={query} />;
+  return query.record ? (
+    <ReportView report={query.record} />
+  ) : (
+    <RecordPlaceholder title="Report" query={query} />
+  );
 }

@@ -3,7 +3,10 @@ import { createReportSchema } from "@stringline/domain/schemas/report";
 import { useState } from "react";
 import { z } from "zod";
 import FormScreen from "../../components/Form/FormScreen";
-import ReportScopeFields, { offersInspection, requiresInspection } from "../../components/Report/ReportScopeFields";
+import ReportScopeFields, {
+  offersInspection,
+  requiresInspection,
+} from "../../components/Report/ReportScopeFields";
 import ReportTypeField from "../../components/Report/ReportTypeField";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAppForm } from "../../hooks/useAppForm";
@@ -14,18 +17,41 @@ import { createDraft } from "../../sync/reportRequests";
 import { REPORT_ERROR_MESSAGES } from "../../utils/Reports/reportText";
 
 const choice = z.string().nullable();
-const fieldsSchema = createReportSchema(z).pick({ type: true }).extend({ projectId: choice, siteId: choice, inspectionId: choice, contractorMembershipId: choice, discipline: choice });
+const fieldsSchema = createReportSchema(z)
+  .pick({ type: true })
+  .extend({
+    projectId: choice,
+    siteId: choice,
+    inspectionId: choice,
+    contractorMembershipId: choice,
+    discipline: choice,
+  });
 
 function createSchema(membership) {
   return fieldsSchema
-    .refine(({ projectId }) => Boolean(projectId), { path: ["projectId"], error: "Choose a project." })
-    .refine(({ type, inspectionId }) => Boolean(inspectionId) || !requiresInspection(type, membership), { path: ["inspectionId"], error: "Choose an inspection." });
+    .refine(({ projectId }) => Boolean(projectId), {
+      path: ["projectId"],
+      error: "Choose a project.",
+    })
+    .refine(
+      ({ type, inspectionId }) => Boolean(inspectionId) || !requiresInspection(type, membership),
+      { path: ["inspectionId"], error: "Choose an inspection." },
+    );
 }
 
 /** The narrowest record chosen, with the filters that apply to the type. */
-function createScope({ type, projectId, siteId, inspectionId, contractorMembershipId, discipline }, membership) {
-  const [record] = Object.entries({ inspectionId: offersInspection(type, membership) && inspectionId, siteId, projectId }).filter(([, id]) => id);
-  const filters = Object.entries(isDefectReport({ type }) ? { contractorMembershipId, discipline } : {}).filter(([, value]) => value);
+function createScope(
+  { type, projectId, siteId, inspectionId, contractorMembershipId, discipline },
+  membership,
+) {
+  const [record] = Object.entries({
+    inspectionId: offersInspection(type, membership) && inspectionId,
+    siteId,
+    projectId,
+  }).filter(([, id]) => id);
+  const filters = Object.entries(
+    isDefectReport({ type }) ? { contractorMembershipId, discipline } : {},
+  ).filter(([, value]) => value);
   return Object.fromEntries([record, ...filters]);
 }
 
@@ -51,14 +77,28 @@ export default function ReportForm({ navigation, route }) {
     },
     messagesByCode: REPORT_ERROR_MESSAGES,
     async onSubmit(values) {
-      await createDraft(workspace, { id: reportId, type: values.type, scope: createScope(values, membership) });
+      await createDraft(workspace, {
+        id: reportId,
+        type: values.type,
+        scope: createScope(values, membership),
+      });
       navigation.replace("ReportDetail", { reportId });
     },
   });
-  const disabledReason = isReadOnly ? "Your plan has ended, so no report can be added." : isOnline ? undefined : "You need a connection to create a report.";
+  const disabledReason = isReadOnly
+    ? "Your plan has ended, so no report can be added."
+    : isOnline
+      ? undefined
+      : "You need a connection to create a report.";
 
   return (
-    <FormScreen form={form} title="New report" submitLabel="Create draft" disabledReason={disabledReason} guardsDiscard={false}>
+    <FormScreen
+      form={form}
+      title="New report"
+      submitLabel="Create draft"
+      disabledReason={disabledReason}
+      guardsDiscard={false}
+    >
       <ReportTypeField name="type" />
       <ReportScopeFields />
     </FormScreen>

@@ -23,7 +23,11 @@ import { formatDate, formatTime } from "../../utils/Date/dates";
 import { createOptions } from "../../utils/Options/createOptions";
 import { formatReportTitle, REPORT_ERROR_MESSAGES } from "../../utils/Reports/reportText";
 
-const schema = createSignatureSchema(z).pick({ name: true, contactRole: true, snapshotSha256: true });
+const schema = createSignatureSchema(z).pick({
+  name: true,
+  contactRole: true,
+  snapshotSha256: true,
+});
 const CONTACT_ROLE_OPTIONS = createOptions(CONTACT_ROLE_LABELS);
 
 function SignatureForm({ navigation, report, isContact }) {
@@ -38,7 +42,11 @@ function SignatureForm({ navigation, report, isContact }) {
   const form = useAppForm({
     schema,
     // The hash is taken on opening, so that content changed meanwhile is not signed unseen.
-    defaultValues: { name: isContact ? "" : membership.name, contactRole: isContact ? "client" : undefined, snapshotSha256: report.snapshotSha256 },
+    defaultValues: {
+      name: isContact ? "" : membership.name,
+      contactRole: isContact ? "client" : undefined,
+      snapshotSha256: report.snapshotSha256,
+    },
     messagesByCode: REPORT_ERROR_MESSAGES,
     async onSubmit(values) {
       const file = await padRef.current.saveSignature();
@@ -52,15 +60,29 @@ function SignatureForm({ navigation, report, isContact }) {
   });
 
   return (
-    <FormScreen form={form} title={isContact ? "Client’s signature" : "Sign the report"} subtitle={formatReportTitle(report)} submitLabel="Sign" disabledReason={isOnline ? undefined : "You need a connection to sign."} guardsDiscard={false}>
+    <FormScreen
+      form={form}
+      title={isContact ? "Client’s signature" : "Sign the report"}
+      subtitle={formatReportTitle(report)}
+      submitLabel="Sign"
+      disabledReason={isOnline ? undefined : "You need a connection to sign."}
+      guardsDiscard={false}
+    >
       <Card gap="xs">
         <AppText variant="label" weight="bold" colour="grey">
           Declaration
         </AppText>
         <AppText>{getDeclarationText(report, isContact)}</AppText>
       </Card>
-      {isContact && <SegmentedField name="contactRole" label="Signing as" options={CONTACT_ROLE_OPTIONS} />}
-      <TextField name="name" label="Full name" autoCapitalize="words" autoComplete={isContact ? "off" : "name"} />
+      {isContact && (
+        <SegmentedField name="contactRole" label="Signing as" options={CONTACT_ROLE_OPTIONS} />
+      )}
+      <TextField
+        name="name"
+        label="Full name"
+        autoCapitalize="words"
+        autoComplete={isContact ? "off" : "name"}
+      />
       <Column gap="sm">
         <SignaturePad ref={padRef} error={padError} />
         <AppText variant="label" colour="secondaryText">
@@ -74,5 +96,9 @@ function SignatureForm({ navigation, report, isContact }) {
 export default function ReportSign({ navigation, route }) {
   const { reportId, isContact = false } = route.params;
   const query = useRecord("report", reportId);
-  return query.record ? <SignatureForm navigation={navigation} report={query.record} isContact={isContact} /> : <RecordPlaceholder title="Sign the report" query={query} />;
+  return query.record ? (
+    <SignatureForm navigation={navigation} report={query.record} isContact={isContact} />
+  ) : (
+    <RecordPlaceholder title="Sign the report" query={query} />
+  );
 }

@@ -34,9 +34,22 @@ function selectReports(reports, { searchText, type, state, task }, membership) {
   const matchesSearch = createSearchMatcher(searchText);
   const isMine = (report) => TASKS.some(({ isNeeded }) => isNeeded(report, membership));
   return reports
-    .filter((report) => (!type || report.type === type) && (!state || report.state === state) && (!task || task.isNeeded(report, membership)))
-    .filter((report) => matchesSearch(formatReportTitle(report), formatReportScope(report.summary), report.summary.projectName))
-    .sort((left, right) => isMine(right) - isMine(left) || right.sequenceNumber - left.sequenceNumber);
+    .filter(
+      (report) =>
+        (!type || report.type === type) &&
+        (!state || report.state === state) &&
+        (!task || task.isNeeded(report, membership)),
+    )
+    .filter((report) =>
+      matchesSearch(
+        formatReportTitle(report),
+        formatReportScope(report.summary),
+        report.summary.projectName,
+      ),
+    )
+    .sort(
+      (left, right) => isMine(right) - isMine(left) || right.sequenceNumber - left.sequenceNumber,
+    );
 }
 
 export default function Reports({ navigation }) {
@@ -45,31 +58,84 @@ export default function Reports({ navigation }) {
   const { records, isLoading, error } = useRecords("report");
   const [filters, setFilters] = useState(NO_FILTERS);
   const changeFilters = (changes) => setFilters({ ...filters, ...changes });
-  const older = useOlderRecords("report", { state: "issued", type: filters.type ?? undefined }, { enabled: useIsOnline() });
+  const older = useOlderRecords(
+    "report",
+    { state: "issued", type: filters.type ?? undefined },
+    { enabled: useIsOnline() },
+  );
   const handleCreate = () => navigation.navigate("ReportForm", { type: filters.type });
 
   const emptyState =
     records.length > 0 ? (
-      <EmptyState icon="search-outline" title="No matches" message="No report on this phone fits these filters.">
-        {older.hasNextPage && <Button label="Look in older reports" isLoading={older.isFetching} onPress={older.loadMore} />}
+      <EmptyState
+        icon="search-outline"
+        title="No matches"
+        message="No report on this phone fits these filters."
+      >
+        {older.hasNextPage && (
+          <Button
+            label="Look in older reports"
+            isLoading={older.isFetching}
+            onPress={older.loadMore}
+          />
+        )}
         <Button variant="secondary" label="Clear filters" onPress={() => setFilters(NO_FILTERS)} />
       </EmptyState>
     ) : (
-      <EmptyState icon="document-text-outline" title="No reports yet" message={hasPermission(membership, "viewReports") ? "Turn an inspection or a list of defects into a signed PDF in your own branding." : "Reports on your own inspections, and any you need to sign, appear here."}>
+      <EmptyState
+        icon="document-text-outline"
+        title="No reports yet"
+        message={
+          hasPermission(membership, "viewReports")
+            ? "Turn an inspection or a list of defects into a signed PDF in your own branding."
+            : "Reports on your own inspections, and any you need to sign, appear here."
+        }
+      >
         {canCreate && <Button label="Create a report" onPress={handleCreate} />}
       </EmptyState>
     );
 
   return (
-    <Screen header={<TabHeader title="Reports">{records.length > 0 && <SearchField label="Search reports" value={filters.searchText} onChangeText={(searchText) => changeFilters({ searchText })} />}</TabHeader>}>
+    <Screen
+      header={
+        <TabHeader title="Reports">
+          {records.length > 0 && (
+            <SearchField
+              label="Search reports"
+              value={filters.searchText}
+              onChangeText={(searchText) => changeFilters({ searchText })}
+            />
+          )}
+        </TabHeader>
+      }
+    >
       {records.length > 0 && (
         <PillBar>
-          <FilterPill label="Type" options={TYPE_OPTIONS} value={filters.type} onChange={(type) => changeFilters({ type })} />
-          <FilterPill label="State" options={STATE_OPTIONS} value={filters.state} onChange={(state) => changeFilters({ state })} />
+          <FilterPill
+            label="Type"
+            options={TYPE_OPTIONS}
+            value={filters.type}
+            onChange={(type) => changeFilters({ type })}
+          />
+          <FilterPill
+            label="State"
+            options={STATE_OPTIONS}
+            value={filters.state}
+            onChange={(state) => changeFilters({ state })}
+          />
           {TASKS.map((task) => {
             const count = records.filter((report) => task.isNeeded(report, membership)).length;
             const isSelected = filters.task === task;
-            return (count > 0 || isSelected) && <PillButton key={task.label} label={`${task.label} (${count})`} isSelected={isSelected} onPress={() => changeFilters({ task: isSelected ? null : task })} />;
+            return (
+              (count > 0 || isSelected) && (
+                <PillButton
+                  key={task.label}
+                  label={`${task.label} (${count})`}
+                  isSelected={isSelected}
+                  onPress={() => changeFilters({ task: isSelected ? null : task })}
+                />
+              )
+            );
           })}
         </PillBar>
       )}

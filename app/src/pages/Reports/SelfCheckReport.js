@@ -24,15 +24,26 @@ import { useCachedRecord, useRecord, useRecords } from "../../hooks/useRecords";
 import { useReportPdf } from "../../hooks/useReportPdf";
 import { useIssuePolling } from "../../hooks/useReportProgress";
 import { useIsOnline } from "../../hooks/useSyncStatus";
-import { advanceSelfCheckReport, ensureInspectionReport, findInspectionReport } from "../../sync/reportRequests";
+import {
+  advanceSelfCheckReport,
+  ensureInspectionReport,
+  findInspectionReport,
+} from "../../sync/reportRequests";
 import { describeReportError, formatReportTitle } from "../../utils/Reports/reportText";
 import { formatSiteLine } from "../../utils/Sites/formatSiteLine";
 
 /** Stands in for the server's summary until the report exists. */
 function summariseInspection(inspection) {
   const results = listCurrentResults(inspection);
-  const resultCounts = Object.fromEntries(RESULTS.map((name) => [name, results.filter(({ result }) => result === name).length]));
-  return { outcome: inspection.outcome, inspectionCount: 1, resultCounts, photoCount: inspection.photos.length };
+  const resultCounts = Object.fromEntries(
+    RESULTS.map((name) => [name, results.filter(({ result }) => result === name).length]),
+  );
+  return {
+    outcome: inspection.outcome,
+    inspectionCount: 1,
+    resultCounts,
+    photoCount: inspection.photos.length,
+  };
 }
 
 function SelfCheckFooter({ navigation, inspection, report, isRunning, onAdvance }) {
@@ -45,7 +56,12 @@ function SelfCheckFooter({ navigation, inspection, report, isRunning, onAdvance 
   if (isWithManager || report?.state === "rejected") {
     return (
       <Footer hint={isWithManager ? "Sent to a manager for approval." : undefined}>
-        <Button fill variant="secondary" label="Open the report" onPress={() => navigation.replace("ReportDetail", { reportId: report.id })} />
+        <Button
+          fill
+          variant="secondary"
+          label="Open the report"
+          onPress={() => navigation.replace("ReportDetail", { reportId: report.id })}
+        />
       </Footer>
     );
   }
@@ -55,8 +71,20 @@ function SelfCheckFooter({ navigation, inspection, report, isRunning, onAdvance 
     (isReadOnly && "Your plan has ended, so no report can be issued.") ||
     (!isOnline && "Your self-check is saved. Issue its report once you have a connection.");
   return (
-    <Footer hint={disabledReason || `By continuing you declare: “${getDeclarationText({ type: "inspection" })}”`}>
-      <Button fill icon="ribbon-outline" label={isBusy ? "Issuing…" : canApprove ? "Sign and issue" : "Sign and send for approval"} isLoading={isBusy} disabled={Boolean(disabledReason)} onPress={onAdvance} />
+    <Footer
+      hint={
+        disabledReason ||
+        `By continuing you declare: “${getDeclarationText({ type: "inspection" })}”`
+      }
+    >
+      <Button
+        fill
+        icon="ribbon-outline"
+        label={isBusy ? "Issuing…" : canApprove ? "Sign and issue" : "Sign and send for approval"}
+        isLoading={isBusy}
+        disabled={Boolean(disabledReason)}
+        onPress={onAdvance}
+      />
     </Footer>
   );
 }
@@ -70,30 +98,76 @@ function SelfCheckView({ navigation, inspection }) {
   const { openPdf, isOpening } = useReportPdf();
   const [typedReference, setTypedReference] = useState(null);
   const statutoryReference = typedReference ?? report?.statutoryReference ?? "";
-  const { mutate, isPending, error } = useMutation({ mutationFn: () => advanceSelfCheckReport(workspace, membership, inspection, statutoryReference.trim() || null) });
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () =>
+      advanceSelfCheckReport(workspace, membership, inspection, statutoryReference.trim() || null),
+  });
   useIssuePolling(report);
   const { declaration } = inspection;
   const isDraft = !report || report.state === "draft";
-  const handleOpen = () => openPdf(isDraft ? workspace.engine.sync().then(() => ensureInspectionReport(workspace, inspection)) : report);
+  const handleOpen = () =>
+    openPdf(
+      isDraft
+        ? workspace.engine.sync().then(() => ensureInspectionReport(workspace, inspection))
+        : report,
+    );
 
   const header = (
-    <StackHeader title={report ? formatReportTitle(report) : "Self-check report"} subtitle={`${inspection.templateName} · ${formatSiteLine(site)}`}>
+    <StackHeader
+      title={report ? formatReportTitle(report) : "Self-check report"}
+      subtitle={`${inspection.templateName} · ${formatSiteLine(site)}`}
+    >
       <ReportSteps report={report ?? { state: "draft" }} />
     </StackHeader>
   );
   return (
-    <Screen header={header} footer={<SelfCheckFooter navigation={navigation} inspection={inspection} report={report} isRunning={isPending} onAdvance={() => mutate()} />}>
+    <Screen
+      header={header}
+      footer={
+        <SelfCheckFooter
+          navigation={navigation}
+          inspection={inspection}
+          report={report}
+          isRunning={isPending}
+          onAdvance={() => mutate()}
+        />
+      }
+    >
       <ScrollBody>
         {error && <Notice tone="red" message={describeReportError(error)} />}
         {report && <ReportNotices report={report} />}
-        <ReportSummaryCard type="inspection" summary={isDraft ? summariseInspection(inspection) : report.summary} isIssued={report?.state === "issued"} isOpening={isOpening} onOpen={isOnline || report?.pdfUrl ? handleOpen : undefined} />
-        <Notice tone="amber" title="Lodge your compliance certificate separately" message="This report is your record of the checks. It doesn’t replace the certificate that your state requires." />
+        <ReportSummaryCard
+          type="inspection"
+          summary={isDraft ? summariseInspection(inspection) : report.summary}
+          isIssued={report?.state === "issued"}
+          isOpening={isOpening}
+          onOpen={isOnline || report?.pdfUrl ? handleOpen : undefined}
+        />
+        <Notice
+          tone="amber"
+          title="Lodge your compliance certificate separately"
+          message="This report is your record of the checks. It doesn’t replace the certificate that your state requires."
+        />
         {declaration && (
           <ListCard>
-            <SignatureRow name={declaration.name} detail={declaration.licenceNumber && `Licence ${declaration.licenceNumber}`} imageUrl={declaration.signatureUrl} />
+            <SignatureRow
+              name={declaration.name}
+              detail={declaration.licenceNumber && `Licence ${declaration.licenceNumber}`}
+              imageUrl={declaration.signatureUrl}
+            />
           </ListCard>
         )}
-        {isDraft && <TextBox label="Compliance certificate number" isOptional hint="If you have lodged it, the report can quote it." autoCapitalize="characters" maxLength={MAX_TITLE_LENGTH} value={statutoryReference} onChangeText={setTypedReference} />}
+        {isDraft && (
+          <TextBox
+            label="Compliance certificate number"
+            isOptional
+            hint="If you have lodged it, the report can quote it."
+            autoCapitalize="characters"
+            maxLength={MAX_TITLE_LENGTH}
+            value={statutoryReference}
+            onChangeText={setTypedReference}
+          />
+        )}
       </ScrollBody>
     </Screen>
   );
@@ -101,5 +175,9 @@ function SelfCheckView({ navigation, inspection }) {
 
 export default function SelfCheckReport({ navigation, route }) {
   const query = useRecord("inspection", route.params.inspectionId);
-  return query.record ? <SelfCheckView navigation={navigation} inspection={query.record} /> : <RecordPlaceholder title="Self-check report" query={query} />;
+  return query.record ? (
+    <SelfCheckView navigation={navigation} inspection={query.record} />
+  ) : (
+    <RecordPlaceholder title="Self-check report" query={query} />
+  );
 }

@@ -1,5 +1,14 @@
-import { formatCount, formatInteger, formatReportNumber, REPORT_TYPE_LABELS } from "@stringline/domain/labels";
-import { CONTACT_ROLE_LABELS, describeReportIssue, isIssuing } from "@stringline/domain/reportRules";
+import {
+  formatCount,
+  formatInteger,
+  formatReportNumber,
+  REPORT_TYPE_LABELS,
+} from "@stringline/domain/labels";
+import {
+  CONTACT_ROLE_LABELS,
+  describeReportIssue,
+  isIssuing,
+} from "@stringline/domain/reportRules";
 import { describeError } from "../Errors/describeError";
 import { formatSiteLine } from "../Sites/formatSiteLine";
 
@@ -11,7 +20,11 @@ export const REPORT_TYPE_ICONS = {
   compliance: "shield-checkmark-outline",
 };
 
-export const SIGNER_ROLE_LABELS = { inspector: "Inspector", author: "Author", ...CONTACT_ROLE_LABELS };
+export const SIGNER_ROLE_LABELS = {
+  inspector: "Inspector",
+  author: "Author",
+  ...CONTACT_ROLE_LABELS,
+};
 
 const RESULT_NOUNS = { pass: "pass", fail: "fail", monitor: "monitor", na: "N/A" };
 
@@ -45,12 +58,19 @@ export function formatResultCounts(counts) {
 }
 
 export function formatContentCounts({ defectCount, photoCount }) {
-  return [defectCount > 0 && formatCount(defectCount, "defect"), photoCount > 0 && formatCount(photoCount, "photo")].filter(Boolean).join(" · ");
+  return [
+    defectCount > 0 && formatCount(defectCount, "defect"),
+    photoCount > 0 && formatCount(photoCount, "photo"),
+  ]
+    .filter(Boolean)
+    .join(" · ");
 }
 
 /** Returns the `{ label, tone }` of a stage that the report's state alone does not name, or null. */
 export function getStageChip(report) {
   if (report.supersededByReportId) return { label: "Superseded", tone: "grey" };
   if (isIssuing(report)) return { label: "Issuing", tone: "blue" };
-  return report.state === "awaiting_approval" && report.approverId ? { label: "Ready to issue", tone: "blue" } : null;
+  return report.state === "awaiting_approval" && report.approverId
+    ? { label: "Ready to issue", tone: "blue" }
+    : null;
 }

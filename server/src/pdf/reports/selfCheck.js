@@ -37,7 +37,7 @@ function createResultCell(entry) {
     stack: [
       reading && { text: reading, ...TEXT.value },
       { text: RESULT_LABELS[result], bold: true, color: APPEARANCES[result].tone.text },
-      retest && { text: `Retest ${retest}`, ...TEXT.value },
+      retest && { text: `Retest\n${retest}`, ...TEXT.value },
       rectification && { text: "Rectified", bold: true, color: TONES.green.text },
     ],
   };
@@ -59,18 +59,25 @@ function listInstanceTables(instances) {
       (entry) => entry.number,
     ).values(),
   ].map(([entry]) => entry);
+  const setupLabels = [
+    ...new Set(instances.flatMap(({ setupValues }) => setupValues.map(({ label }) => label))),
+  ];
+  const instanceLabel = [
+    instances[0].instanceLabel ?? instances[0].title,
+    ...setupLabels.map((label) => ({ text: `\n${label}`, bold: false })),
+  ];
   const tableCount = Math.ceil(items.length / MAX_TEST_COLUMNS);
-  return chunkItems(items, Math.ceil(items.length / tableCount)).map((columnItems, tableIndex) => ({
+  return chunkItems(items, Math.ceil(items.length / tableCount)).map((columnItems) => ({
     columns: [
-      { label: instances[0].instanceLabel ?? instances[0].title, width: 92 },
+      { label: instanceLabel, width: 84 },
       ...columnItems.map((item) => ({ label: createColumnLabel(item) })),
     ],
     rows: instances.map(({ instanceName, setupValues, entries }) => [
       [
         { text: instanceName, bold: true },
-        ...listSetupDetails(tableIndex === 0 ? setupValues : []).map(([label, value]) => ({
-          text: `${label}: ${value}`,
-          ...TEXT.label,
+        ...setupLabels.map((label) => ({
+          text: Object.fromEntries(listSetupDetails(setupValues))[label] ?? EMPTY_CELL,
+          ...TEXT.caption,
         })),
       ],
       ...columnItems.map((item) =>

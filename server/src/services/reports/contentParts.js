@@ -35,8 +35,6 @@ export function describePerson(recordSet, userId) {
   };
 }
 
-
-
 export function describePhoto(recordSet, photo) {
   return {
     url: photo.annotatedUrl ?? photo.originalUrl,
@@ -62,7 +60,9 @@ export function describeDefect(recordSet, defect, photos) {
   return {
     ...pickProperties(defect, DEFECT_PROPERTIES),
     site: describeSite(recordSet.get("site", defect.siteId)),
-    contractorName: defect.contractorMembershipId && getContractorName(recordSet.get("membership", defect.contractorMembershipId)),
+    contractorName:
+      defect.contractorMembershipId &&
+      getContractorName(recordSet.get("membership", defect.contractorMembershipId)),
     history: defect.history.map((entry) => pickProperties(entry, HISTORY_PROPERTIES)),
     closure: getClosure(defect),
     foundPhotos: listPhotos("defect"),
