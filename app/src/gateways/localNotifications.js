@@ -12,6 +12,7 @@ async function requestPermission() {
   // Android shows its permission prompt only once a channel exists. On iOS this call does nothing.
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: "Visit reminders",
+    // eslint-disable-next-line import/namespace -- the rule misses this enum behind `export *`
     importance: Notifications.AndroidImportance.HIGH,
   });
   const { granted, status } = await Notifications.getPermissionsAsync();

@@ -8,7 +8,7 @@ const SWIPE_DISTANCE = 48;
 /** Calls `onSwipe(1)` on a swipe towards the left and `onSwipe(-1)` towards the right. Vertical scrolling is unaffected. */
 export default function SwipeArea({ onSwipe, style, children }) {
   const gesture = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-VERTICAL_TOLERANCE, VERTICAL_TOLERANCE],
     onDeactivate({ translationX, canceled }) {

@@ -1,0 +1,62 @@
+import * as Notifications from "expo-notifications";
+import { localNotifications } from "./localNotifications";
+
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: "date" },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const CONTENT = { title: "Reminder: Frame", body: "Tue 12 Jan, 9:15 am", data: { orgId: "org-1" } };
+const REMINDER = { id: "reminder-1", sendAt: "2027-01-10T22:15:00.000Z", ...CONTENT };
+
+beforeEach(() => jest.resetAllMocks());
+
+test("asks for permission, then schedules a date trigger", async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, status: "undetermined" });
+  Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
+
+  await localNotifications.replaceScheduled([REMINDER]);
+
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: REMINDER.id,
+    content: { ...CONTENT, sound: true },
+    trigger: { type: "date", date: new Date(REMINDER.sendAt), channelId: "reminders" },
+  });
+});
+
+test("neither asks again nor schedules after a denial", async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, status: "denied" });
+
+  await localNotifications.replaceScheduled([REMINDER]);
+
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+test("clears without asking for permission when the list is empty", async () => {
+  await localNotifications.replaceScheduled([]);
+
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+  expect(Notifications.getPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test("delivers and clears the tap that launched the app", () => {
+  Notifications.getLastNotificationResponse.mockReturnValue({
+    notification: { request: { content: CONTENT } },
+  });
+  const listener = jest.fn();
+
+  localNotifications.subscribeToTaps(listener);
+
+  expect(listener).toHaveBeenCalledWith(CONTENT.data);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
