@@ -53,12 +53,12 @@ export async function createDatabaseIfMissing(databaseUrl) {
   }
 }
 
-/** Creates a migrated database beside the one in DATABASE_URL. Returns `{ databaseUrl, drop }`. */
-export async function createThrowawayDatabase() {
+/** Creates a database beside the one in DATABASE_URL. Returns `{ databaseUrl, drop }`. */
+export async function createThrowawayDatabase({ isMigrated = true } = {}) {
   const databaseName = `stringline_test_${randomBytes(6).toString("hex")}`;
   const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
   await createDatabaseIfMissing(databaseUrl);
-  await migrateDatabase(databaseUrl);
+  if (isMigrated) await migrateDatabase(databaseUrl);
   return {
     databaseUrl,
     drop: () => runMaintenanceStatement(databaseUrl, `DROP DATABASE ${databaseName} WITH (FORCE)`),
