@@ -11,8 +11,14 @@ import { map } from "./map";
 import { sharing } from "./sharing";
 import { storage } from "./storage";
 
-// A phone draws no focus ring inside a text box.
-document.head.insertAdjacentHTML("beforeend", "<style>input, textarea { outline: none }</style>");
+// A phone draws no focus ring inside a text box, and keeps a covered page's layout and scroll position.
+document.head.insertAdjacentHTML(
+  "beforeend",
+  `<style>
+    input, textarea { outline: none }
+    [aria-hidden=true][style*="display: none"] { display: flex !important; visibility: hidden }
+  </style>`,
+);
 
 const tokenStore = {
   readToken: async () => localStorage.getItem("sessionToken"),

@@ -13,4 +13,5 @@ export default defineRecordEntity({
     /** `{ entity, id }` of each record whose readers may read the file. */
     referencedBy: column.json,
   },
+  indices: [{ columns: ["updatedAt"], where: "kind = 'photo'" }],
 });
