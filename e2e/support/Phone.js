@@ -31,6 +31,13 @@ export class Phone {
   constructor(page) {
     this.page = page;
     this.pageErrors = [];
+    this.openDownloads = new Set();
+    page.on(
+      "request",
+      (request) => request.url().includes("/media/") && this.openDownloads.add(request),
+    );
+    for (const eventName of ["requestfinished", "requestfailed"])
+      page.on(eventName, (request) => this.openDownloads.delete(request));
     page.on("pageerror", (error) => this.pageErrors.push(error.stack));
   }
 
@@ -148,9 +155,10 @@ export class Phone {
     return this.page.goto(APP_ORIGIN);
   }
 
-  /** Saves screenshots/<width>/<name>.png. */
+  /** Saves screenshots/<width>/<name>.png once its photos have downloaded. */
   async capture(name) {
-    await this.page.waitForTimeout(SHEET_ANIMATION_MS);
+    do await this.page.waitForTimeout(SHEET_ANIMATION_MS);
+    while (this.openDownloads.size > 0);
     await this.page.screenshot({
       path: join(
         import.meta.dirname,
