@@ -26,6 +26,14 @@ export function getEntryBlocker({ item, itemResult, hasDefect, hasPhoto }) {
   return null;
 }
 
+/** The repeatable sections that still need an instance. A re-inspection's entries are fixed. */
+export function listEmptySections(template, inspection) {
+  if (inspection.includedEntryKeys) return [];
+  return template.sections.filter(
+    (section) => section.repeatable && listSectionInstances(inspection, section).length === 0,
+  );
+}
+
 /**
  * Returns `{ reason, key }` for each entry that blocks completion, in checklist order, followed by
  * `{ reason: "instance_required", sectionId }` for each repeatable section without an instance.
@@ -44,12 +52,10 @@ export function listCompletionBlockers({ template, inspection, defects, photos }
     });
     return reason ? [{ reason, key }] : [];
   });
-  if (inspection.includedEntryKeys) return entryBlockers;
-  const sectionBlockers = template.sections
-    .filter(
-      (section) => section.repeatable && listSectionInstances(inspection, section).length === 0,
-    )
-    .map((section) => ({ reason: "instance_required", sectionId: section.id }));
+  const sectionBlockers = listEmptySections(template, inspection).map((section) => ({
+    reason: "instance_required",
+    sectionId: section.id,
+  }));
   return [...entryBlockers, ...sectionBlockers];
 }
 

@@ -7,7 +7,7 @@ import {
   scheduleInspection,
   startInspection,
 } from "../../server/test/support/factories.js";
-import { test } from "../support/fixtures.js";
+import { expect, test } from "../support/fixtures.js";
 import {
   addInstance,
   addItemPhotos,
@@ -41,6 +41,7 @@ test("start without location", async ({ openPhone, server }) => {
   await phone.expectText("Site location");
   await phone.capture("run-01-location-denied");
   await phone.tap("Not now");
+  await phone.waitForSheetToClose();
   await tapOnItem(phone, 1, "Guidance");
   await phone.capture("run-02-start");
   await phone.tap("Actions for Before you start");
@@ -79,7 +80,6 @@ test("run, completion and re-inspection", async ({ openPhone, server }) => {
   await phone.capture("run-08-filter");
   await passItems(phone, 19, 20);
   await phone.tap("Complete");
-  await phone.tap("Complete inspection");
   await phone.capture("run-09-completion");
   await phone.tap("Not satisfactory", "radio");
   await phone.tap("Complete inspection");
@@ -89,6 +89,7 @@ test("run, completion and re-inspection", async ({ openPhone, server }) => {
   await phone.tap(/^Re-inspect/);
   await phone.tapOption("Start now");
   await phone.expectText("Last visit");
+  await phone.waitForSheetToClose();
   await phone.capture("run-11-reinspection");
   await phone.page.setContent(await readFile(summary.path, "utf8"));
   await phone.capture("run-12-summary");
@@ -105,6 +106,7 @@ test("electrical self-check", async ({ openPhone, server }) => {
   await answerItem(phone, 10, "Pass", "0.2");
   await answerItem(phone, 11, "Pass", ">200");
   await answerItem(phone, 12, "Pass");
+  await phone.tap("Next unanswered");
   await phone.capture("self-check-03-no-circuits");
   await addInstance(phone, "Add circuit", "Lights 1", ["1.5 mm²", "10 A RCBO"]);
   await testCircuit(phone, ["0.42", ">200", "0.9"]);
@@ -125,6 +127,7 @@ test("electrical self-check", async ({ openPhone, server }) => {
   await tapOnItem(phone, 14, "Fixed on site");
   await phone.fill("Retest reading", ">200");
   await providePhotos(phone, () => phone.tap("Choose from library"), ["switchboard"]);
+  await expect(phone.getControl("Photo 1")).toBeVisible();
   await phone.capture("self-check-07-fix");
   await phone.tap("Record the fix");
   await phone.capture("self-check-08-fixed");

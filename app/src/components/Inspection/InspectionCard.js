@@ -10,6 +10,7 @@ import { DISCIPLINE_ICONS } from "../../styles/icons";
 import { spacing } from "../../styles/tokens";
 import { formatInZone, formatTime } from "../../utils/Date/dates";
 import { formatSiteLine } from "../../utils/Sites/formatSiteLine";
+import CalendarSyncLabel from "../Schedule/CalendarSyncLabel";
 import AppText from "../ui/AppText";
 import Avatar from "../ui/Avatar";
 import Card from "../ui/Card";
@@ -68,6 +69,7 @@ export default function InspectionCard({ inspection, showsDate = false }) {
           {inspection.parentInspectionId ? "Re-inspection · " : ""}
           {formatSiteLine(site)}
         </AppText>
+        <CalendarSyncLabel inspection={inspection} />
         {status === "in_progress" && <InspectionProgress inspection={inspection} />}
         {inspection.outcome && <OutcomeLabel outcome={inspection.outcome} />}
         <Row wrap justify="space-between" style={styles.people}>

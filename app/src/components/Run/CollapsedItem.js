@@ -1,13 +1,16 @@
 import { StyleSheet } from "react-native";
 import { useRun } from "../../context/RunContext";
 import { useRunValue } from "../../hooks/useRunValue";
-import { MIN_TOUCH_SIZE, spacing, TONE_BY_VALUE } from "../../styles/tokens";
+import { MIN_TOUCH_SIZE, spacing, TONE_BY_VALUE, tones } from "../../styles/tokens";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
 import ItemNumber from "./ItemCard/ItemNumber";
 import RecordedAnswer from "./ItemCard/RecordedAnswer";
+
+/** Hex alpha, so that the result's chip stands out on a card of the same tint. */
+const HALF_OPACITY = "80";
 
 /** An answered entry on one line: a tinted card, or with `isNested` a row of its instance's card. */
 export default function CollapsedItem({ entry, isNested = false }) {
@@ -27,6 +30,7 @@ export default function CollapsedItem({ entry, isNested = false }) {
     </>
   );
 
+  const tone = TONE_BY_VALUE[result] ?? "grey";
   if (isNested) {
     return (
       <Touchable
@@ -41,10 +45,9 @@ export default function CollapsedItem({ entry, isNested = false }) {
   return (
     <Card
       aria-expanded={false}
-      tone={TONE_BY_VALUE[result] ?? "grey"}
-      isTinted
+      tone={tone}
       gap="md"
-      style={styles.row}
+      style={[styles.row, { backgroundColor: tones[tone].tint + HALF_OPACITY }]}
       onPress={() => dispatch({ type: "expand", keys: [entry.key] })}
     >
       <ItemNumber number={entry.number} result={result} />

@@ -45,7 +45,7 @@ export default function LocationSheet({ site, initialFailure, onSelect, onClose 
       <TextBox
         Input={SheetTextInput}
         label="Latitude and longitude"
-        placeholder="-33.8688, 151.2093"
+        hint="Like -33.8688, 151.2093, or paste a map link."
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         value={text}

@@ -1,5 +1,6 @@
 import {
   evaluateMeasurement,
+  formatLimit,
   formatReading,
   toggleComparator,
 } from "@stringline/domain/measurement";
@@ -21,17 +22,21 @@ const MAX_READING_LENGTH = 20;
 const COMPARATOR_LABELS = { ">": "More than", "<": "Less than" };
 const LIMIT_PHRASES = { min: "Below the minimum", max: "Above the maximum" };
 
+function describeLimit(measurement) {
+  const limit = formatLimit(measurement);
+  const limitText = limit && `${measurement.guidanceOnly ? "Guide" : "Limit"}: ${limit}`;
+  return [limitText, measurement.optional && "Reading optional"].filter(Boolean).join(" · ");
+}
+
 /** Returns the `error` or `hint` that `readingText` earns against `measurement`. */
 function describeReading(measurement, readingText) {
   const { status, limit } = evaluateMeasurement(measurement, readingText);
   const isAwaitingDigits = /^[<>-]+$/.test(readingText);
   if (status === "invalid" && !isAwaitingDigits)
     return { error: "Enter a number, like 0.5 or >200." };
-  if (status !== "outside") return {};
+  if (status !== "outside") return { hint: describeLimit(measurement) };
   const message = `${LIMIT_PHRASES[limit]} of ${formatReading(measurement, measurement[limit])}`;
-  return measurement.guidanceOnly
-    ? { hint: `${message}, which is a guide only` }
-    : { error: message };
+  return measurement.guidanceOnly ? { hint: `${message} (a guide only)` } : { error: message };
 }
 
 /** A reading with its unit. The numeric keypad has no ">" or "<", so focusing it adds those keys. */
@@ -69,9 +74,10 @@ export default function ReadingBox({ measurement, value, error, onChangeText, ..
         measurement.min < 0 || measurement.max < 0 ? "numbers-and-punctuation" : "decimal-pad"
       }
       returnKeyType="done"
+      placeholder="Reading"
       maxLength={MAX_READING_LENGTH}
       trailing={trailing}
-      inputStyle={styles.input}
+      inputStyle={value !== "" && styles.input}
       onChangeText={onChangeText}
       onFocus={() => setHasHadFocus(true)}
       {...props}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { listCompletionBlockers } from "@stringline/domain/completion";
+import { listCompletionBlockers, listEmptySections } from "@stringline/domain/completion";
 import { formatCount } from "@stringline/domain/labels";
 import { isAssignedInspector } from "@stringline/domain/permissions";
 import { useGateways } from "../../context/GatewayContext";
@@ -21,15 +21,16 @@ export default function RunFooter({ inspection, template, entries, getTopRow }) 
     entries.some((entry) => !runState.getResult(entry)),
   );
 
+  const [emptySection] = listEmptySections(template, inspection);
+  const hasNext = hasUnanswered || Boolean(emptySection);
+
   function handleNext() {
-    dispatch({
-      type: "showEntry",
-      entry: findNextUnanswered(readRunState(), entries, getTopRow()),
-    });
+    const entry = findNextUnanswered(readRunState(), entries, getTopRow());
+    dispatch(entry ? { type: "showEntry", entry } : { type: "showSection", section: emptySection });
   }
 
   function showBlockers(blockers) {
-    const [{ key, sectionId }] = blockers;
+    const [{ key }] = blockers;
     haptics.playWarning();
     dispatch({ type: "showBlockers" });
     if (key) {
@@ -38,10 +39,9 @@ export default function RunFooter({ inspection, template, entries, getTopRow }) 
         `${formatCount(blockers.length, "item needs", "items need")} attention before you can complete.`,
       );
     } else {
-      const section = template.sections.find(({ id }) => id === sectionId);
-      dispatch({ type: "showSection", section });
+      dispatch({ type: "showSection", section: emptySection });
       showErrorMessage(
-        `Add at least one ${getInstanceLabel(section).toLowerCase()} before you complete.`,
+        `Add at least one ${getInstanceLabel(emptySection).toLowerCase()} before you complete.`,
       );
     }
   }
@@ -64,9 +64,9 @@ export default function RunFooter({ inspection, template, entries, getTopRow }) 
       <Button
         fill
         variant="secondary"
-        icon={hasUnanswered ? "arrow-down" : "checkmark"}
-        label={hasUnanswered ? "Next unanswered" : "All answered"}
-        disabled={!hasUnanswered}
+        icon={hasNext ? "arrow-down" : "checkmark"}
+        label={hasNext ? "Next unanswered" : "All answered"}
+        disabled={!hasNext}
         onPress={handleNext}
       />
       <Button

@@ -68,7 +68,7 @@ export default function SectionInstances({
   }
   return (
     <>
-      <Row wrap style={styles.pills}>
+      <View style={styles.pills}>
         {instances.map((candidate) => (
           <InstancePill
             key={candidate.id}
@@ -86,7 +86,7 @@ export default function SectionInstances({
             onPress={addInstance}
           />
         )}
-      </Row>
+      </View>
       <Card gap="md">
         <Row>
           <Column fill>
@@ -124,7 +124,13 @@ export default function SectionInstances({
 }
 
 const styles = StyleSheet.create({
-  pills: { rowGap: 0, marginTop: -spacing.sm, marginBottom: spacing.xs },
+  pills: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.sm,
+    marginTop: -spacing.sm,
+    marginBottom: spacing.xs,
+  },
   edit: { marginRight: -spacing.lg, marginVertical: -spacing.xs },
   answers: { marginBottom: -spacing.lg },
 });

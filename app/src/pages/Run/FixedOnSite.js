@@ -1,5 +1,5 @@
 import { listChecklistEntries } from "@stringline/domain/checklist";
-import { evaluateMeasurement, formatLimit, isLimitBreached } from "@stringline/domain/measurement";
+import { evaluateMeasurement, isLimitBreached } from "@stringline/domain/measurement";
 import { createFieldSchemas } from "@stringline/domain/schemas/fields";
 import { Controller } from "react-hook-form";
 import { z } from "zod";
@@ -55,7 +55,6 @@ function FixForm({ navigation, inspection, entry }) {
     runState.getEntryState(entry),
   );
   const { item, number, instance } = entry;
-  const limit = item.measurement && formatLimit(item.measurement);
 
   const form = useAppForm({
     schema: createSchema(item),
@@ -94,8 +93,7 @@ function FixForm({ navigation, inspection, entry }) {
           name="retestValue"
           render={({ field, fieldState }) => (
             <ReadingBox
-              label={limit ? `Retest reading (${limit})` : "Retest reading"}
-              aria-label="Retest reading"
+              label="Retest reading"
               isOptional={item.measurement.optional}
               measurement={item.measurement}
               value={field.value}
@@ -118,7 +116,7 @@ function FixForm({ navigation, inspection, entry }) {
         label="What you did"
         isOptional
         multiline
-        hint="The failed result stays on the record, with this fix beside it."
+        hint="The record keeps the failure and the fix."
       />
     </FormScreen>
   );

@@ -3,7 +3,8 @@ import { getSatisfactoryBlocker } from "@stringline/domain/completion";
 import { OUTCOMES } from "@stringline/domain/enums";
 import { OUTCOME_LABELS } from "@stringline/domain/labels";
 import { createFieldSchemas } from "@stringline/domain/schemas/fields";
-import { useRef } from "react";
+import { useRef, useState } from "react";
+import { useWatch } from "react-hook-form";
 import { z } from "zod";
 import FormScreen from "../../components/Form/FormScreen";
 import TextField from "../../components/Form/TextField";
@@ -13,14 +14,14 @@ import { FindingList, ResultTotals } from "../../components/Run/ResultSummary";
 import SignaturePad from "../../components/Signature/SignaturePad";
 import AppText from "../../components/ui/AppText";
 import Card from "../../components/ui/Card";
-import { showToast } from "../../components/ui/toasts";
+import Notice from "../../components/ui/Notice";
+import { showErrorMessage, showToast } from "../../components/ui/toasts";
 import { useGateways } from "../../context/GatewayContext";
 import { useWorkspace, useWorkspaceValue } from "../../context/WorkspaceContext";
 import { useAppForm } from "../../hooks/useAppForm";
 import { useMembership } from "../../hooks/useMembership";
 import { usePreference } from "../../hooks/usePreference";
 import { useCachedRecord } from "../../hooks/useRecords";
-import { AppError } from "../../utils/Errors/AppError";
 import { getRunState } from "../../utils/Run/runState";
 import { formatSiteLine } from "../../utils/Sites/formatSiteLine";
 
@@ -38,7 +39,7 @@ const { createRequiredText, shortText } = createFieldSchemas(z);
 
 function createSchema({ selfCheck, discipline }, { hasOutcome }) {
   return z.object({
-    ...(hasOutcome && { outcome: z.enum(OUTCOMES, "Choose the outcome.") }),
+    ...(hasOutcome && { outcome: z.enum(OUTCOMES) }),
     ...(selfCheck && {
       name: createRequiredText("Enter your name."),
       licenceNumber: LICENSED_DISCIPLINES.includes(discipline)
@@ -84,6 +85,7 @@ function CompletionForm({
   const site = useCachedRecord("site", inspection.siteId);
   const runState = useWorkspaceValue(({ view }) => getRunState(view, inspection.id));
   const signaturePadRef = useRef(null);
+  const [signatureError, setSignatureError] = useState();
   const { id: inspectionId, selfCheck, discipline } = inspection;
   const entries = listChecklistEntries(template, inspection);
   const reinspections = workspace.view
@@ -91,13 +93,19 @@ function CompletionForm({
     .filter((other) => other.parentInspectionId === inspectionId);
   const blocker = getSatisfactoryBlocker({ inspection, defects: runState.defects, reinspections });
 
+  /** The pad may be scrolled out of view, so a toast says it too. */
+  function refuseUnsigned() {
+    setSignatureError("Sign here to finish.");
+    showErrorMessage("Sign the declaration at the foot of this page.");
+  }
+
   async function saveCompletion({ outcome, name, licenceNumber }) {
     const completedAt = clock.now().toISOString();
     const payload = { status: "completed", completedAt, outcome };
     const uploads = [];
     if (selfCheck) {
       const signature = await signaturePadRef.current.saveSignature();
-      if (!signature) throw new AppError("signature_required", "signature pad is empty");
+      if (!signature) return refuseUnsigned();
       await onLicenceNumberUsed(licenceNumber);
       payload.declaration = {
         text: DECLARATION_TEXT,
@@ -121,12 +129,14 @@ function CompletionForm({
       outcome: null,
       name: membership.name,
       licenceNumber: findLicenceNumber(membership, discipline) ?? lastLicenceNumber,
-      signature: null,
     },
-    fieldsByErrorCode: { signature_required: "signature" },
-    messagesByCode: { signature_required: "Sign in the box to finish." },
+
     onSubmit: saveCompletion,
   });
+  const needsOutcome = !useWatch({ control: form.control, name: "outcome" }) && template.hasOutcome;
+  const emptySetupFields = (template.setupFields ?? []).filter(
+    ({ id }) => !inspection.setupValues[id],
+  );
 
   return (
     <FormScreen
@@ -135,10 +145,21 @@ function CompletionForm({
       subtitle={`${template.name} · ${formatSiteLine(site)}`}
       submitLabel={selfCheck ? "Complete self-check" : "Complete inspection"}
       guardsDiscard={selfCheck}
+      disabledReason={needsOutcome ? "Choose the outcome." : undefined}
     >
       <ResultTotals runState={runState} entries={entries} />
       {template.hasOutcome && (
         <ChoiceField name="outcome" label="Outcome" options={listOutcomeOptions(blocker)} />
+      )}
+      {emptySetupFields.length > 0 && (
+        <Notice
+          tone="amber"
+          message={`Not recorded: ${emptySetupFields.map(({ label }) => label).join(", ")}.`}
+          action={{
+            label: "Add details",
+            onPress: () => navigation.navigate("RunSetupForm", { inspectionId }),
+          }}
+        />
       )}
       <FindingList runState={runState} entries={entries} />
       {selfCheck && (
@@ -161,11 +182,11 @@ function CompletionForm({
             autoCapitalize="characters"
             autoCorrect={false}
           />
-          <SignaturePad ref={signaturePadRef} error={form.formState.errors.signature?.message} />
+          <SignaturePad ref={signaturePadRef} error={signatureError} />
         </Card>
       )}
       <AppText variant="label" colour="secondaryText" align="center">
-        Completing locks the results. A manager can reopen them.
+        Results lock until a manager reopens them.
       </AppText>
     </FormScreen>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { pickProperties } from "@stringline/domain/collections";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useRun } from "../../../context/RunContext";
 import { useMembership } from "../../../hooks/useMembership";
 import { usePhotos } from "../../../hooks/usePhotos";
@@ -10,7 +10,7 @@ import { spacing } from "../../../styles/tokens";
 import { findFixableDefect } from "../../../utils/Run/fixOnSite";
 import { createDefectDefaults } from "../../../utils/Run/runEdits";
 import LinkedDocumentButtons from "../../Document/LinkedDocumentButtons";
-import Row from "../../ui/Row";
+import Button from "../../ui/Button";
 import TextButton from "../../ui/TextButton";
 
 /** The row at the foot of a card. A read-only run keeps only the linked documents. */
@@ -57,35 +57,48 @@ export default function ItemActions({ entry, entryState, ownerRef, onEditNote })
   }
 
   return (
-    <Row wrap style={styles.row}>
-      <TextButton icon="create-outline" label="Note" onPress={onEditNote} />
-      {photos.length === 0 && (
-        <TextButton icon="camera-outline" label="Photo" onPress={handleAddPhotos} />
-      )}
-      <TextButton
-        icon="mic-outline"
-        label="Voice"
-        aria-label="Voice note"
-        onPress={() => recordVoiceNote(ownerRef)}
-      />
-      {documentButtons}
-      {result === "fail" && (
+    <>
+      <View style={styles.row}>
+        <TextButton icon="create-outline" label="Note" onPress={onEditNote} />
+        {photos.length === 0 && (
+          <TextButton icon="camera-outline" label="Photo" onPress={handleAddPhotos} />
+        )}
         <TextButton
-          icon="warning"
-          label="Add defect"
-          colour="red"
-          style={styles.trailing}
-          onPress={handleAddDefect}
+          icon="mic-outline"
+          label="Voice"
+          aria-label="Voice note"
+          onPress={() => recordVoiceNote(ownerRef)}
+        />
+        {documentButtons}
+        {result === "fail" && (
+          <TextButton
+            icon="warning"
+            label="Add defect"
+            colour="red"
+            style={styles.trailing}
+            onPress={handleAddDefect}
+          />
+        )}
+      </View>
+      {result === "fail" && canFix && (
+        <Button
+          variant="secondary"
+          icon="build-outline"
+          label="Fixed on site"
+          onPress={handleFix}
         />
       )}
-      {result === "fail" && canFix && (
-        <TextButton icon="build" label="Fixed on site" colour="green" onPress={handleFix} />
-      )}
-    </Row>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: spacing.edge, rowGap: 0, marginTop: -spacing.sm, marginBottom: -spacing.lg },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.edge,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.lg,
+  },
   trailing: { marginLeft: "auto" },
 });

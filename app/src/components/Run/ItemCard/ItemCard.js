@@ -20,7 +20,6 @@ import NoteInput from "./NoteInput";
 import RecordedAnswer from "./RecordedAnswer";
 
 const BLOCKER_MESSAGES = {
-  unanswered: "Choose a result.",
   failure_unexplained: "A failed item needs a note or a defect.",
   photo_required: "This item needs a photo.",
   reading_required: "Enter the reading to pass this item.",
@@ -59,6 +58,7 @@ export default function ItemCard({ entry }) {
       <ItemHeading
         entry={entry}
         result={result}
+        showsLimit={!isEditable}
         onCollapse={result && (() => dispatch({ type: "collapse", keys: [key] }))}
       />
       {parentInspectionId ? (
@@ -98,11 +98,11 @@ export default function ItemCard({ entry }) {
         ownerRef={ownerRef}
         onEditNote={handleEditNote}
       />
-      {isHighlighted && <Notice tone="amber" message={BLOCKER_MESSAGES[blocker]} />}
+      {isHighlighted && result && <Notice tone="amber" message={BLOCKER_MESSAGES[blocker]} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  highlighted: { borderColor: colours.monitor, boxShadow: `0 0 0 2px ${colours.monitor}` },
+  highlighted: { borderColor: colours.monitor, boxShadow: `0 0 0 1px ${colours.monitor}` },
 });

@@ -12,21 +12,13 @@ import Row from "../../ui/Row";
 import Touchable from "../../ui/Touchable";
 import ItemNumber from "./ItemNumber";
 
-function describeLimit(measurement) {
-  const limit = formatLimit(measurement);
-  return [
-    limit && (measurement.guidanceOnly ? `Guide: ${limit}` : limit),
-    measurement.optional && "Reading optional",
-  ];
-}
-
 /** With `onCollapse`, tapping the text collapses the card. */
-export default function ItemHeading({ entry, result, onCollapse }) {
+export default function ItemHeading({ entry, result, showsLimit, onCollapse }) {
   const { key, number, item } = entry;
   const [showsGuidance, setShowsGuidance] = useRecyclingState(false, [key]);
   const details = [
     item.codeRef,
-    ...(item.measurement ? describeLimit(item.measurement) : []),
+    showsLimit && item.measurement && formatLimit(item.measurement),
   ].filter(Boolean);
   const text = <AppText weight="medium">{item.text}</AppText>;
   return (
@@ -42,7 +34,7 @@ export default function ItemHeading({ entry, result, onCollapse }) {
             text
           )}
           <Row>
-            <Row wrap style={styles.details}>
+            <Row wrap gap="xs" style={styles.details}>
               <Chip label={RISK_LABELS[item.risk]} tone={TONE_BY_VALUE[item.risk]} />
               {item.photoRequired && <Chip label="Photo required" icon="camera" tone="blue" />}
               {details.length > 0 && (
@@ -70,11 +62,11 @@ export default function ItemHeading({ entry, result, onCollapse }) {
 }
 
 const styles = StyleSheet.create({
-  details: { flex: 1, rowGap: spacing.xs },
-  reference: { flexShrink: 1 },
+  details: { flex: 1 },
+  reference: { flexGrow: 1, flexBasis: 80, marginLeft: spacing.xs },
   guidanceButton: {
     marginVertical: -spacing.lg,
-    marginHorizontal: -spacing.card,
+    marginRight: -spacing.card,
     marginLeft: -spacing.md,
   },
 });
