@@ -1,7 +1,7 @@
 import { darkenForText } from "@stringline/domain/colour";
 import { formatInteger } from "@stringline/domain/labels";
 import { drawIcon } from "./chips.js";
-import { CELL_PADDING_X, COLOURS, CONTENT_WIDTH, CORNER_RADIUS, TEXT } from "./theme.js";
+import { CELL_PADDING_X, COLOURS, CONTENT_WIDTH, CORNER_RADIUS, TEXT, TONES } from "./theme.js";
 
 const TILE_GAP = 8;
 const TILE_HEIGHT = 52;
@@ -56,7 +56,7 @@ export function createDetailGrid(details, columnCount = 3) {
 /** `tiles` are `{ count, label, tone }`. */
 export function createCountTiles(tiles) {
   const width = (CONTENT_WIDTH - TILE_GAP * (tiles.length - 1)) / tiles.length;
-  const createTile = ({ count, label, tone }) => ({
+  const createTile = ({ count, label }, tone) => ({
     color: tone.text,
     stack: [
       {
@@ -82,7 +82,11 @@ export function createCountTiles(tiles) {
       { text: label, ...TEXT.value, margin: [10, 0, 0, 8] },
     ],
   });
-  return { columns: tiles.map(createTile), columnGap: TILE_GAP, unbreakable: true };
+  return {
+    columns: tiles.map((tile) => createTile(tile, tile.count > 0 ? tile.tone : TONES.grey)),
+    columnGap: TILE_GAP,
+    unbreakable: true,
+  };
 }
 
 /** An outlined card with an icon. Its sides are table borders, so it grows with its text. */
@@ -148,7 +152,7 @@ export function createTable({ heading, columns, rows, paddingY = CELL_PADDING_Y 
     text: label,
     fontSize: 8,
     bold: true,
-    color: "#44546A",
+    color: TONES.grey.text,
     fillColor: COLOURS.tableHeader,
     margin: [0, 1, 0, 1],
   }));

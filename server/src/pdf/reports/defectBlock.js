@@ -48,10 +48,10 @@ function createTitleRow({ sequenceNumber, title, severity, priority, status }) {
   };
 }
 
-function createDetails(content, defect) {
+function listDetails(content, defect) {
   const { site, closure } = defect;
   const dayCount = closure && countDaysToClose(defect);
-  return createDetailGrid([
+  return [
     [defect.contractorName ? "Trade and contractor" : "Trade", formatResponsibility(defect)],
     ["Code reference", defect.codeRef],
     ["Due", formatDueDate(defect, content.capturedAt)],
@@ -71,7 +71,7 @@ function createDetails(content, defect) {
       content.type === "resolved_defects" &&
         (dayCount === 0 ? "Same day" : formatCount(dayCount, "day")),
     ],
-  ]);
+  ];
 }
 
 /** Found and fixed photos pair up side by side; the rest follow in order. */
@@ -125,40 +125,71 @@ function createHistoryTable({ history, site }) {
   return { ...table, fontSize: 9, margin: [0, 10, 0, 0] };
 }
 
-function createDefectBlock({ content, images }, defect, { lead, hasHistory, photosPerRow }) {
-  const [firstPhotoRow, ...otherPhotoRows] = chunkItems(
-    listPictures(defect, images),
-    photosPerRow,
-  ).map((row) => ({
-    ...createPhotoRow(row, CONTENT_WIDTH, photosPerRow),
+/** Returns `[leading, trailing]`, of which at most one is a node. */
+function splitDescription({ description }) {
+  if (description.length > MAX_LEADING_DESCRIPTION_LENGTH)
+    return [null, { text: description, margin: [0, 8, 0, 0] }];
+  return [description && { text: description, margin: [0, 2, 0, 3] }, null];
+}
+
+function createPhotoRows(pictures, columnCount) {
+  return chunkItems(pictures, columnCount).map((row) => ({
+    ...createPhotoRow(row, CONTENT_WIDTH, columnCount),
     unbreakable: true,
     margin: [0, 6, 0, 0],
   }));
-  const description = defect.description && { text: defect.description, margin: [0, 2, 0, 3] };
-  const isDescriptionLong = defect.description.length > MAX_LEADING_DESCRIPTION_LENGTH;
-  return [
-    keepTogether(
-      lead,
-      createTitleRow(defect),
-      !isDescriptionLong && description,
-      createDetails(content, defect),
-      firstPhotoRow,
-    ),
-    isDescriptionLong && { stack: [description], margin: [0, 6, 0, 0] },
-    ...otherPhotoRows,
-    hasHistory && createHistoryTable(defect),
-  ];
 }
 
-export function createDefectSection(report, defects, { hasHistory, photosPerRow = 2 }) {
-  const separator = hasHistory
-    ? { text: "", margin: [0, 22, 0, 0] }
-    : { ...createRule(CONTENT_WIDTH), margin: [0, 12, 0, 12] };
-  return defects.map((defect, index) =>
-    createDefectBlock(report, defect, {
-      hasHistory,
-      photosPerRow,
-      lead: index === 0 ? createHeading("Defects", report.content.branding) : { ...separator },
-    }),
-  );
+/** Each defect in full: large photos in pairs, then its history. */
+export function createDefectRecords({ content, images }, defects) {
+  return defects.map((defect, index) => {
+    const [firstPhotoRow, ...otherPhotoRows] = createPhotoRows(listPictures(defect, images), 2);
+    const [leadingDescription, trailingDescription] = splitDescription(defect);
+    const lead =
+      index === 0
+        ? createHeading("Defects", content.branding)
+        : { text: " ", margin: [0, 8, 0, 0] };
+    return [
+      keepTogether(
+        lead,
+        createTitleRow(defect),
+        leadingDescription,
+        createDetailGrid(listDetails(content, defect)),
+        firstPhotoRow,
+      ),
+      trailingDescription,
+      ...otherPhotoRows,
+      createHistoryTable(defect),
+    ];
+  });
+}
+
+/** Each defect as a work item: its first photo beside its details, and any others below. */
+export function createDefectList({ content, images }, defects) {
+  return defects.map((defect, index) => {
+    const [firstPicture, ...otherPictures] = listPictures(defect, images);
+    const [leadingDescription, trailingDescription] = splitDescription(defect);
+    const lead =
+      index === 0
+        ? createHeading("Defects", content.branding)
+        : { ...createRule(CONTENT_WIDTH), margin: [0, 12, 0, 12] };
+    const facts = {
+      stack: [
+        leadingDescription,
+        createDetailGrid(listDetails(content, defect), firstPicture ? 2 : 3),
+      ],
+    };
+    const body = firstPicture
+      ? {
+          columns: [...createPhotoRow([firstPicture], CONTENT_WIDTH, 3).columns, facts],
+          columnGap: 12,
+          margin: [0, 4, 0, 0],
+        }
+      : facts;
+    return [
+      keepTogether(lead, createTitleRow(defect), body),
+      trailingDescription,
+      ...createPhotoRows(otherPictures, 3),
+    ];
+  });
 }

@@ -12,7 +12,12 @@ import {
 } from "../blocks.js";
 import { APPEARANCES, createSeverityChip } from "../chips.js";
 import { TEXT, TONES } from "../theme.js";
-import { countDaysToClose, createDefectSection, isOverdue } from "./defectBlock.js";
+import {
+  countDaysToClose,
+  createDefectList,
+  createDefectRecords,
+  isOverdue,
+} from "./defectBlock.js";
 import {
   countCalendarDays,
   formatDate,
@@ -138,10 +143,7 @@ export function layOutOpenDefects(report) {
       createSummary(content, describeOpenDefects(content)),
       content.defects.length > 0 && createBreakdown(content),
       createSignOff(report),
-      createDefectSection(report, content.defects.toSorted(compareUrgency), {
-        hasHistory: false,
-        photosPerRow: 3,
-      }),
+      createDefectList(report, content.defects.toSorted(compareUrgency)),
     ],
   };
 }
@@ -201,7 +203,7 @@ export function layOutResolvedDefects(report) {
       createSummary(content, describeResolvedDefects(content)),
       content.defects.length > 0 && createClosureTable(content),
       createSignOff(report),
-      createDefectSection(report, content.defects, { hasHistory: true }),
+      createDefectRecords(report, content.defects),
     ],
   };
 }

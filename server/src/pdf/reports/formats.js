@@ -1,5 +1,5 @@
 import { formatDefectNumber, formatReportNumber, STATUS_LABELS } from "@stringline/domain/labels";
-import { differenceInCalendarDays, parseISO } from "date-fns";
+import { DAY_MS } from "@stringline/domain/limits";
 import { formatDateTime, formatInZone, formatZone } from "../../dates.js";
 
 export const EMPTY_CELL = "–";
@@ -11,9 +11,9 @@ export const formatLocalTime = (instant, timeZone) =>
 
 export function countCalendarDays(fromInstant, toInstant, timeZone) {
   const [from, to] = [fromInstant, toInstant].map((instant) =>
-    parseISO(formatInZone(instant, timeZone, "yyyy-MM-dd")),
+    Date.parse(formatInZone(instant, timeZone, "yyyy-MM-dd")),
   );
-  return Math.max(0, differenceInCalendarDays(to, from));
+  return Math.max(0, (to - from) / DAY_MS);
 }
 
 /** "12 Jan 2027, 9:17–10:20 am AEDT" */

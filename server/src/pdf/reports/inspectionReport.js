@@ -17,7 +17,7 @@ import { createTitle } from "../brandedDocument.js";
 import { APPEARANCES, createStatusChip } from "../chips.js";
 import { TEXT, TONES } from "../theme.js";
 import { createChecklist } from "./checklist.js";
-import { createDefectSection } from "./defectBlock.js";
+import { createDefectRecords } from "./defectBlock.js";
 import {
   EMPTY_CELL,
   formatEntryDefects,
@@ -188,7 +188,7 @@ function layOutInspection(report, inspection, index) {
       createDeclaration(report, inspection),
       index === 0 && createSignOff(report),
       createChecklist(report, inspection),
-      createDefectSection(report, defects, { hasHistory: true }),
+      createDefectRecords(report, defects),
     ],
   };
 }

@@ -28,7 +28,7 @@ export function createInspectionTable(content, title) {
       { label: "Inspection" },
       { label: "Date", width: 60 },
       { label: "Inspector", width: 120 },
-      { label: "Outcome", width: 94 },
+      { label: "Outcome on the day", width: 94 },
     ],
     rows: content.inspections.map((inspection) => [
       [
