@@ -37,7 +37,7 @@ export default function TileMap({ camera, size, tiles, markers, markerHeight, on
 
   return (
     <GestureDetector gesture={gesture}>
-      <View style={StyleSheet.absoluteFill}>
+      <View aria-label="Map" collapsable={false} style={StyleSheet.absoluteFill}>
         <View aria-hidden style={styles.tiles}>
           {listVisibleTiles(camera, size, tiles.urisByName).map(
             ({ name, uri, left, top, size: edge }) => (
