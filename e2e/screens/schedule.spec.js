@@ -50,6 +50,7 @@ test("first booking", async ({ openPhone, server }) => {
   await phone.expectText("No inspections yet");
   await phone.capture("schedule-first-run");
   await phone.tap("Schedule an inspection");
+  await phone.expectText("Add your first project");
   await phone.capture("schedule-form-new");
 });
 

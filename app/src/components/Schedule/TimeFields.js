@@ -23,7 +23,10 @@ export default function TimeFields({ inspectionId }) {
   const inspector = useMembershipOfUser(values.inspectorId);
   const { records: inspections } = useRecords("inspection");
 
-  const booking = { id: inspectionId, ...createBookingPayload(values, site?.timeZone) };
+  const booking = {
+    id: inspectionId,
+    ...createBookingPayload(values, site?.timeZone ?? clock.getTimeZone()),
+  };
   const overlappingVisits = listOverlappingVisits(booking, inspections);
   const siteTime = formatTime(booking.scheduledStart, site?.timeZone);
   const deviceTime = formatTime(booking.scheduledStart);

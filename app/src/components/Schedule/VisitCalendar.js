@@ -127,7 +127,7 @@ export default function VisitCalendar({ inspection }) {
           <ListRow
             icon="calendar-outline"
             title="Connect your calendar"
-            subtitle="See your visits beside the rest of your day."
+            subtitle="Keep your visits in it."
             onPress={() => navigation.navigate("Calendar")}
           />
         )}

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { spacing } from "../../styles/tokens";
 import { createPeriodRows, createVisitRows } from "../../utils/Schedule/scheduleRows";
+import { formatDayHeading } from "../../utils/Schedule/weeks";
 import InspectionCard from "../Inspection/InspectionCard";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
@@ -21,7 +22,7 @@ export default function VisitList({ visits, dates, today, onClearFilters, onStar
   const { visitsByDate, hiddenByDate, overdueVisits, olderWeek } = visits;
   const [showsOverdue, setShowsOverdue] = useState(false);
   const hiddenCount = dates.flatMap((date) => hiddenByDate.get(date) ?? []).length;
-  const periodName = dates.length > 1 ? "week" : "day";
+  const emptyMessage = dates.length > 1 ? "Nothing booked for this week" : "Nothing booked";
 
   const rows = createPeriodRows({ visitsByDate, dates, today });
   if (overdueVisits.length > 0 && dates.at(-1) >= today) {
@@ -29,7 +30,7 @@ export default function VisitList({ visits, dates, today, onClearFilters, onStar
       ? [
           ...createVisitRows(overdueVisits, { showsDate: true, idPrefix: "overdue:" }),
           ...(rows[0].type === "visit"
-            ? [{ type: "heading", id: "booked", title: "Booked this day" }]
+            ? [{ type: "heading", id: "booked", title: formatDayHeading(dates[0], today) }]
             : []),
         ]
       : [];
@@ -53,7 +54,7 @@ export default function VisitList({ visits, dates, today, onClearFilters, onStar
       <Card style={styles.empty}>
         <IconTile icon={hiddenCount > 0 ? "funnel-outline" : "calendar-clear-outline"} size={48} />
         <AppText weight="medium" align="center">
-          {hiddenCount > 0 ? "No visits match your filters" : `Nothing booked this ${periodName}`}
+          {hiddenCount > 0 ? "No visits match your filters" : emptyMessage}
         </AppText>
       </Card>
     );

@@ -37,7 +37,7 @@ export default function Calendar() {
       <ScrollBody>
         <AppText colour="secondaryText">
           Visits assigned to you appear in your own calendar, and follow when they are moved or
-          cancelled. Change bookings here, not in the calendar.
+          cancelled.
         </AppText>
         {!isOnline && (
           <Notice

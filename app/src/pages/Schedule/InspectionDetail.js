@@ -1,8 +1,11 @@
 import { canRecordResults, isAssignedInspector } from "@stringline/domain/permissions";
+import { canCreateReport } from "@stringline/domain/reportRules";
 import { formatVisitName } from "@stringline/domain/scheduling";
 import CompletedActions from "../../components/Inspection/CompletedActions";
+import InspectionReportButtons from "../../components/Report/InspectionReportButtons";
 import VisitCalendar from "../../components/Schedule/VisitCalendar";
 import VisitReminders from "../../components/Schedule/VisitReminders";
+import VisitResults from "../../components/Schedule/VisitResults";
 import VisitSite from "../../components/Schedule/VisitSite";
 import VisitSummary from "../../components/Schedule/VisitSummary";
 import Footer from "../../components/Screen/Footer";
@@ -17,7 +20,7 @@ import { useCachedRecord, useRecord } from "../../hooks/useRecords";
 import { describeError } from "../../utils/Errors/describeError";
 import { formatSiteLine } from "../../utils/Sites/formatSiteLine";
 
-function RunFooter({ inspection, onOpenRun }) {
+function VisitFooter({ inspection, onOpenRun }) {
   const membership = useMembership();
   const isReadOnly = useIsReadOnly();
   const inspector = useMembershipOfUser(inspection.inspectorId);
@@ -39,16 +42,22 @@ function RunFooter({ inspection, onOpenRun }) {
       </Footer>
     );
   }
-  if (!inspection.startedAt) return null;
-  const canContinue =
-    inspection.status === "in_progress" && canRecordResults(membership, inspection) && !isReadOnly;
+  if (inspection.status === "completed" && canCreateReport(membership, inspection)) {
+    return (
+      <Footer>
+        <InspectionReportButtons inspection={inspection} />
+      </Footer>
+    );
+  }
+  if (
+    inspection.status !== "in_progress" ||
+    !canRecordResults(membership, inspection) ||
+    isReadOnly
+  )
+    return null;
   return (
     <Footer>
-      <Button
-        fill
-        label={canContinue ? "Continue inspection" : "View results"}
-        onPress={onOpenRun}
-      />
+      <Button fill label="Continue inspection" onPress={onOpenRun} />
     </Footer>
   );
 }
@@ -56,19 +65,16 @@ function RunFooter({ inspection, onOpenRun }) {
 function LoadedInspection({ navigation, inspection }) {
   const site = useCachedRecord("site", inspection.siteId);
   const actions = useBookingActions(inspection);
+  const handleOpenRun = () => navigation.navigate("InspectionRun", { inspectionId: inspection.id });
   const isCompleted = inspection.status === "completed";
   return (
     <Screen
       header={<StackHeader title={formatVisitName(inspection)} subtitle={formatSiteLine(site)} />}
-      footer={
-        <RunFooter
-          inspection={inspection}
-          onOpenRun={() => navigation.navigate("InspectionRun", { inspectionId: inspection.id })}
-        />
-      }
+      footer={<VisitFooter inspection={inspection} onOpenRun={handleOpenRun} />}
     >
       <ScrollBody>
         <VisitSummary inspection={inspection} timeZone={site?.timeZone} actions={actions} />
+        {inspection.startedAt && <VisitResults inspection={inspection} onPress={handleOpenRun} />}
         {isCompleted && <CompletedActions inspection={inspection} />}
         {site && <VisitSite site={site} />}
         {!isCompleted && <VisitCalendar inspection={inspection} />}

@@ -47,7 +47,7 @@ const PLUMBING_VISIT = {
 function renderWithVisits(Page, inspections, { gateways, ...options } = {}) {
   return renderPage(Page, {
     records: { project: [PROJECT], site: [SITE], template: [TEMPLATE], inspection: inspections },
-    gateways: { clock: { now: () => NOW }, ...gateways },
+    gateways: { clock: { now: () => NOW, getTimeZone: () => SITE.timeZone }, ...gateways },
     ...options,
   });
 }
