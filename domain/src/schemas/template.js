@@ -15,8 +15,8 @@ export function createTemplateItemSchema(z) {
     measurement: z
       .object({
         unit: shortText,
-        min: z.number().nullish(),
-        max: z.number().nullish(),
+        min: z.number("Enter a number.").nullish(),
+        max: z.number("Enter a number.").nullish(),
         /** A pass needs no reading. */
         optional: z.boolean().optional(),
         /** The limit is shown, but a reading outside it suggests nothing and needs no note. */
@@ -48,7 +48,7 @@ function createSetupFieldSchema(z) {
 
 export function createTemplateSchema(z) {
   const { itemId, createRequiredText, shortText } = createFieldSchemas(z);
-  const setupFields = z.array(createSetupFieldSchema(z)).max(20).optional();
+  const setupFields = z.array(createSetupFieldSchema(z)).max(20, "List 20 details or fewer.").optional();
   const section = z.object({
     id: itemId.optional(),
     title: createRequiredText("Enter a title for the section."),
