@@ -45,8 +45,7 @@ export function useTemplateActions(current, template) {
 
   const [setArchived] = useAction(async (archived) => {
     await workspace.updateRecord("template", templateId, { archived });
-    if (archived) showToast("Template archived", { label: "Undo", onPress: () => setArchived(false) });
-    else showToast("Template is back in the library");
+    showToast(archived ? "Template archived" : "Template is back in the library");
   });
 
   const [exportTemplate, isExporting] = useSpreadsheetExport({
