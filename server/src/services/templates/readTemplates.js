@@ -1,4 +1,5 @@
 import { summariseTemplateVersion } from "@stringline/domain/templates";
+import { addDocumentIds } from "../documents/documentLinks.js";
 import { createVisibleQuery, omitBookkeeping, serializeRecords } from "../records/readRecords.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { listBuiltInTemplates, listBuiltInVersions } from "./builtInTemplates.js";
@@ -9,16 +10,14 @@ export async function listTemplates(context) {
   const ownTemplates = await createVisibleQuery(recordSet, "template")
     .orderBy("record.name")
     .getMany();
-  return [
-    ...(await serializeRecords(recordSet, "template", ownTemplates)),
-    ...listBuiltInTemplates(),
-  ];
+  return addDocumentIds(recordSet, [...(await serializeRecords(recordSet, "template", ownTemplates)), ...listBuiltInTemplates()]);
 }
 
 export async function readTemplate(context, reference) {
   const recordSet = new RecordSet(context);
   await loadTemplates(recordSet, [reference]);
-  return { builtIn: false, ...omitBookkeeping(requireTemplate(recordSet, reference)) };
+  const [template] = await addDocumentIds(recordSet, [omitBookkeeping(requireTemplate(recordSet, reference))]);
+  return { builtIn: false, ...template };
 }
 
 function listSupersededSummaries(context, templateId) {
