@@ -42,6 +42,7 @@ describe("parser", () => {
     ["a title and blank rows", `Frame checks; rev 2\n\n${CSV.replaceAll("\n", "\n,,,,\n")}`],
     ["synonyms in another case", CSV.replace(/.*/, "CATEGORY,question,Risk level,Clause,Notes")],
     ["a section named only on its first row", CSV.replace("Walls,Plates", ",Plates")],
+    ["a section repeated in another case", CSV.replace("Walls,Plates,Low", "WALLS:,Plates,LOW.")],
     ["a section on a row of its own", CSV.replace("Roof,", "Roof\n,")],
     [
       "another column order and extra columns",

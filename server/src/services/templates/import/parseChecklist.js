@@ -25,8 +25,13 @@ function hasContent(cells) {
   return cells.some((cell) => cleanText(cell));
 }
 
+/** Ignores letter case, character width and a closing full stop or colon. */
+function normaliseKeyword(text = "") {
+  return text.normalize("NFKC").toLowerCase().replace(/[.:]$/, "");
+}
+
 function parseRisk(text) {
-  const level = text.toLowerCase().replace(/\s+risk$/, "");
+  const level = normaliseKeyword(text).replace(/\s+risk$/, "");
   return Object.keys(RISK_PATTERNS).find((risk) => RISK_PATTERNS[risk].test(level));
 }
 
@@ -57,7 +62,7 @@ function parseSheet({ rows, delimiter }, { rowIndex: headerIndex, indexByField }
     const { section: title, text, risk, codeRef, guidance } = values;
     if (JSON.stringify(values) === headerValues)
       return addWarning(row, "Repeats the column headings, so it was left out.");
-    if (title && title !== sections.at(-1)?.title) sections.push({ row, title, items: [] });
+    if (title && normaliseKeyword(title) !== normaliseKeyword(sections.at(-1)?.title)) sections.push({ row, title, items: [] });
     if (!text) {
       if (!title || risk || codeRef || guidance)
         addWarning(row, "Has no item, so it was left out.");
