@@ -1,5 +1,10 @@
 import { test } from "../support/fixtures.js";
-import { chooseMenuOption, openTemplate, openTemplates, provideSpreadsheet } from "../support/templates.js";
+import {
+  chooseMenuOption,
+  openTemplate,
+  openTemplates,
+  provideSpreadsheet,
+} from "../support/templates.js";
 
 const CSV = `Northgate pre-handover list
 

@@ -1,14 +1,28 @@
 import { readFile } from "node:fs/promises";
-import { createMember, createOwner, FRAME_ITEM_IDS, scheduleInspection } from "../../server/test/support/factories.js";
+import {
+  createMember,
+  createOwner,
+  FRAME_ITEM_IDS,
+  scheduleInspection,
+} from "../../server/test/support/factories.js";
 import { expect, test } from "../support/fixtures.js";
 import { startVisit } from "../support/runSteps.js";
-import { chooseMenuOption, openTemplate, openTemplates, provideSpreadsheet } from "../support/templates.js";
+import {
+  chooseMenuOption,
+  openTemplate,
+  openTemplates,
+  provideSpreadsheet,
+} from "../support/templates.js";
 
 const NEW_ITEM_TEXT = "Temporary braces are still in place";
 
 function createFenceTemplate(owner) {
   const items = ["Posts", "Rails", "Palings"].map((text) => ({ id: text, text, risk: "low" }));
-  return owner.createRecord("template", { name: "Fence", inspectionType: "Fence", sections: [{ title: "Boundary", items }] });
+  return owner.createRecord("template", {
+    name: "Fence",
+    inspectionType: "Fence",
+    sections: [{ title: "Boundary", items }],
+  });
 }
 
 async function findTemplate(owner, name) {
@@ -16,7 +30,9 @@ async function findTemplate(owner, name) {
 }
 
 async function listItemTexts(owner, name) {
-  return (await findTemplate(owner, name))?.sections.flatMap(({ items }) => items.map(({ text }) => text));
+  return (await findTemplate(owner, name))?.sections.flatMap(({ items }) =>
+    items.map(({ text }) => text),
+  );
 }
 
 async function editTemplate(phone, name) {
@@ -31,7 +47,10 @@ async function addItem(phone, sectionTitle, text) {
   await phone.tap("Done");
 }
 
-test("acceptance 3: a manager without editTemplates sees no edit controls", async ({ openPhone, server }) => {
+test("acceptance 3: a manager without editTemplates sees no edit controls", async ({
+  openPhone,
+  server,
+}) => {
   const owner = await createOwner(server);
   await createFenceTemplate(owner);
   const phone = await openPhone(await createMember(owner, "manager"));
@@ -46,7 +65,10 @@ test("acceptance 3: a manager without editTemplates sees no edit controls", asyn
   await phone.expectNoText(/^(Duplicate|Archive)$/);
 });
 
-test("acceptance 4: editing a copy of Frame saves version 2, and a started inspection keeps version 1", async ({ openPhone, server }) => {
+test("acceptance 4: editing a copy of Frame saves version 2, and a started inspection keeps version 1", async ({
+  openPhone,
+  server,
+}) => {
   const owner = await createOwner(server);
   const phone = await openPhone(owner);
   await openTemplates(phone);
@@ -74,7 +96,10 @@ test("acceptance 4: editing a copy of Frame saves version 2, and a started inspe
   await phone.expectNoText(NEW_ITEM_TEXT);
 });
 
-test("keeps a draft and a partly typed item across an offline restart", async ({ openPhone, server }) => {
+test("keeps a draft and a partly typed item across an offline restart", async ({
+  openPhone,
+  server,
+}) => {
   const owner = await createOwner(server);
   await createFenceTemplate(owner);
   const phone = await openPhone(owner);
@@ -91,7 +116,9 @@ test("keeps a draft and a partly typed item across an offline restart", async ({
   await phone.tap("Save as version 2");
   await phone.setOffline(false);
 
-  await expect.poll(() => listItemTexts(owner, "Fence")).toEqual(["Posts", "Rails", "Palings", "Gate", "Latch"]);
+  await expect
+    .poll(() => listItemTexts(owner, "Fence"))
+    .toEqual(["Posts", "Rails", "Palings", "Gate", "Latch"]);
 });
 
 test("reorders items by dragging and by the menu", async ({ openPhone, server }) => {
@@ -114,7 +141,10 @@ test("reorders items by dragging and by the menu", async ({ openPhone, server })
   await expect.poll(() => listItemTexts(owner, "Fence")).toEqual(["Rails", "Palings", "Posts"]);
 });
 
-test("imports a CSV file after a preview, and exports it in the same form", async ({ openPhone, server }) => {
+test("imports a CSV file after a preview, and exports it in the same form", async ({
+  openPhone,
+  server,
+}) => {
   const phone = await openPhone(await createOwner(server));
   await openTemplates(phone);
   await chooseMenuOption(phone, "New template", "Import a spreadsheet");

@@ -17,5 +17,9 @@ export async function chooseMenuOption(phone, menuLabel, optionName) {
 
 /** On the import page, provides `content` as the file `name`. */
 export function provideSpreadsheet(phone, name, content) {
-  return phone.provideFiles(() => phone.tap("Choose a file"), { name, mimeType: "text/csv", buffer: Buffer.from(content) });
+  return phone.provideFiles(() => phone.tap("Choose a file"), {
+    name,
+    mimeType: "text/csv",
+    buffer: Buffer.from(content),
+  });
 }

@@ -5,7 +5,14 @@ import { countTemplateItems } from "@stringline/domain/templates";
 import { useDialogs } from "../components/Modal/DialogProvider";
 import { showError, showErrorMessage, showToast } from "../components/ui/toasts";
 import { useWorkspace } from "../context/WorkspaceContext";
-import { findItemPosition, getAdjacentPosition, insertAt, moveRow, placeItem, removeItem } from "../utils/Templates/outline";
+import {
+  findItemPosition,
+  getAdjacentPosition,
+  insertAt,
+  moveRow,
+  placeItem,
+  removeItem,
+} from "../utils/Templates/outline";
 
 /** The editor's actions on the sections and items of `draft`. */
 export function useOutlineActions({ templateId, draft, updateDraft }) {
@@ -14,11 +21,16 @@ export function useOutlineActions({ templateId, draft, updateDraft }) {
   const { chooseOption } = useDialogs();
   const { sections } = draft;
 
-  const changeSections = (change) => updateDraft((latest) => ({ sections: change(latest.sections) })).catch(showError);
-  const moveItem = (item, position) => changeSections((latest) => placeItem(latest, item, position));
-  const editItem = (item) => navigation.navigate("TemplateItemForm", { templateId, itemId: item.id });
-  const editSection = (section) => navigation.navigate("TemplateSectionForm", { templateId, sectionId: section?.id });
-  const openMenu = async (title, options) => (await chooseOption({ title, options: options.filter(Boolean) }))?.onPress();
+  const changeSections = (change) =>
+    updateDraft((latest) => ({ sections: change(latest.sections) })).catch(showError);
+  const moveItem = (item, position) =>
+    changeSections((latest) => placeItem(latest, item, position));
+  const editItem = (item) =>
+    navigation.navigate("TemplateItemForm", { templateId, itemId: item.id });
+  const editSection = (section) =>
+    navigation.navigate("TemplateSectionForm", { templateId, sectionId: section?.id });
+  const openMenu = async (title, options) =>
+    (await chooseOption({ title, options: options.filter(Boolean) }))?.onPress();
 
   function runWithinItemLimit(addItem) {
     if (countTemplateItems(draft) < MAX_TEMPLATE_ITEMS) addItem();
@@ -26,7 +38,14 @@ export function useOutlineActions({ templateId, draft, updateDraft }) {
   }
 
   function chooseSection(item, { sectionId: currentId }) {
-    const options = sections.map(({ id, title, items }) => id !== currentId && { value: id, label: title, onPress: () => moveItem(item, { sectionId: id, index: items.length }) });
+    const options = sections.map(
+      ({ id, title, items }) =>
+        id !== currentId && {
+          value: id,
+          label: title,
+          onPress: () => moveItem(item, { sectionId: id, index: items.length }),
+        },
+    );
     return openMenu("Move to the end of", options);
   }
 
@@ -39,33 +58,79 @@ export function useOutlineActions({ templateId, draft, updateDraft }) {
     const position = findItemPosition(sections, item.id);
     const above = getAdjacentPosition(sections, position, -1);
     const below = getAdjacentPosition(sections, position, 1);
-    const duplicateItem = () => moveItem({ ...item, id: createId() }, { ...position, index: position.index + 1 });
+    const duplicateItem = () =>
+      moveItem({ ...item, id: createId() }, { ...position, index: position.index + 1 });
     return openMenu(item.text, [
-      above && { value: "up", icon: "arrow-up", label: "Move up", onPress: () => moveItem(item, above) },
-      below && { value: "down", icon: "arrow-down", label: "Move down", onPress: () => moveItem(item, below) },
-      sections.length > 1 && { value: "section", icon: "swap-vertical", label: "Move to another section", onPress: () => chooseSection(item, position) },
-      { value: "duplicate", icon: "copy-outline", label: "Duplicate item", onPress: () => runWithinItemLimit(duplicateItem) },
-      { value: "delete", icon: "trash-outline", label: "Delete item", isDestructive: true, onPress: () => deleteItem(item, position) },
+      above && {
+        value: "up",
+        icon: "arrow-up",
+        label: "Move up",
+        onPress: () => moveItem(item, above),
+      },
+      below && {
+        value: "down",
+        icon: "arrow-down",
+        label: "Move down",
+        onPress: () => moveItem(item, below),
+      },
+      sections.length > 1 && {
+        value: "section",
+        icon: "swap-vertical",
+        label: "Move to another section",
+        onPress: () => chooseSection(item, position),
+      },
+      {
+        value: "duplicate",
+        icon: "copy-outline",
+        label: "Duplicate item",
+        onPress: () => runWithinItemLimit(duplicateItem),
+      },
+      {
+        value: "delete",
+        icon: "trash-outline",
+        label: "Delete item",
+        isDestructive: true,
+        onPress: () => deleteItem(item, position),
+      },
     ]);
   }
 
   function openSectionMenu(section) {
     const index = sections.indexOf(section);
     const omitSection = (latest) => latest.filter(({ id }) => id !== section.id);
-    const moveSection = (toIndex) => changeSections((latest) => insertAt(omitSection(latest), toIndex, section));
+    const moveSection = (toIndex) =>
+      changeSections((latest) => insertAt(omitSection(latest), toIndex, section));
     function deleteSection() {
       changeSections(omitSection);
       showToast("Section deleted", { label: "Undo", onPress: () => moveSection(index) });
     }
     return openMenu(section.title, [
-      { value: "edit", icon: "create-outline", label: "Edit section", onPress: () => editSection(section) },
-      index > 0 && { value: "up", icon: "arrow-up", label: "Move up", onPress: () => moveSection(index - 1) },
-      index < sections.length - 1 && { value: "down", icon: "arrow-down", label: "Move down", onPress: () => moveSection(index + 1) },
+      {
+        value: "edit",
+        icon: "create-outline",
+        label: "Edit section",
+        onPress: () => editSection(section),
+      },
+      index > 0 && {
+        value: "up",
+        icon: "arrow-up",
+        label: "Move up",
+        onPress: () => moveSection(index - 1),
+      },
+      index < sections.length - 1 && {
+        value: "down",
+        icon: "arrow-down",
+        label: "Move down",
+        onPress: () => moveSection(index + 1),
+      },
       {
         value: "delete",
         icon: "trash-outline",
         label: "Delete section",
-        description: section.items.length > 0 ? `With its ${formatCount(section.items.length, "item")}` : undefined,
+        description:
+          section.items.length > 0
+            ? `With its ${formatCount(section.items.length, "item")}`
+            : undefined,
         isDestructive: true,
         onPress: deleteSection,
       },
@@ -73,7 +138,10 @@ export function useOutlineActions({ templateId, draft, updateDraft }) {
   }
 
   return {
-    addItem: (section) => runWithinItemLimit(() => navigation.navigate("TemplateItemForm", { templateId, sectionId: section.id })),
+    addItem: (section) =>
+      runWithinItemLimit(() =>
+        navigation.navigate("TemplateItemForm", { templateId, sectionId: section.id }),
+      ),
     addSection: editSection,
     editItem,
     openItemMenu,

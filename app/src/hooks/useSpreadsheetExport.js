@@ -5,8 +5,20 @@ import { useWorkspace } from "../context/WorkspaceContext";
 import { useAction } from "./useAction";
 
 const FORMAT_OPTIONS = [
-  { value: "xlsx", label: "Excel workbook", description: "XLSX, ready to open in Excel", icon: "grid-outline", mimeType: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet" },
-  { value: "csv", label: "CSV file", description: "For importing into other software", icon: "document-outline", mimeType: "text/csv" },
+  {
+    value: "xlsx",
+    label: "Excel workbook",
+    description: "XLSX, ready to open in Excel",
+    icon: "grid-outline",
+    mimeType: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+  },
+  {
+    value: "csv",
+    label: "CSV file",
+    description: "For importing into other software",
+    icon: "document-outline",
+    mimeType: "text/csv",
+  },
 ];
 
 /**

@@ -38,7 +38,10 @@ export function useTemplateActions(current, template) {
       confirmLabel: "Restore",
     });
     if (!isConfirmed) return;
-    const saved = await saveTemplate(workspace, template, { templateId, baseVersion: current.version });
+    const saved = await saveTemplate(workspace, template, {
+      templateId,
+      baseVersion: current.version,
+    });
     showToast(`Version ${saved.version} saved`);
     navigation.goBack();
   });
@@ -56,16 +59,34 @@ export function useTemplateActions(current, template) {
 
   async function openMenu() {
     const options = [
-      canEdit && { value: "duplicate", icon: "copy-outline", label: "Duplicate", onPress: duplicateTemplate },
-      { value: "history", icon: "time-outline", label: "Version history", onPress: () => navigation.navigate("TemplateHistory", { templateId }) },
-      { value: "export", icon: "share-outline", label: "Export", description: "As an Excel or CSV file", onPress: exportTemplate },
-      canEdit && !current.builtIn && !current.archived && {
-        value: "archive",
-        icon: "archive-outline",
-        label: "Archive",
-        description: "Existing inspections keep it. New ones can't choose it.",
-        onPress: () => setArchived(true),
+      canEdit && {
+        value: "duplicate",
+        icon: "copy-outline",
+        label: "Duplicate",
+        onPress: duplicateTemplate,
       },
+      {
+        value: "history",
+        icon: "time-outline",
+        label: "Version history",
+        onPress: () => navigation.navigate("TemplateHistory", { templateId }),
+      },
+      {
+        value: "export",
+        icon: "share-outline",
+        label: "Export",
+        description: "As an Excel or CSV file",
+        onPress: exportTemplate,
+      },
+      canEdit &&
+        !current.builtIn &&
+        !current.archived && {
+          value: "archive",
+          icon: "archive-outline",
+          label: "Archive",
+          description: "Existing inspections keep it. New ones can't choose it.",
+          onPress: () => setArchived(true),
+        },
     ];
     (await chooseOption({ title: template.name, options: options.filter(Boolean) }))?.onPress();
   }

@@ -29,7 +29,12 @@ export function useTemplateDraft(templateId) {
   const template = useCachedRecord("template", templateId);
   const [storedDraft, storeDraft, isLoaded] = useStoredDraft(templateId);
   const draft = useMemo(
-    () => storedDraft ?? (template && { ...pickProperties(template, TEMPLATE_CONTENT_FIELDS), baseVersion: template.version }),
+    () =>
+      storedDraft ??
+      (template && {
+        ...pickProperties(template, TEMPLATE_CONTENT_FIELDS),
+        baseVersion: template.version,
+      }),
     [storedDraft, template],
   );
   // An undo action outlives the render that created it, and must apply to the latest draft.
@@ -43,5 +48,12 @@ export function useTemplateDraft(templateId) {
     return storeDraft(draftRef.current);
   }
 
-  return { template, draft, hasEdits: Boolean(storedDraft), isLoaded, updateDraft, discardDraft: () => storeDraft(null) };
+  return {
+    template,
+    draft,
+    hasEdits: Boolean(storedDraft),
+    isLoaded,
+    updateDraft,
+    discardDraft: () => storeDraft(null),
+  };
 }

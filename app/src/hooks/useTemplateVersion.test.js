@@ -6,7 +6,8 @@ const templateId = "template-1";
 let workspace;
 
 const storeRecord = (entity, data) => workspace.cache.store([{ entity, id: data.id, data }]);
-const findName = (reference) => findTemplateVersion(workspace.view, { templateId, ...reference }).name;
+const findName = (reference) =>
+  findTemplateVersion(workspace.view, { templateId, ...reference }).name;
 
 async function saveOffline(payload) {
   const [op] = await workspace.saveEdits([{ entity: "template", recordId: templateId, payload }]);
@@ -14,7 +15,13 @@ async function saveOffline(payload) {
 }
 
 beforeEach(async () => {
-  workspace = await new Workspace({ user: { id: "user-1" }, orgId: "org-1", deviceId: "test", client: {}, gateways: createMemoryGateways() }).open();
+  workspace = await new Workspace({
+    user: { id: "user-1" },
+    orgId: "org-1",
+    deviceId: "test",
+    client: {},
+    gateways: createMemoryGateways(),
+  }).open();
   await storeRecord("template", { id: templateId, version: 1, name: "First" });
 });
 
@@ -22,7 +29,11 @@ test("finds every version behind two unsent saves", async () => {
   await saveOffline({ name: "Second" });
   await saveOffline({ name: "Third" });
 
-  expect([1, 2, 3].map((templateVersion) => findName({ templateVersion }))).toEqual(["First", "Second", "Third"]);
+  expect([1, 2, 3].map((templateVersion) => findName({ templateVersion }))).toEqual([
+    "First",
+    "Second",
+    "Third",
+  ]);
 });
 
 test("starts on the cached version after an unsent archive", async () => {
@@ -34,7 +45,10 @@ test("starts on the cached version after an unsent archive", async () => {
 test("starts on an unsent version by the id of its op", async () => {
   const op = await saveOffline({ name: "Second" });
 
-  expect(getStartVersionFields(workspace.view, { templateId })).toEqual({ templateVersion: 2, templateSaveOpId: op.id });
+  expect(getStartVersionFields(workspace.view, { templateId })).toEqual({
+    templateVersion: 2,
+    templateSaveOpId: op.id,
+  });
 });
 
 test("finds an offline save that the server gave another version", async () => {

@@ -34,7 +34,9 @@ export function useCanEditTemplates() {
 export async function saveTemplate(workspace, content, { templateId, baseVersion } = {}) {
   const payload = templateSchema.parse(pickProperties(content, TEMPLATE_CONTENT_FIELDS));
   const recordId = templateId ?? workspace.createId();
-  await workspace.saveEdits([{ entity: "template", recordId, payload, baseVersion, isCreate: !templateId }]);
+  await workspace.saveEdits([
+    { entity: "template", recordId, payload, baseVersion, isCreate: !templateId },
+  ]);
   return workspace.view.getRecord("template", recordId);
 }
 
@@ -48,8 +50,12 @@ export function useVersionHistory(templateId) {
     queryFn: () => fetchTemplateVersions(client, templateId),
     enabled: localVersions.length < current?.version,
   });
-  const summariesByVersion = new Map([...(data ?? []), ...localVersions].map((summary) => [summary.version, summary]));
-  const versions = [...summariesByVersion.values()].sort((left, right) => right.version - left.version);
+  const summariesByVersion = new Map(
+    [...(data ?? []), ...localVersions].map((summary) => [summary.version, summary]),
+  );
+  const versions = [...summariesByVersion.values()].sort(
+    (left, right) => right.version - left.version,
+  );
   return { versions, error, refetch };
 }
 
@@ -63,11 +69,16 @@ export function useChecklistImport() {
   const { mutate, data, isPending, error } = useMutation({
     async mutationFn({ uri, fileName, sizeBytes }) {
       if (sizeBytes > MAX_SPREADSHEET_BYTES) {
-        throw new AppError("too_large", `file size ${sizeBytes} exceeds MAX_SPREADSHEET_BYTES ${MAX_SPREADSHEET_BYTES}`);
+        throw new AppError(
+          "too_large",
+          `file size ${sizeBytes} exceeds MAX_SPREADSHEET_BYTES ${MAX_SPREADSHEET_BYTES}`,
+        );
       }
       const path = `${media.directory}/template-import`;
       await guardStorageWrite(() => files.importFile(uri, path));
-      const checklist = await importTemplateFile(client, files, path).finally(() => files.deleteFile(path));
+      const checklist = await importTemplateFile(client, files, path).finally(() =>
+        files.deleteFile(path),
+      );
       return { ...checklist, fileName };
     },
   });
@@ -76,6 +87,7 @@ export function useChecklistImport() {
     const file = await documentPicker.pickDocument();
     if (file) mutate(file);
   });
-  const errorMessage = error && (error.details?.explanation ?? describeError(error, IMPORT_MESSAGES));
+  const errorMessage =
+    error && (error.details?.explanation ?? describeError(error, IMPORT_MESSAGES));
   return { chooseFile, checklist: data, isReading: isPending, errorMessage };
 }

@@ -48,7 +48,10 @@ function createSetupFieldSchema(z) {
 
 export function createTemplateSchema(z) {
   const { itemId, createRequiredText, shortText } = createFieldSchemas(z);
-  const setupFields = z.array(createSetupFieldSchema(z)).max(20, "List 20 details or fewer.").optional();
+  const setupFields = z
+    .array(createSetupFieldSchema(z))
+    .max(20, "List 20 details or fewer.")
+    .optional();
   const section = z.object({
     id: itemId.optional(),
     title: createRequiredText("Enter a title for the section."),

@@ -45,7 +45,10 @@ function ItemRow({ item, number, children }) {
 
 /** A read-only, virtualised list of `sections` under `header`. */
 export default function ChecklistPreview({ sections, header, renderItemActions }) {
-  const rows = useMemo(() => listOutlineRows(sections).filter(({ type }) => type !== "end"), [sections]);
+  const rows = useMemo(
+    () => listOutlineRows(sections).filter(({ type }) => type !== "end"),
+    [sections],
+  );
   const headerColumn = (
     <Column gap="md" style={styles.header}>
       {header}

@@ -17,7 +17,16 @@ function UnfinishedItemNotice({ templateId }) {
       tone="amber"
       title="You were partway through an item"
       message={values.text}
-      action={{ label: "Finish the item", onPress: () => navigation.navigate("TemplateItemForm", { templateId, itemId, sectionId, restoredValues: values }) }}
+      action={{
+        label: "Finish the item",
+        onPress: () =>
+          navigation.navigate("TemplateItemForm", {
+            templateId,
+            itemId,
+            sectionId,
+            restoredValues: values,
+          }),
+      }}
     />
   );
 }
@@ -29,10 +38,18 @@ export default function EditorHeader({ template, draft }) {
   return (
     <Column gap="md" style={styles.header}>
       {template?.version > draft.baseVersion && (
-        <Notice tone="amber" title={`Version ${template.version} was saved while you were editing`} message="Saving makes your copy the newest version. Theirs stays in the version history." />
+        <Notice
+          tone="amber"
+          title={`Version ${template.version} was saved while you were editing`}
+          message="Saving makes your copy the newest version. Theirs stays in the version history."
+        />
       )}
       <UnfinishedItemNotice templateId={templateId} />
-      <TemplateCard template={draft} trailing={<Icon name="create-outline" colour="primary" />} onPress={() => navigation.navigate("TemplateDetailsForm", { templateId })} />
+      <TemplateCard
+        template={draft}
+        trailing={<Icon name="create-outline" colour="primary" />}
+        onPress={() => navigation.navigate("TemplateDetailsForm", { templateId })}
+      />
     </Column>
   );
 }

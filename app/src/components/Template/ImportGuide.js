@@ -18,13 +18,22 @@ const COLUMNS = [
 export default function ImportGuide({ errorMessage }) {
   return (
     <ScrollBody>
-      {errorMessage ? <Notice tone="red" title="That file couldn't be imported" message={errorMessage} /> : null}
+      {errorMessage ? (
+        <Notice tone="red" title="That file couldn't be imported" message={errorMessage} />
+      ) : null}
       <AppText variant="title">Bring in a checklist you already use</AppText>
-      <AppText colour="secondaryText">Choose an Excel (.xlsx) or CSV file with one row for each item. You’ll see it before anything is saved.</AppText>
+      <AppText colour="secondaryText">
+        Choose an Excel (.xlsx) or CSV file with one row for each item. You’ll see it before
+        anything is saved.
+      </AppText>
       <SectionHeader title="Column headings, in any order" />
       <ListCard>
         {COLUMNS.map(({ isRequired, ...column }) => (
-          <ListRow key={column.title} {...column} trailing={isRequired ? <Chip tone="blue" label="Required" /> : null} />
+          <ListRow
+            key={column.title}
+            {...column}
+            trailing={isRequired ? <Chip tone="blue" label="Required" /> : null}
+          />
         ))}
       </ListCard>
     </ScrollBody>

@@ -17,7 +17,9 @@ export default function ItemDetails({ item }) {
   return (
     <Row wrap gap="xs">
       <Chip label={RISK_LABELS[item.risk]} tone={TONE_BY_VALUE[item.risk]} />
-      {item.measurement && <Chip icon="speedometer" tone="blue" label={describeMeasurement(item.measurement)} />}
+      {item.measurement && (
+        <Chip icon="speedometer" tone="blue" label={describeMeasurement(item.measurement)} />
+      )}
       {item.photoRequired && <Chip icon="camera" tone="blue" label="Photo required" />}
       {item.codeRef ? (
         <AppText variant="caption" colour="secondaryText" style={styles.reference}>

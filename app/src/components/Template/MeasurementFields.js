@@ -7,7 +7,20 @@ import ListCard from "../ui/ListCard";
 import Row from "../ui/Row";
 import SectionHeader from "../ui/SectionHeader";
 
-const UNIT_OPTIONS = createTextOptions(["mm", "m", "%", "°C", "kPa", "L/min", "min", "Ω", "MΩ", "ms", "V", "A"]);
+const UNIT_OPTIONS = createTextOptions([
+  "mm",
+  "m",
+  "%",
+  "°C",
+  "kPa",
+  "L/min",
+  "min",
+  "Ω",
+  "MΩ",
+  "ms",
+  "V",
+  "A",
+]);
 
 export default function MeasurementFields() {
   return (
@@ -16,16 +29,41 @@ export default function MeasurementFields() {
       <SelectField name="measurement.unit" label="Unit" options={UNIT_OPTIONS} allowsCustomValue />
       <Row gap="lg" align="flex-start">
         <Column fill>
-          <TextField name="measurement.min" label="Minimum" placeholder="None" keyboardType="numbers-and-punctuation" nextName="measurement.max" />
+          <TextField
+            name="measurement.min"
+            label="Minimum"
+            placeholder="None"
+            keyboardType="numbers-and-punctuation"
+            nextName="measurement.max"
+          />
         </Column>
         <Column fill>
-          <TextField name="measurement.max" label="Maximum" placeholder="None" keyboardType="numbers-and-punctuation" nextName="measurement.label" />
+          <TextField
+            name="measurement.max"
+            label="Maximum"
+            placeholder="None"
+            keyboardType="numbers-and-punctuation"
+            nextName="measurement.label"
+          />
         </Column>
       </Row>
-      <TextField name="measurement.label" label="Short name" isOptional hint="Heads its column in a schedule of test results." />
+      <TextField
+        name="measurement.label"
+        label="Short name"
+        isOptional
+        hint="Heads its column in a schedule of test results."
+      />
       <ListCard>
-        <SwitchField name="measurement.guidanceOnly" title="Limit is a guide only" subtitle="A reading outside it won't suggest Fail." />
-        <SwitchField name="measurement.optional" title="Reading is optional" subtitle="The item can pass without one." />
+        <SwitchField
+          name="measurement.guidanceOnly"
+          title="Limit is a guide only"
+          subtitle="A reading outside it won't suggest Fail."
+        />
+        <SwitchField
+          name="measurement.optional"
+          title="Reading is optional"
+          subtitle="The item can pass without one."
+        />
       </ListCard>
     </>
   );

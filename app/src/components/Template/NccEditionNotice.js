@@ -2,7 +2,8 @@ import Notice from "../ui/Notice";
 
 /** Renders nothing unless both name an NCC edition and the editions differ. */
 export default function NccEditionNotice({ template, project, style }) {
-  if (!template?.nccEdition || !project?.nccEdition || template.nccEdition === project.nccEdition) return null;
+  if (!template?.nccEdition || !project?.nccEdition || template.nccEdition === project.nccEdition)
+    return null;
   return (
     <Notice
       tone="amber"

@@ -24,7 +24,11 @@ function SectionRow({ row: { section }, actions }) {
         </AppText>
         <RepeatNote section={section} />
       </Column>
-      <IconButton icon="ellipsis-horizontal" label={`Options for section ${section.title}`} onPress={() => actions.openSectionMenu(section)} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={`Options for section ${section.title}`}
+        onPress={() => actions.openSectionMenu(section)}
+      />
     </Row>
   );
 }
@@ -42,24 +46,48 @@ function ItemRow({ row: { item, number }, actions }) {
   return (
     <View style={styles.item}>
       <Card style={styles.card}>
-        <Touchable aria-label={`Reorder item ${number}`} delayLongPress={DRAG_DELAY_MS} style={styles.handle} onLongPress={handleLongPress} onPress={openMenu}>
+        <Touchable
+          aria-label={`Reorder item ${number}`}
+          delayLongPress={DRAG_DELAY_MS}
+          style={styles.handle}
+          onLongPress={handleLongPress}
+          onPress={openMenu}
+        >
           <AppText variant="caption" weight="bold" colour="secondaryText">
             {number}
           </AppText>
           <Icon name="reorder-two" size={24} colour="inputBorder" />
         </Touchable>
-        <Touchable style={styles.content} onLongPress={handleLongPress} onPress={() => actions.editItem(item)}>
+        <Touchable
+          style={styles.content}
+          onLongPress={handleLongPress}
+          onPress={() => actions.editItem(item)}
+        >
           <AppText weight="medium">{item.text}</AppText>
           <ItemDetails item={item} />
         </Touchable>
-        <IconButton icon="ellipsis-horizontal" label={`Options for item ${number}`} size={20} colour="secondaryText" onPress={openMenu} />
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Options for item ${number}`}
+          size={20}
+          colour="secondaryText"
+          onPress={openMenu}
+        />
       </Card>
     </View>
   );
 }
 
 function EndRow({ row: { section }, actions }) {
-  return <TextButton icon="add-circle-outline" label="Add an item" aria-label={`Add an item to ${section.title}`} style={styles.addItem} onPress={() => actions.addItem(section)} />;
+  return (
+    <TextButton
+      icon="add-circle-outline"
+      label="Add an item"
+      aria-label={`Add an item to ${section.title}`}
+      style={styles.addItem}
+      onPress={() => actions.addItem(section)}
+    />
+  );
 }
 
 const COMPONENTS_BY_TYPE = { section: SectionRow, item: ItemRow, end: EndRow };
@@ -75,7 +103,12 @@ const styles = StyleSheet.create({
   // Padding, not a list separator, so that the gap is part of the dragged cell.
   item: { paddingBottom: spacing.sm },
   card: { flexDirection: "row", alignItems: "center", gap: 0, padding: 0 },
-  handle: { alignSelf: "stretch", alignItems: "center", justifyContent: "center", minWidth: MIN_TOUCH_SIZE },
+  handle: {
+    alignSelf: "stretch",
+    alignItems: "center",
+    justifyContent: "center",
+    minWidth: MIN_TOUCH_SIZE,
+  },
   content: { flex: 1, gap: spacing.xs, paddingVertical: spacing.lg },
   addItem: { alignSelf: "flex-start", paddingHorizontal: spacing.card },
 });

@@ -10,15 +10,29 @@ import Row from "../ui/Row";
 
 export default function TemplateSummary({ template }) {
   const details = [
-    { label: "Length", value: `${formatCount(countTemplateItems(template), "item")}, ${formatCount(template.sections.length, "section")}` },
+    {
+      label: "Length",
+      value: `${formatCount(countTemplateItems(template), "item")}, ${formatCount(template.sections.length, "section")}`,
+    },
     { label: "Cites", value: template.nccEdition },
-    { label: "Inspection type", value: template.inspectionType !== template.name && template.inspectionType },
-    { label: "Also records", value: template.setupFields?.map(({ label }) => label).join(", "), isWide: true },
+    {
+      label: "Inspection type",
+      value: template.inspectionType !== template.name && template.inspectionType,
+    },
+    {
+      label: "Also records",
+      value: template.setupFields?.map(({ label }) => label).join(", "),
+      isWide: true,
+    },
   ];
   return (
     <Card gap="md">
       <Row wrap gap="xs">
-        <Chip icon={DISCIPLINE_ICONS[template.discipline]} tone="blue" label={DISCIPLINE_LABELS[template.discipline]} />
+        <Chip
+          icon={DISCIPLINE_ICONS[template.discipline]}
+          tone="blue"
+          label={DISCIPLINE_LABELS[template.discipline]}
+        />
         {template.selfCheck && <Chip icon="checkbox" tone="green" label="Self-check" />}
         {!template.hasOutcome && <Chip label="Condition report" />}
       </Row>
@@ -28,7 +42,8 @@ export default function TemplateSummary({ template }) {
         <>
           <Divider />
           <AppText variant="caption" colour="secondaryText">
-            Not reviewed by a licensed practitioner. The approved drawings, the current standards and your state’s rules come first.
+            Not reviewed by a licensed practitioner. The approved drawings, the current standards
+            and your state’s rules come first.
           </AppText>
         </>
       )}

@@ -7,4 +7,13 @@ import TemplateItemForm from "../../pages/Templates/TemplateItemForm";
 import Templates from "../../pages/Templates/Templates";
 import TemplateSectionForm from "../../pages/Templates/TemplateSectionForm";
 
-export const templateScreens = { Templates, TemplateDetail, TemplateHistory, TemplateEditor, TemplateDetailsForm, TemplateSectionForm, TemplateItemForm, TemplateImport };
+export const templateScreens = {
+  Templates,
+  TemplateDetail,
+  TemplateHistory,
+  TemplateEditor,
+  TemplateDetailsForm,
+  TemplateSectionForm,
+  TemplateItemForm,
+  TemplateImport,
+};

@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+import ItemDocumentsButton from "../../components/Document/ItemDocumentsButton";
 import Footer from "../../components/Screen/Footer";
 import RecordPlaceholder from "../../components/Screen/RecordPlaceholder";
 import Screen from "../../components/Screen/Screen";
@@ -12,6 +14,7 @@ import { useTemplateActions } from "../../hooks/useTemplateActions";
 import { useStoredDraft } from "../../hooks/useTemplateDraft";
 import { useCanEditTemplates } from "../../hooks/useTemplates";
 import { useTemplateVersion } from "../../hooks/useTemplateVersion";
+import { spacing } from "../../styles/tokens";
 
 function VersionPage({ navigation, current, template }) {
   const canEdit = useCanEditTemplates();
@@ -20,17 +23,43 @@ function VersionPage({ navigation, current, template }) {
   const isSuperseded = template.version !== current.version;
 
   function getMainAction() {
-    if (current.builtIn) return { label: "Duplicate to edit", icon: "copy-outline", onPress: actions.duplicateTemplate };
-    if (current.archived) return { label: "Return to the library", icon: "arrow-undo-outline", onPress: () => actions.setArchived(false) };
-    if (isSuperseded) return { label: "Restore this version", icon: "time-outline", onPress: actions.restoreVersion };
-    return { label: storedDraft ? "Continue editing" : "Edit template", icon: "create-outline", onPress: () => navigation.navigate("TemplateEditor", { templateId: current.id }) };
+    if (current.builtIn)
+      return {
+        label: "Duplicate to edit",
+        icon: "copy-outline",
+        onPress: actions.duplicateTemplate,
+      };
+    if (current.archived)
+      return {
+        label: "Return to the library",
+        icon: "arrow-undo-outline",
+        onPress: () => actions.setArchived(false),
+      };
+    if (isSuperseded)
+      return {
+        label: "Restore this version",
+        icon: "time-outline",
+        onPress: actions.restoreVersion,
+      };
+    return {
+      label: storedDraft ? "Continue editing" : "Edit template",
+      icon: "create-outline",
+      onPress: () => navigation.navigate("TemplateEditor", { templateId: current.id }),
+    };
   }
 
   const header = (
     <StackHeader
       title={template.name}
       subtitle={`${current.builtIn ? "Ready-made · " : ""}Version ${template.version}`}
-      actions={<IconButton icon="ellipsis-horizontal" label="Template options" disabled={actions.isExporting} onPress={actions.openMenu} />}
+      actions={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="Template options"
+          disabled={actions.isExporting}
+          onPress={actions.openMenu}
+        />
+      }
     />
   );
   const footer = canEdit && (
@@ -40,15 +69,47 @@ function VersionPage({ navigation, current, template }) {
   );
   const summary = (
     <>
-      {isSuperseded && <Notice icon="time" title="This is an earlier version" message={`New inspections use version ${current.version}.`} />}
-      {current.archived && <Notice tone="grey" icon="archive" title="Archived" message="Existing inspections keep it. New ones can't choose it." />}
-      {canEdit && storedDraft && !isSuperseded && <Notice tone="amber" icon="create" title="You have unsaved changes" message="They are kept on this phone until you save or discard them." />}
+      {isSuperseded && (
+        <Notice
+          icon="time"
+          title="This is an earlier version"
+          message={`New inspections use version ${current.version}.`}
+        />
+      )}
+      {current.archived && (
+        <Notice
+          tone="grey"
+          icon="archive"
+          title="Archived"
+          message="Existing inspections keep it. New ones can't choose it."
+        />
+      )}
+      {canEdit && storedDraft && !isSuperseded && (
+        <Notice
+          tone="amber"
+          icon="create"
+          title="You have unsaved changes"
+          message="They are kept on this phone until you save or discard them."
+        />
+      )}
       <TemplateSummary template={template} />
     </>
   );
   return (
     <Screen header={header} footer={footer}>
-      <ChecklistPreview sections={template.sections} header={summary} />
+      <ChecklistPreview
+        sections={template.sections}
+        header={summary}
+        renderItemActions={(item) =>
+          !isSuperseded && (
+            <ItemDocumentsButton
+              templateId={current.id}
+              itemId={item.id}
+              style={styles.documentsButton}
+            />
+          )
+        }
+      />
     </Screen>
   );
 }
@@ -58,6 +119,17 @@ export default function TemplateDetail({ navigation, route }) {
   const currentQuery = useRecord("template", route.params.templateId);
   const versionQuery = useTemplateVersion(route.params);
   if (!currentQuery.record) return <RecordPlaceholder title="Template" query={currentQuery} />;
-  if (!versionQuery.template) return <RecordPlaceholder title={currentQuery.record.name} query={versionQuery} />;
-  return <VersionPage navigation={navigation} current={currentQuery.record} template={versionQuery.template} />;
+  if (!versionQuery.template)
+    return <RecordPlaceholder title={currentQuery.record.name} query={versionQuery} />;
+  return (
+    <VersionPage
+      navigation={navigation}
+      current={currentQuery.record}
+      template={versionQuery.template}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  documentsButton: { alignSelf: "flex-start", marginVertical: -spacing.md },
+});

@@ -24,31 +24,69 @@ export default function TemplateDetailsForm({ navigation, route }) {
   const { disciplines } = useMembership();
   const { draft, updateDraft } = useTemplateDraft(route.params.templateId);
   const [isNew] = useState(!draft);
-  const details = draft ?? { ...TEMPLATE_DEFAULTS, name: "", inspectionType: "", discipline: disciplines[0] ?? TEMPLATE_DEFAULTS.discipline };
+  const details = draft ?? {
+    ...TEMPLATE_DEFAULTS,
+    name: "",
+    inspectionType: "",
+    discipline: disciplines[0] ?? TEMPLATE_DEFAULTS.discipline,
+  };
   const form = useAppForm({
     schema: createDetailsFormSchema(details, createId),
     defaultValues: {
-      ...pickProperties(details, ["name", "inspectionType", "discipline", "nccEdition", "selfCheck", "hasOutcome"]),
+      ...pickProperties(details, [
+        "name",
+        "inspectionType",
+        "discipline",
+        "nccEdition",
+        "selfCheck",
+        "hasOutcome",
+      ]),
       setupFields: formatSetupLabels(details.setupFields),
     },
     async onSubmit(values) {
-      await updateDraft((latest) => ({ ...values, sections: latest?.sections ?? [{ id: createId(), title: "General", items: [] }] }));
+      await updateDraft((latest) => ({
+        ...values,
+        sections: latest?.sections ?? [{ id: createId(), title: "General", items: [] }],
+      }));
       if (isNew) navigation.replace("TemplateEditor", {});
       else navigation.goBack();
     },
   });
 
   return (
-    <FormScreen form={form} title={isNew ? "New template" : "Template details"} submitLabel={isNew ? "Next: add items" : "Done"}>
+    <FormScreen
+      form={form}
+      title={isNew ? "New template" : "Template details"}
+      submitLabel={isNew ? "Next: add items" : "Done"}
+    >
       <TextField name="name" label="Template name" autoFocus={isNew} nextName="inspectionType" />
-      <TextField name="inspectionType" label="Inspection type" isOptional hint="Such as Frame or Final. The name is used if this is empty." />
+      <TextField
+        name="inspectionType"
+        label="Inspection type"
+        isOptional
+        hint="Such as Frame or Final. The name is used if this is empty."
+      />
       <SelectField name="discipline" label="Discipline" options={DISCIPLINE_OPTIONS} />
       <SelectField name="nccEdition" label="NCC edition it cites" options={EDITION_OPTIONS} />
       <ListCard>
-        <SwitchField name="selfCheck" title="Self-check" subtitle="A trade checks its own work and signs a declaration." />
-        <SwitchField name="hasOutcome" title="Ends with an outcome" subtitle="Satisfactory or not. Turn off for a condition report." />
+        <SwitchField
+          name="selfCheck"
+          title="Self-check"
+          subtitle="A trade checks its own work and signs a declaration."
+        />
+        <SwitchField
+          name="hasOutcome"
+          title="Ends with an outcome"
+          subtitle="Satisfactory or not. Turn off for a condition report."
+        />
       </ListCard>
-      <TextField name="setupFields" label="Details to record at each visit" isOptional hint="One on each line, such as Claim number." multiline />
+      <TextField
+        name="setupFields"
+        label="Details to record at each visit"
+        isOptional
+        hint="One on each line, such as Claim number."
+        multiline
+      />
     </FormScreen>
   );
 }

@@ -27,10 +27,15 @@ function Editor({ navigation, templateId, template, draft, hasEdits, updateDraft
   const { confirm } = useDialogs();
   const actions = useOutlineActions({ templateId, draft, updateDraft });
   const rows = useMemo(() => listOutlineRows(draft.sections), [draft.sections]);
-  const saveBlocker = hasEdits ? getSaveBlocker(draft.sections) : "Tap an item to change it, or hold to drag it.";
+  const saveBlocker = hasEdits
+    ? getSaveBlocker(draft.sections)
+    : "Tap an item to change it, or hold to drag it.";
 
   const [handleSave, isSaving] = useAction(async () => {
-    const saved = await saveTemplate(workspace, draft, { templateId, baseVersion: draft.baseVersion });
+    const saved = await saveTemplate(workspace, draft, {
+      templateId,
+      baseVersion: draft.baseVersion,
+    });
     showToast(`Version ${saved.version} saved`);
     if (templateId) navigation.goBack();
     else navigation.replace("TemplateDetail", { templateId: saved.id });
@@ -40,7 +45,9 @@ function Editor({ navigation, templateId, template, draft, hasEdits, updateDraft
   const [handleDiscard] = useAction(async () => {
     const isConfirmed = await confirm({
       title: "Discard your changes?",
-      message: template ? `The template stays at version ${template.version}.` : "This template has never been saved, so it will be gone.",
+      message: template
+        ? `The template stays at version ${template.version}.`
+        : "This template has never been saved, so it will be gone.",
       confirmLabel: "Discard",
       cancelLabel: "Keep editing",
       isDestructive: true,
@@ -54,12 +61,27 @@ function Editor({ navigation, templateId, template, draft, hasEdits, updateDraft
     <StackHeader
       title={template ? "Edit template" : "New template"}
       subtitle={hasEdits ? "Draft kept on this phone" : "No changes yet"}
-      actions={hasEdits && <IconButton icon="trash-outline" label="Discard changes" colour="red" onPress={handleDiscard} />}
+      actions={
+        hasEdits && (
+          <IconButton
+            icon="trash-outline"
+            label="Discard changes"
+            colour="red"
+            onPress={handleDiscard}
+          />
+        )
+      }
     />
   );
   const footer = (
     <Footer hint={saveBlocker}>
-      <Button fill label={template ? `Save as version ${template.version + 1}` : "Save template"} disabled={Boolean(saveBlocker)} isLoading={isSaving} onPress={handleSave} />
+      <Button
+        fill
+        label={template ? `Save as version ${template.version + 1}` : "Save template"}
+        disabled={Boolean(saveBlocker)}
+        isLoading={isSaving}
+        onPress={handleSave}
+      />
     </Footer>
   );
   return (
@@ -71,7 +93,15 @@ function Editor({ navigation, templateId, template, draft, hasEdits, updateDraft
         windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={styles.content}
         ListHeaderComponent={<EditorHeader template={template} draft={draft} />}
-        ListFooterComponent={<Button label="Add a section" icon="add" variant="secondary" style={styles.addSection} onPress={actions.addSection} />}
+        ListFooterComponent={
+          <Button
+            label="Add a section"
+            icon="add"
+            variant="secondary"
+            style={styles.addSection}
+            onPress={actions.addSection}
+          />
+        }
         onReorder={actions.reorderRows}
       />
     </Screen>

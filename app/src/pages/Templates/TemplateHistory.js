@@ -17,7 +17,13 @@ function VersionCard({ summary, latest, onPress }) {
   const isLatest = summary === latest;
   const details = summary.savedAt ? [formatDate(summary.savedAt), author?.name] : ["Ready-made"];
   return (
-    <RowCard icon={isLatest ? "checkmark-circle-outline" : "time-outline"} tone={isLatest ? "green" : "grey"} title={`Version ${summary.version}`} subtitle={details.filter(Boolean).join(" · ")} onPress={onPress}>
+    <RowCard
+      icon={isLatest ? "checkmark-circle-outline" : "time-outline"}
+      tone={isLatest ? "green" : "grey"}
+      title={`Version ${summary.version}`}
+      subtitle={details.filter(Boolean).join(" · ")}
+      onPress={onPress}
+    >
       {isLatest && <Chip tone="green" label="Current" />}
       <Chip label={formatCount(summary.itemCount, "item")} />
       {summary.name !== latest.name && <Chip label={`Named “${summary.name}”`} />}
@@ -30,7 +36,13 @@ export default function TemplateHistory({ navigation, route }) {
   const { versions, error, refetch } = useVersionHistory(templateId);
   const [latest] = versions;
   const notice = error ? (
-    <Notice tone="amber" title="Older versions aren't on this phone" message={describeError(error)} action={{ label: "Try again", onPress: refetch }} style={styles.notice} />
+    <Notice
+      tone="amber"
+      title="Older versions aren't on this phone"
+      message={describeError(error)}
+      action={{ label: "Try again", onPress: refetch }}
+      style={styles.notice}
+    />
   ) : (
     <Notice message="An inspection keeps the version that it started with." style={styles.notice} />
   );
@@ -41,7 +53,15 @@ export default function TemplateHistory({ navigation, route }) {
         error={error}
         keyExtractor={({ version }) => String(version)}
         ListHeaderComponent={notice}
-        renderItem={({ item }) => <VersionCard summary={item} latest={latest} onPress={() => navigation.push("TemplateDetail", { templateId, templateVersion: item.version })} />}
+        renderItem={({ item }) => (
+          <VersionCard
+            summary={item}
+            latest={latest}
+            onPress={() =>
+              navigation.push("TemplateDetail", { templateId, templateVersion: item.version })
+            }
+          />
+        )}
       />
     </Screen>
   );

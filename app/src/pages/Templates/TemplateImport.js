@@ -28,9 +28,16 @@ function ImportPreview({ navigation, checklist, onChooseFile }) {
   const { fileName, sections, warnings } = checklist;
   const form = useAppForm({
     schema: importFormSchema,
-    defaultValues: { name: fileName.replace(/\.\w+$/, "").replace(/_+/g, " "), discipline: disciplines[0] ?? TEMPLATE_DEFAULTS.discipline },
+    defaultValues: {
+      name: fileName.replace(/\.\w+$/, "").replace(/_+/g, " "),
+      discipline: disciplines[0] ?? TEMPLATE_DEFAULTS.discipline,
+    },
     async onSubmit(values) {
-      const saved = await saveTemplate(workspace, { ...values, inspectionType: values.name, sections });
+      const saved = await saveTemplate(workspace, {
+        ...values,
+        inspectionType: values.name,
+        sections,
+      });
       showToast("Template imported");
       navigation.replace("TemplateDetail", { templateId: saved.id });
     },
@@ -46,7 +53,11 @@ function ImportPreview({ navigation, checklist, onChooseFile }) {
   );
   const summary = (
     <>
-      <Notice tone="green" title={`Found ${formatCount(countTemplateItems(checklist), "item")} in ${formatCount(sections.length, "section")}`} message="Nothing is saved yet. Look it over first." />
+      <Notice
+        tone="green"
+        title={`Found ${formatCount(countTemplateItems(checklist), "item")} in ${formatCount(sections.length, "section")}`}
+        message="Nothing is saved yet. Look it over first."
+      />
       <ImportWarnings warnings={warnings} />
       <TextField name="name" label="Template name" />
       <SelectField name="discipline" label="Discipline" options={DISCIPLINE_OPTIONS} />
@@ -65,7 +76,13 @@ export default function TemplateImport({ navigation }) {
   const { chooseFile, checklist, isReading, errorMessage } = useChecklistImport();
   const footer = (
     <Footer>
-      <Button fill icon="folder-open-outline" label={isReading ? "Reading the file" : "Choose a file"} isLoading={isReading} onPress={chooseFile} />
+      <Button
+        fill
+        icon="folder-open-outline"
+        label={isReading ? "Reading the file" : "Choose a file"}
+        isLoading={isReading}
+        onPress={chooseFile}
+      />
     </Footer>
   );
   return (

@@ -26,11 +26,16 @@ const TRADE_OPTIONS = [{ value: "", label: "None" }, ...createTextOptions(TRADES
 /** Stores what is typed while the form is open, so that only a terminated app leaves it behind. */
 function useItemRecovery(form, { templateId, itemId, sectionId, restoredValues }) {
   const [, storeUnfinishedItem] = useUnfinishedItem(templateId);
-  const storeValues = useEffectEvent((values) => storeUnfinishedItem(values && { itemId, sectionId, values }).catch(showError));
+  const storeValues = useEffectEvent((values) =>
+    storeUnfinishedItem(values && { itemId, sectionId, values }).catch(showError),
+  );
   const { reset, subscribe } = form;
   useEffect(() => {
     if (restoredValues) reset(restoredValues, { keepDefaultValues: true });
-    const unsubscribe = subscribe({ formState: { values: true }, callback: ({ values }) => storeValues(JSON.parse(JSON.stringify(values))) });
+    const unsubscribe = subscribe({
+      formState: { values: true },
+      callback: ({ values }) => storeValues(JSON.parse(JSON.stringify(values))),
+    });
     return () => {
       unsubscribe();
       storeValues(null);
@@ -46,13 +51,16 @@ export default function TemplateItemForm({ navigation, route }) {
   const item = findItem(draft.sections, itemId);
   const position = findItemPosition(draft.sections, itemId) ?? { sectionId };
   // A restored item may belong to a section that has since been deleted.
-  const section = draft.sections.find(({ id }) => id === position.sectionId) ?? draft.sections.at(-1);
+  const section =
+    draft.sections.find(({ id }) => id === position.sectionId) ?? draft.sections.at(-1);
   const form = useAppForm({
     schema: itemFormSchema,
     defaultValues: toItemValues(item),
     async onSubmit(values, { addsAnother = false } = {}) {
       const savedItem = { ...values, id: itemId ?? createId() };
-      await updateDraft(({ sections }) => ({ sections: placeItem(sections, savedItem, { ...position, sectionId: section.id }) }));
+      await updateDraft(({ sections }) => ({
+        sections: placeItem(sections, savedItem, { ...position, sectionId: section.id }),
+      }));
       if (!addsAnother) return navigation.goBack();
       showToast("Item added");
       navigation.replace("TemplateItemForm", { templateId, sectionId: section.id });
@@ -69,20 +77,56 @@ export default function TemplateItemForm({ navigation, route }) {
       subtitle={section?.title}
       submitLabel="Done"
       disabledReason={section ? undefined : "Add a section first."}
-      secondaryAction={canAddAnother ? { label: "Add another", onPress: () => form.submit({ addsAnother: true }) } : undefined}
+      secondaryAction={
+        canAddAnother
+          ? { label: "Add another", onPress: () => form.submit({ addsAnother: true }) }
+          : undefined
+      }
     >
-      <TextField name="text" label="What to check" placeholder="Bracing matches the plan" multiline autoFocus={!item} />
+      <TextField
+        name="text"
+        label="What to check"
+        placeholder="Bracing matches the plan"
+        multiline
+        autoFocus={!item}
+      />
       <SegmentedField name="risk" label="Risk" options={RISK_OPTIONS} />
-      <TextField name="codeRef" label="Code reference" isOptional autoCorrect={false} nextName="guidance" />
-      <TextField name="guidance" label="Guidance" isOptional hint="Shown to the inspector on site." multiline />
+      <TextField
+        name="codeRef"
+        label="Code reference"
+        isOptional
+        autoCorrect={false}
+        nextName="guidance"
+      />
+      <TextField
+        name="guidance"
+        label="Guidance"
+        isOptional
+        hint="Shown to the inspector on site."
+        multiline
+      />
       <ListCard>
-        <SwitchField name="photoRequired" title="Photo required" subtitle="Unless the result is N/A." />
-        <SwitchField name="hasMeasurement" title="Record a reading" subtitle="A number, checked against your limits." />
+        <SwitchField
+          name="photoRequired"
+          title="Photo required"
+          subtitle="Unless the result is N/A."
+        />
+        <SwitchField
+          name="hasMeasurement"
+          title="Record a reading"
+          subtitle="A number, checked against your limits."
+        />
       </ListCard>
       {hasMeasurement && <MeasurementFields />}
       <SectionHeader title="Suggested defect, if it fails" />
       <TextField name="suggestedDefect.title" label="Defect title" isOptional />
-      <SelectField name="suggestedDefect.trade" label="Trade" isOptional options={TRADE_OPTIONS} allowsCustomValue />
+      <SelectField
+        name="suggestedDefect.trade"
+        label="Trade"
+        isOptional
+        options={TRADE_OPTIONS}
+        allowsCustomValue
+      />
     </FormScreen>
   );
 }

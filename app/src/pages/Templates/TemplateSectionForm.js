@@ -24,22 +24,44 @@ export default function TemplateSectionForm({ navigation, route }) {
       setupFields: formatSetupLabels(section?.setupFields),
     },
     async onSubmit(values) {
-      await updateDraft(({ sections }) => ({ sections: upsertBy(sections, { ...(section ?? { id: createId(), items: [] }), ...values }) }));
+      await updateDraft(({ sections }) => ({
+        sections: upsertBy(sections, { ...(section ?? { id: createId(), items: [] }), ...values }),
+      }));
       navigation.goBack();
     },
   });
   const isRepeatable = useWatch({ control: form.control, name: "repeatable" });
 
   return (
-    <FormScreen form={form} title={section ? "Edit section" : "New section"} subtitle={draft.name} submitLabel="Done">
+    <FormScreen
+      form={form}
+      title={section ? "Edit section" : "New section"}
+      subtitle={draft.name}
+      submitLabel="Done"
+    >
       <TextField name="title" label="Section title" autoFocus={!section} />
       <ListCard>
-        <SwitchField name="repeatable" title="Repeat this section" subtitle="Answered once for each circuit, fixture or room." />
+        <SwitchField
+          name="repeatable"
+          title="Repeat this section"
+          subtitle="Answered once for each circuit, fixture or room."
+        />
       </ListCard>
       {isRepeatable && (
         <>
-          <TextField name="instanceLabel" label="Repeats for each" placeholder="Circuit" nextName="setupFields" />
-          <TextField name="setupFields" label="Details to record for each" isOptional hint="One on each line, such as Cable size." multiline />
+          <TextField
+            name="instanceLabel"
+            label="Repeats for each"
+            placeholder="Circuit"
+            nextName="setupFields"
+          />
+          <TextField
+            name="setupFields"
+            label="Details to record for each"
+            isOptional
+            hint="One on each line, such as Cable size."
+            multiline
+          />
         </>
       )}
     </FormScreen>

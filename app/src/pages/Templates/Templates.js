@@ -21,13 +21,25 @@ import { createSearchMatcher } from "../../utils/Search/matchesSearch";
 
 function listGroupRows(title, templates) {
   if (templates.length === 0) return [];
-  return [{ id: title, type: "heading", title, count: templates.length }, ...templates.map((template) => ({ id: template.id ?? "new", type: "template", template }))];
+  return [
+    { id: title, type: "heading", title, count: templates.length },
+    ...templates.map((template) => ({ id: template.id ?? "new", type: "template", template })),
+  ];
 }
 
 function LibraryCard({ template, canEdit, navigation }) {
   const [storedDraft] = useStoredDraft(template.id);
-  const handlePress = () => navigation.navigate(template.id ? "TemplateDetail" : "TemplateEditor", { templateId: template.id });
-  return <TemplateCard template={template} hasDraft={canEdit && Boolean(storedDraft)} onPress={handlePress} />;
+  const handlePress = () =>
+    navigation.navigate(template.id ? "TemplateDetail" : "TemplateEditor", {
+      templateId: template.id,
+    });
+  return (
+    <TemplateCard
+      template={template}
+      hasDraft={canEdit && Boolean(storedDraft)}
+      onPress={handlePress}
+    />
+  );
 }
 
 export default function Templates({ navigation }) {
@@ -42,13 +54,29 @@ export default function Templates({ navigation }) {
 
   const matchesSearch = createSearchMatcher(searchText);
   const matches = (canEdit && newDraft ? [newDraft, ...records] : records)
-    .filter((template) => Boolean(template.archived) === showsArchived && (template.selfCheck || !showsSelfChecks))
+    .filter(
+      (template) =>
+        Boolean(template.archived) === showsArchived && (template.selfCheck || !showsSelfChecks),
+    )
     .filter((template) => !disciplines || disciplines.includes(template.discipline))
-    .filter(({ name, inspectionType, discipline, sections }) => matchesSearch(name, inspectionType, DISCIPLINE_LABELS[discipline], sections.map(({ title }) => title).join(" ")))
+    .filter(({ name, inspectionType, discipline, sections }) =>
+      matchesSearch(
+        name,
+        inspectionType,
+        DISCIPLINE_LABELS[discipline],
+        sections.map(({ title }) => title).join(" "),
+      ),
+    )
     .sort((left, right) => left.name.localeCompare(right.name));
   const rows = [
-    ...listGroupRows(showsArchived ? "Archived" : "Your templates", matches.filter(({ builtIn }) => !builtIn)),
-    ...listGroupRows("Ready-made", matches.filter(({ builtIn }) => builtIn)),
+    ...listGroupRows(
+      showsArchived ? "Archived" : "Your templates",
+      matches.filter(({ builtIn }) => !builtIn),
+    ),
+    ...listGroupRows(
+      "Ready-made",
+      matches.filter(({ builtIn }) => builtIn),
+    ),
   ];
 
   function handleClearFilters() {
@@ -60,11 +88,24 @@ export default function Templates({ navigation }) {
 
   async function handleAdd() {
     const createOption = newDraft
-      ? { value: "TemplateEditor", label: `Continue “${newDraft.name}”`, description: "Save or discard it to start another." }
-      : { value: "TemplateDetailsForm", label: "Start from scratch", description: "Write your own sections and items." };
+      ? {
+          value: "TemplateEditor",
+          label: `Continue “${newDraft.name}”`,
+          description: "Save or discard it to start another.",
+        }
+      : {
+          value: "TemplateDetailsForm",
+          label: "Start from scratch",
+          description: "Write your own sections and items.",
+        };
     const options = [
       { ...createOption, icon: "create-outline" },
-      { value: "TemplateImport", icon: "grid-outline", label: "Import a spreadsheet", description: "From an Excel or CSV file." },
+      {
+        value: "TemplateImport",
+        icon: "grid-outline",
+        label: "Import a spreadsheet",
+        description: "From an Excel or CSV file.",
+      },
     ];
     const choice = await chooseOption({ title: "New template", options });
     if (choice) navigation.navigate(choice.value, {});
@@ -76,7 +117,11 @@ export default function Templates({ navigation }) {
     </StackHeader>
   );
   const emptyState = (
-    <EmptyState icon="search-outline" title="No matches" message="No template matches this search and these filters.">
+    <EmptyState
+      icon="search-outline"
+      title="No matches"
+      message="No template matches this search and these filters."
+    >
       <Button label="Show all templates" variant="secondary" onPress={handleClearFilters} />
     </EmptyState>
   );
@@ -84,8 +129,18 @@ export default function Templates({ navigation }) {
     <Screen header={header}>
       <PillBar>
         <FilterPill {...pillProps} />
-        <PillButton label="Self-checks" isSelected={showsSelfChecks} onPress={() => setShowsSelfChecks(!showsSelfChecks)} />
-        {(showsArchived || records.some(({ archived }) => archived)) && <PillButton label="Archived" isSelected={showsArchived} onPress={() => setShowsArchived(!showsArchived)} />}
+        <PillButton
+          label="Self-checks"
+          isSelected={showsSelfChecks}
+          onPress={() => setShowsSelfChecks(!showsSelfChecks)}
+        />
+        {(showsArchived || records.some(({ archived }) => archived)) && (
+          <PillButton
+            label="Archived"
+            isSelected={showsArchived}
+            onPress={() => setShowsArchived(!showsArchived)}
+          />
+        )}
       </PillBar>
       <RecordList
         data={rows}
@@ -94,7 +149,11 @@ export default function Templates({ navigation }) {
         emptyState={emptyState}
         getItemType={(row) => row.type}
         renderItem={({ item: row }) =>
-          row.type === "heading" ? <SectionHeader title={row.title} detail={String(row.count)} /> : <LibraryCard template={row.template} canEdit={canEdit} navigation={navigation} />
+          row.type === "heading" ? (
+            <SectionHeader title={row.title} detail={String(row.count)} />
+          ) : (
+            <LibraryCard template={row.template} canEdit={canEdit} navigation={navigation} />
+          )
         }
       />
       {canEdit && <Fab label="New template" onPress={handleAdd} />}

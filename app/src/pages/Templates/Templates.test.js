@@ -13,7 +13,9 @@ const createTemplate = (id, overrides) => ({
   builtIn: false,
   hasOutcome: true,
   setupFields: [],
-  sections: [{ id: "walls", title: "Walls", items: [{ id: "studs", text: "Studs are plumb", risk: "low" }] }],
+  sections: [
+    { id: "walls", title: "Walls", items: [{ id: "studs", text: "Studs are plumb", risk: "low" }] },
+  ],
   ...overrides,
 });
 const records = { template: [createTemplate("Fence"), createTemplate("Deck", { archived: true })] };
@@ -29,14 +31,21 @@ test("lists an archived template only under the Archived filter", async () => {
 });
 
 test("hides the edit button when the plan has lapsed", async () => {
-  await renderPage(TemplateDetail, { records, params: { templateId: "Fence" }, organisation: { plan: "lapsed" } });
+  await renderPage(TemplateDetail, {
+    records,
+    params: { templateId: "Fence" },
+    organisation: { plan: "lapsed" },
+  });
 
   expect(await screen.findByText("Studs are plumb")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Edit template" })).toBeNull();
 });
 
 test("shows an error under an item without text", async () => {
-  await renderPage(TemplateItemForm, { records, params: { templateId: "Fence", sectionId: "walls" } });
+  await renderPage(TemplateItemForm, {
+    records,
+    params: { templateId: "Fence", sectionId: "walls" },
+  });
 
   await userEvent.press(screen.getByRole("button", { name: "Done" }));
 

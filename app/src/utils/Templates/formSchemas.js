@@ -1,6 +1,9 @@
 import { indexBy } from "@stringline/domain/collections";
 import { parseReading } from "@stringline/domain/measurement";
-import { createTemplateItemSchema, createTemplateSchema } from "@stringline/domain/schemas/template";
+import {
+  createTemplateItemSchema,
+  createTemplateSchema,
+} from "@stringline/domain/schemas/template";
 import { z } from "zod";
 
 // Each form holds text. Its schema converts that text, then applies the shared rules.
@@ -44,7 +47,14 @@ export const itemFormSchema = z.preprocess(
     text: collapseWhitespace(values.text),
     codeRef: values.codeRef.trim() || null,
     guidance: values.guidance.trim() || null,
-    measurement: hasMeasurement ? { ...measurement, label: measurement.label.trim() || undefined, min: parseLimit(measurement.min), max: parseLimit(measurement.max) } : null,
+    measurement: hasMeasurement
+      ? {
+          ...measurement,
+          label: measurement.label.trim() || undefined,
+          min: parseLimit(measurement.min),
+          max: parseLimit(measurement.max),
+        }
+      : null,
     suggestedDefect: suggestedDefect.title.trim() || suggestedDefect.trade ? suggestedDefect : null,
   }),
   itemSchema,
@@ -59,7 +69,9 @@ function createSetupLabelsSchema(existingFields = [], createId) {
   const fieldsByLabel = indexBy(existingFields, ({ label }) => label);
   return z.string().transform((text, context) => {
     const labels = [...new Set(text.split("\n").map(collapseWhitespace).filter(Boolean))];
-    const fields = labels.map((label) => fieldsByLabel.get(label) ?? { id: createId(), label, type: "text" });
+    const fields = labels.map(
+      (label) => fieldsByLabel.get(label) ?? { id: createId(), label, type: "text" },
+    );
     // Reported on the text box, because the form has no field per line.
     const message = templateSchema.shape.setupFields.safeParse(fields).error?.issues[0].message;
     if (message) context.addIssue({ code: "custom", message });
@@ -71,14 +83,21 @@ export function createSectionFormSchema(section, createId) {
   return templateSchema.shape.sections.element
     .pick({ title: true, repeatable: true, instanceLabel: true })
     .extend({ setupFields: createSetupLabelsSchema(section?.setupFields, createId) })
-    .refine(({ repeatable, instanceLabel }) => !repeatable || instanceLabel, { path: ["instanceLabel"], error: "Say what it repeats for, such as Circuit or Room." })
-    .transform((values) => (values.repeatable ? values : { ...values, instanceLabel: null, setupFields: [] }));
+    .refine(({ repeatable, instanceLabel }) => !repeatable || instanceLabel, {
+      path: ["instanceLabel"],
+      error: "Say what it repeats for, such as Circuit or Room.",
+    })
+    .transform((values) =>
+      values.repeatable ? values : { ...values, instanceLabel: null, setupFields: [] },
+    );
 }
 
 export function createDetailsFormSchema(template, createId) {
   return z.preprocess(
     (values) => ({ ...values, inspectionType: values.inspectionType.trim() || values.name }),
-    templateSchema.omit({ sections: true }).extend({ setupFields: createSetupLabelsSchema(template?.setupFields, createId) }),
+    templateSchema
+      .omit({ sections: true })
+      .extend({ setupFields: createSetupLabelsSchema(template?.setupFields, createId) }),
   );
 }
 

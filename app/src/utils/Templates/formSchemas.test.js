@@ -6,7 +6,10 @@ function parseLimits(limits) {
 }
 
 test("parses limits with a decimal comma or a thousands separator", () => {
-  expect(parseLimits({ min: "0,5", max: "1,500" }).data.measurement).toMatchObject({ min: 0.5, max: 1500 });
+  expect(parseLimits({ min: "0,5", max: "1,500" }).data.measurement).toMatchObject({
+    min: 0.5,
+    max: 1500,
+  });
 });
 
 test.each([
@@ -18,10 +21,20 @@ test.each([
 });
 
 test("keeps the definition of a set-up field whose label is unchanged", () => {
-  const cableSize = { id: "cable-size", label: "Cable size", type: "text", suggestions: ["2.5 mm²"] };
+  const cableSize = {
+    id: "cable-size",
+    label: "Cable size",
+    type: "text",
+    suggestions: ["2.5 mm²"],
+  };
   const schema = createSectionFormSchema({ setupFields: [cableSize] }, () => "new-id");
 
-  const { setupFields } = schema.parse({ title: "Tests", repeatable: true, instanceLabel: "Circuit", setupFields: "Length\n\nCable size" });
+  const { setupFields } = schema.parse({
+    title: "Tests",
+    repeatable: true,
+    instanceLabel: "Circuit",
+    setupFields: "Length\n\nCable size",
+  });
 
   expect(setupFields).toEqual([{ id: "new-id", label: "Length", type: "text" }, cableSize]);
 });

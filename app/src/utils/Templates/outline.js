@@ -9,7 +9,13 @@ export function listOutlineRows(sections) {
   let itemCount = 0;
   return sections.flatMap((section) => [
     { id: `section:${section.id}`, type: "section", section },
-    ...section.items.map((item) => ({ id: `item:${item.id}`, type: "item", section, item, number: (itemCount += 1) })),
+    ...section.items.map((item) => ({
+      id: `item:${item.id}`,
+      type: "item",
+      section,
+      item,
+      number: (itemCount += 1),
+    })),
     { id: `end:${section.id}`, type: "end", section },
   ]);
 }
@@ -20,7 +26,9 @@ export function findItem(sections, itemId) {
 
 export function findItemPosition(sections, itemId) {
   const section = sections.find(({ items }) => items.some(({ id }) => id === itemId));
-  return section && { sectionId: section.id, index: section.items.findIndex(({ id }) => id === itemId) };
+  return (
+    section && { sectionId: section.id, index: section.items.findIndex(({ id }) => id === itemId) }
+  );
 }
 
 export function removeItem(sections, itemId) {
@@ -32,7 +40,11 @@ export function removeItem(sections, itemId) {
 
 /** Puts `item` at a position, replacing any item with its id. Without `index` it goes last. */
 export function placeItem(sections, item, { sectionId, index = Infinity }) {
-  return removeItem(sections, item.id).map((section) => (section.id === sectionId ? { ...section, items: insertAt(section.items, index, item) } : section));
+  return removeItem(sections, item.id).map((section) =>
+    section.id === sectionId
+      ? { ...section, items: insertAt(section.items, index, item) }
+      : section,
+  );
 }
 
 /** Returns the position one `step`, -1 or 1, away, which may be in the adjacent section, or null. */
@@ -40,7 +52,9 @@ export function getAdjacentPosition(sections, { sectionId, index }, step) {
   const sectionIndex = sections.findIndex(({ id }) => id === sectionId);
   if (sections[sectionIndex].items[index + step]) return { sectionId, index: index + step };
   const adjacentSection = sections[sectionIndex + step];
-  return adjacentSection ? { sectionId: adjacentSection.id, index: step < 0 ? adjacentSection.items.length : 0 } : null;
+  return adjacentSection
+    ? { sectionId: adjacentSection.id, index: step < 0 ? adjacentSection.items.length : 0 }
+    : null;
 }
 
 /** Applies the drag of an item between two indices of listOutlineRows. */
@@ -49,7 +63,9 @@ export function moveRow(sections, fromIndex, toIndex) {
   const [{ item }] = rows.splice(fromIndex, 1);
   const precedingRows = rows.slice(0, toIndex);
   const section = precedingRows.at(-1)?.section ?? sections[0];
-  const index = precedingRows.filter((row) => row.type === "item" && row.section === section).length;
+  const index = precedingRows.filter(
+    (row) => row.type === "item" && row.section === section,
+  ).length;
   return placeItem(sections, item, { sectionId: section.id, index });
 }
 

@@ -1,6 +1,16 @@
-import { findItemPosition, getAdjacentPosition, getSaveBlocker, moveRow, placeItem } from "./outline";
+import {
+  findItemPosition,
+  getAdjacentPosition,
+  getSaveBlocker,
+  moveRow,
+  placeItem,
+} from "./outline";
 
-const createSection = (id, itemIds) => ({ id, title: id, items: itemIds.map((itemId) => ({ id: itemId })) });
+const createSection = (id, itemIds) => ({
+  id,
+  title: id,
+  items: itemIds.map((itemId) => ({ id: itemId })),
+});
 const listItemIds = (sections) => sections.map(({ items }) => items.map(({ id }) => id).join(""));
 
 // Row indices: 0 walls, 1 a, 2 b, 3 end, 4 roof, 5 c, 6 end.

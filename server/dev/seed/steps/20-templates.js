@@ -15,7 +15,9 @@ const BUILDER_SECTION = {
       measurement: { label: "Moisture", unit: "%", max: 18 },
       suggestedDefect: { title: "Frame too wet to line", trade: "Builder" },
     }),
-    createItem("Backing is fitted for the wall-hung vanity and television", "low", { photoRequired: true }),
+    createItem("Backing is fitted for the wall-hung vanity and television", "low", {
+      photoRequired: true,
+    }),
   ],
 };
 
@@ -37,7 +39,9 @@ const DILAPIDATION = {
       repeatable: true,
       instanceLabel: "Property",
       items: [
-        createItem("Walls facing the site are free of cracks", "high", { measurement: { label: "Widest crack", unit: "mm", optional: true } }),
+        createItem("Walls facing the site are free of cracks", "high", {
+          measurement: { label: "Widest crack", unit: "mm", optional: true },
+        }),
         createItem("The boundary fence is upright and sound", "low"),
         createItem("Paving beside the boundary is even", "low"),
       ],
@@ -48,12 +52,24 @@ const DILAPIDATION = {
 export default async function seedTemplates({ server, members: { admin, owner } }) {
   const saveVersion = (member, templateId, payload, { daysAgo, baseVersion }) => {
     const updatedAt = new Date(server.clock.now().getTime() - daysAgo * DAY_MS).toISOString();
-    return member.applyOps([member.createOp("template", templateId, payload, { baseVersion, updatedAt })]);
+    return member.applyOps([
+      member.createOp("template", templateId, payload, { baseVersion, updatedAt }),
+    ]);
   };
   const frame = pickProperties(findBuiltInTemplate(FRAME_TEMPLATE_ID), TEMPLATE_CONTENT_FIELDS);
   const frameCopyId = randomUUID();
   await saveVersion(owner, frameCopyId, { ...frame, name: "Northgate frame QA" }, { daysAgo: 24 });
-  await saveVersion(admin, frameCopyId, { sections: [...frame.sections, BUILDER_SECTION] }, { daysAgo: 6, baseVersion: 1 });
+  await saveVersion(
+    admin,
+    frameCopyId,
+    { sections: [...frame.sections, BUILDER_SECTION] },
+    { daysAgo: 6, baseVersion: 1 },
+  );
   await saveVersion(owner, randomUUID(), DILAPIDATION, { daysAgo: 15 });
-  await saveVersion(owner, randomUUID(), { ...frame, name: "Ridgeway frame QA (old contract)", archived: true }, { daysAgo: 27 });
+  await saveVersion(
+    owner,
+    randomUUID(),
+    { ...frame, name: "Ridgeway frame QA (old contract)", archived: true },
+    { daysAgo: 27 },
+  );
 }

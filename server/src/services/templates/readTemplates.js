@@ -10,13 +10,18 @@ export async function listTemplates(context) {
   const ownTemplates = await createVisibleQuery(recordSet, "template")
     .orderBy("record.name")
     .getMany();
-  return addDocumentIds(recordSet, [...(await serializeRecords(recordSet, "template", ownTemplates)), ...listBuiltInTemplates()]);
+  return addDocumentIds(recordSet, [
+    ...(await serializeRecords(recordSet, "template", ownTemplates)),
+    ...listBuiltInTemplates(),
+  ]);
 }
 
 export async function readTemplate(context, reference) {
   const recordSet = new RecordSet(context);
   await loadTemplates(recordSet, [reference]);
-  const [template] = await addDocumentIds(recordSet, [omitBookkeeping(requireTemplate(recordSet, reference))]);
+  const [template] = await addDocumentIds(recordSet, [
+    omitBookkeeping(requireTemplate(recordSet, reference)),
+  ]);
   return { builtIn: false, ...template };
 }
 

@@ -1,6 +1,7 @@
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from "@stringline/domain/limits";
 
 export const MAX_HEADER_ROW_NUMBER = 50;
+const MAX_HEADER_COLUMN_COUNT = 500;
 
 /** `synonyms` are normalised headings, in descending order of preference. */
 export const CHECKLIST_COLUMNS = [
@@ -110,7 +111,7 @@ function holdsText(dataRows, columnIndex) {
 }
 
 function mapColumns(rows, rowIndex) {
-  const headings = rows[rowIndex].map(normaliseHeading);
+  const headings = rows[rowIndex].slice(0, MAX_HEADER_COLUMN_COUNT).map(normaliseHeading);
   const indexByField = {};
   for (const column of CHECKLIST_COLUMNS) {
     const usedIndices = Object.values(indexByField);

@@ -62,7 +62,8 @@ function parseSheet({ rows, delimiter }, { rowIndex: headerIndex, indexByField }
     const { section: title, text, risk, codeRef, guidance } = values;
     if (JSON.stringify(values) === headerValues)
       return addWarning(row, "Repeats the column headings, so it was left out.");
-    if (title && normaliseKeyword(title) !== normaliseKeyword(sections.at(-1)?.title)) sections.push({ row, title, items: [] });
+    if (title && normaliseKeyword(title) !== normaliseKeyword(sections.at(-1)?.title))
+      sections.push({ row, title, items: [] });
     if (!text) {
       if (!title || risk || codeRef || guidance)
         addWarning(row, "Has no item, so it was left out.");
@@ -85,15 +86,13 @@ function parseSheet({ rows, delimiter }, { rowIndex: headerIndex, indexByField }
       );
     }
     if (sections.length === 0) sections.push({ row, title: DEFAULT_SECTION_TITLE, items: [] });
-    sections
-      .at(-1)
-      .items.push({
-        id: randomUUID(),
-        text,
-        risk: parseRisk(risk) ?? "medium",
-        codeRef: codeRef || null,
-        guidance: guidance || null,
-      });
+    sections.at(-1).items.push({
+      id: randomUUID(),
+      text,
+      risk: parseRisk(risk) ?? "medium",
+      codeRef: codeRef || null,
+      guidance: guidance || null,
+    });
   }
 
   // In a CSV file with one column, a delimiter is part of the text.
