@@ -11,6 +11,7 @@ test("defect register and detail", async ({ openPhone, demo }) => {
   const phone = await openPhone(demo.members.manager);
   await phone.openTab("Defects");
   await phone.expectText("Truss web cut for ductwork");
+  await phone.page.locator("img").nth(2).waitFor();
   await phone.capture("defects");
   await phone.tapText("Tie-down straps missing, north wall");
   await phone.capture("defect-review");

@@ -3,9 +3,10 @@ import { useDialogs } from "../components/Modal/DialogProvider";
 import { useGateways } from "../context/GatewayContext";
 import { useWorkspace } from "../context/WorkspaceContext";
 import { getCalendarDate } from "../utils/Date/dates";
-import { toDefectQuery } from "../utils/Defects/selectDefects";
+import { createDefectQuery } from "../utils/Defects/selectDefects";
 import { useAction } from "./useAction";
 
+const EXPORT_PATH = "exports/defect-register";
 const FORMAT_OPTIONS = [
   {
     value: "xlsx",
@@ -25,20 +26,22 @@ const FORMAT_OPTIONS = [
 
 /** Returns `[exportRegister, isExporting]`, which shares the defects that match `filters`. */
 export function useDefectExport(filters) {
-  const { client, engine, media } = useWorkspace();
+  const { client, engine } = useWorkspace();
   const { clock, files, sharing } = useGateways();
   const { chooseOption } = useDialogs();
   const [shareRegister, isExporting] = useAction(
     async ({ value: format, mimeType }) => {
-      const path = `${media.directory}/defect-register`;
       // The server builds the file, so it needs this phone's edits first.
       await engine.syncRecords();
-      await downloadDefectRegister(client, files, path, { ...toDefectQuery(filters), format });
-      await sharing.shareFile(path, {
+      await downloadDefectRegister(client, files, EXPORT_PATH, {
+        ...createDefectQuery(filters),
+        format,
+      });
+      await sharing.shareFile(EXPORT_PATH, {
         fileName: `Defect register ${getCalendarDate(clock.now())}.${format}`,
         mimeType,
       });
-      await files.deleteFile(path);
+      await files.deleteFile(EXPORT_PATH);
     },
     { offline: "Exporting needs a connection. Try again when you have signal." },
   );

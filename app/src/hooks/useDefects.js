@@ -5,10 +5,13 @@ import {
   ALL_STATUSES,
   DEFECT_COMPARATORS,
   selectDefects,
-  toDefectQuery,
+  createDefectQuery,
 } from "../utils/Defects/selectDefects";
+import { useDebouncedValue } from "./useDebouncedValue";
 import { useOlderRecords, useRecords } from "./useRecords";
 import { useIsOnline } from "./useSyncStatus";
+
+const SERVER_SEARCH_DELAY_MS = 400;
 
 /**
  * Returns `{ matches, counts, totalCount, isLoading, error, loadMore }` for `filters`, in the order
@@ -21,9 +24,14 @@ export function useDefects(filters, sortKey) {
   const { records: sites } = useRecords("site");
   const { records: memberships } = useRecords("membership");
   const includesClosed = !filters.overdue && [ALL_STATUSES, "closed"].includes(filters.status);
-  const olderPages = useOlderRecords("defect", toDefectQuery({ ...filters, status: "closed" }), {
-    enabled: includesClosed && isOnline,
-  });
+  const search = useDebouncedValue(includesClosed ? filters.search : "", SERVER_SEARCH_DELAY_MS);
+  const olderPages = useOlderRecords(
+    "defect",
+    createDefectQuery({ ...filters, search, status: "closed" }),
+    {
+      enabled: includesClosed && isOnline,
+    },
+  );
 
   const sortedDefects = useMemo(
     () => [...defects].sort(DEFECT_COMPARATORS[sortKey]),

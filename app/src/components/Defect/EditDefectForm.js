@@ -5,7 +5,7 @@ import { z } from "zod";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAppForm } from "../../hooks/useAppForm";
 import { useDefectSite } from "../../hooks/useDefectSite";
-import { toFormValues } from "../../utils/Defects/defectFormValues";
+import { createFormValues } from "../../utils/Defects/defectFormValues";
 import { formatSiteLine } from "../../utils/Sites/formatSiteLine";
 import FieldFrame from "../Form/FieldFrame";
 import FormScreen from "../Form/FormScreen";
@@ -21,7 +21,7 @@ export default function EditDefectForm({ defect, disabledReason }) {
   const site = useDefectSite(defect);
   const form = useAppForm({
     schema,
-    defaultValues: toFormValues(defect),
+    defaultValues: createFormValues(defect),
     async onSubmit(values) {
       await workspace.updateRecord("defect", defect.id, form.pickEditedValues(values));
       showToast("Defect saved");

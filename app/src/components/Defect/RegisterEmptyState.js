@@ -1,10 +1,10 @@
-import { NOT_CLOSED, toDefectQuery } from "../../utils/Defects/selectDefects";
+import { NOT_CLOSED, createDefectQuery } from "../../utils/Defects/selectDefects";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 
 /** `filters` excludes the page's own scope. Without `onRaise` the member cannot raise a defect. */
 export default function RegisterEmptyState({ filters, hasDefects, onChange, onClear, onRaise }) {
-  const { status, ...otherFilters } = toDefectQuery(filters);
+  const { status, ...otherFilters } = createDefectQuery(filters);
   if (status !== NOT_CLOSED || (hasDefects && Object.keys(otherFilters).length > 0)) {
     return (
       <EmptyState

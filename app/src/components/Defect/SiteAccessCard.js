@@ -12,8 +12,8 @@ export default function SiteAccessCard({ site }) {
     <ListCard>
       <ListRow
         icon="navigate-outline"
-        title={site.address}
-        subtitle="Get directions"
+        title="Get directions"
+        subtitle={site.address}
         onPress={openDirections}
       />
       {site.accessNotes ? (

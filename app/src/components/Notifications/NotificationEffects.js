@@ -26,7 +26,7 @@ export default function NotificationEffects() {
   const handleLink = useEffectEvent(openRequest);
 
   useEffect(() => push?.onMessage((message) => handleMessage(message)), [push]);
-  useEffect(() => links?.subscribe(parseTargetLink, (request) => handleLink(request)), [links]);
+  useEffect(() => links.subscribe(parseTargetLink, (request) => handleLink(request)), [links]);
 
   // After an offline sign-out the server still holds the token, so the device stops listening too.
   useEffect(

@@ -27,6 +27,7 @@ const mergeDefect = createMergeProjection((op, context) => ({
 }));
 
 function projectDefect(record, op, context) {
+  if (op.op === "delete" && isRejected(op)) return record;
   const defect = mergeDefect(record, op, context);
   const contractorId = defect?.contractorMembershipId ?? null;
   if (!defect || contractorId === (record?.contractorMembershipId ?? null)) return defect;

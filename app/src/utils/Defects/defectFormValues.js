@@ -22,19 +22,31 @@ const EMPTY_VALUES = {
 };
 
 /** Returns the form's values for `source`, a defect or part of one; what it lacks is empty. */
-export function toFormValues(source) {
+export function createFormValues(source) {
   return Object.fromEntries(
     Object.entries(EMPTY_VALUES).map(([name, emptyValue]) => [name, source[name] ?? emptyValue]),
   );
+}
+
+function findOnlySiteId(view, projectId) {
+  const sites = view
+    .listRecords("site")
+    .filter(
+      (site) =>
+        !site.archived &&
+        !view.getRecord("project", site.projectId)?.archived &&
+        (!projectId || site.projectId === projectId),
+    );
+  return sites.length === 1 ? sites[0].id : undefined;
 }
 
 /** Fills everything but the site and title, so that a defect from a failed item saves as it opens. */
 export function createInitialValues(defaults, { view, membership, now }) {
   const { inspectionId, itemId, instanceId } = defaults;
   const inspection = view.getRecord("inspection", inspectionId);
-  const values = toFormValues({
+  const values = createFormValues({
     ...defaults,
-    siteId: defaults.siteId ?? inspection?.siteId,
+    siteId: defaults.siteId ?? inspection?.siteId ?? findOnlySiteId(view, defaults.projectId),
     discipline: defaults.discipline ?? inspection?.discipline ?? membership.disciplines[0],
   });
   const severityDefaults = getSeverityDefaults(

@@ -17,13 +17,16 @@ const compareSeverities = (left, right) =>
   SEVERITIES.indexOf(left.severity) - SEVERITIES.indexOf(right.severity);
 const compareNewest = (left, right) =>
   compareValues(right.createdAt, left.createdAt) || right.sequenceNumber - left.sequenceNumber;
-const getSortedDueDate = ({ status, dueDate }) => (status !== "closed" && dueDate) || NO_DUE_DATE;
 const compareDueDates = (left, right) =>
-  compareValues(getSortedDueDate(left), getSortedDueDate(right));
+  compareValues(left.dueDate ?? NO_DUE_DATE, right.dueDate ?? NO_DUE_DATE);
+const isClosed = ({ status }) => status === "closed";
 
 export const DEFECT_COMPARATORS = {
+  // Closed defects follow in the order that the server pages them.
   dueDate: (left, right) =>
-    compareDueDates(left, right) || compareSeverities(left, right) || compareNewest(left, right),
+    isClosed(left) - isClosed(right) ||
+    (!isClosed(left) && (compareDueDates(left, right) || compareSeverities(left, right))) ||
+    compareNewest(left, right),
   severity: (left, right) =>
     compareSeverities(left, right) || compareDueDates(left, right) || compareNewest(left, right),
   newest: compareNewest,
@@ -66,7 +69,7 @@ function createScopeMatcher(filters, { sitesById, membershipsById }) {
 }
 
 function matchesStatus(defect, status) {
-  if (status === NOT_CLOSED) return defect.status !== "closed";
+  if (status === NOT_CLOSED) return !isClosed(defect);
   return status === ALL_STATUSES || defect.status === status;
 }
 
@@ -83,7 +86,7 @@ export function selectDefects(defects, filters, context) {
       context.now,
       context.sitesById.get(defect.siteId)?.timeZone,
     );
-    if (defect.status !== "closed") counts.notClosed += 1;
+    if (!isClosed(defect)) counts.notClosed += 1;
     if (defect.status === "pending_review") counts.toReview += 1;
     if (isOverdue) counts.overdue += 1;
     if (matchesStatus(defect, filters.status) && (!filters.overdue || isOverdue))
@@ -93,7 +96,7 @@ export function selectDefects(defects, filters, context) {
 }
 
 /** Returns `filters` as the query of the list and export routes. */
-export function toDefectQuery({ status, disciplines, ...otherFilters }) {
+export function createDefectQuery({ status, disciplines, ...otherFilters }) {
   const query = {
     ...otherFilters,
     status: status !== ALL_STATUSES && status,

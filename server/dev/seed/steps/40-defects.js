@@ -3,6 +3,7 @@ import { addCalendarDays, getSeverityDefaults, getSiteTime } from "@stringline/d
 import { DAY_MS, HOUR_MS } from "@stringline/domain/limits";
 import { createDefectOwnerRef, createEvidenceOwnerRef } from "@stringline/domain/ownerRef";
 import sharp from "sharp";
+import { sendDeadlineAlerts } from "../../../src/services/defects/deadlineAlerts.js";
 import { createSystemContext, runWriteBatch } from "../../../src/services/records/runWriteBatch.js";
 import { createMembership } from "../../../src/services/team/memberships.js";
 import { drawSitePhoto } from "../../sitePhotos.js";
@@ -129,4 +130,5 @@ export default async function seedDefects(demo) {
   demo.defects = {};
   for (const [key, defect] of Object.entries(DEFECTS))
     demo.defects[key] = await seedDefect(demo, contractorIds, defect);
+  await sendDeadlineAlerts(demo.server.dependencies);
 }
