@@ -1,6 +1,7 @@
 import { runElectricalSelfCheck } from "../../server/test/reports/reportFixtures.js";
 import { createOwner } from "../../server/test/support/factories.js";
 import { test } from "../support/fixtures.js";
+import { APP_ORIGIN } from "../support/Phone.js";
 
 async function captureReport(phone, title, expectedText, name) {
   await phone.tapText(title);
@@ -57,9 +58,7 @@ test("reports as a sole trader", async ({ openPhone, server }) => {
   await phone.openTab("Reports");
   await phone.expectText("No reports yet");
   await phone.capture("reports-empty");
-  await phone.page.goto(
-    `${new URL(phone.page.url()).origin}/open/${electrician.orgId}/inspection/${inspectionId}`,
-  );
+  await phone.page.goto(`${APP_ORIGIN}/open/${electrician.orgId}/inspection/${inspectionId}`);
   await phone.tap("Create report");
   await phone.capture("report-self-check");
   await phone.tap("Sign and issue");

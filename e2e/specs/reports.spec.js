@@ -12,6 +12,7 @@ import {
 } from "../../server/test/reports/reportFixtures.js";
 import { createMember, createOwner } from "../../server/test/support/factories.js";
 import { expect, test } from "../support/fixtures.js";
+import { APP_ORIGIN } from "../support/Phone.js";
 
 async function receivePdf(phone, buttonName) {
   const { fileName, path } = await phone.receiveFile(() => phone.tap(buttonName));
@@ -117,9 +118,7 @@ test("a sole trader issues a self-check's report from one screen", async ({
   const inspectionId = await runElectricalSelfCheck(electrician);
   const phone = await openPhone(electrician);
   await phone.waitUntilSynced();
-  await phone.page.goto(
-    `${new URL(phone.page.url()).origin}/open/${electrician.orgId}/inspection/${inspectionId}`,
-  );
+  await phone.page.goto(`${APP_ORIGIN}/open/${electrician.orgId}/inspection/${inspectionId}`);
 
   await phone.tap("Create report");
   await phone.expectText("Lodge your compliance certificate separately");

@@ -6,6 +6,8 @@ import { BASE_TEXT_STYLE } from "./theme.js";
 
 const ROBOTO_ONLY_PATTERN = /^[\n\x20-\x7E\xA0-\xFF–—‘’“”…−]*$/;
 const RIGHT_TO_LEFT_PATTERN = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+/** A number with a Latin unit. Beside Arabic, the default ordering would print "≥ 1200 mm" as "1200 ≤ … mm". */
+const MEASUREMENT_PATTERN = /([<>≤≥±] ?)?\d[\d.,]{0,20} ?[A-Za-z°Ω]+/g;
 const CONTROL_PATTERN = /[^\P{Cc}\n]/gu;
 
 const graphemeSegmenter = new Intl.Segmenter("en", { granularity: "grapheme" });
@@ -68,24 +70,43 @@ function splitIntoTokens(runs, levels, maxWidth) {
         token.level === levels[index] &&
         measureRun(token.text + grapheme, run) <= maxWidth;
       if (isContinuation) token.text += grapheme;
-      else tokens.push((token = { run, text: grapheme, index, isSpace, level: levels[index] }));
+      else tokens.push((token = { run, text: grapheme, isSpace, level: levels[index] }));
       index += grapheme.length;
     }
   }
   return tokens;
 }
 
+function measureTokens(tokens) {
+  return tokens.reduce(
+    (width, { text, run }) => width + (text === "\n" ? 0 : measureRun(text, run)),
+    0,
+  );
+}
+
+/** Groups the tokens between spaces, unless together they are wider than `maxWidth`. */
+function groupIntoWords(tokens, maxWidth) {
+  const words = [];
+  tokens.forEach((token, index) => {
+    if (index === 0 || token.isSpace || tokens[index - 1].isSpace) words.push([token]);
+    else words.at(-1).push(token);
+  });
+  return words.flatMap((word) =>
+    measureTokens(word) > maxWidth ? word.map((token) => [token]) : [word],
+  );
+}
+
 function wrapTokens(tokens, maxWidth) {
   const lines = [[]];
   let lineWidth = 0;
-  for (const token of tokens) {
-    const isLineFeed = token.text === "\n";
-    const width = isLineFeed ? 0 : measureRun(token.text, token.run);
-    if (isLineFeed || (!token.isSpace && lineWidth + width > maxWidth)) {
+  for (const word of groupIntoWords(tokens, maxWidth)) {
+    const [{ text, isSpace }] = word;
+    const width = measureTokens(word);
+    if (text === "\n" || (!isSpace && lineWidth + width > maxWidth)) {
       lines.push([]);
       lineWidth = 0;
     }
-    if (!isLineFeed) lines.at(-1).push(token);
+    if (text !== "\n") lines.at(-1).push(...word);
     lineWidth += width;
   }
   return lines.map((line) => line.slice(0, line.findLastIndex(({ isSpace }) => !isSpace) + 1));
@@ -116,9 +137,16 @@ function getDrawnText({ text, level }) {
   ).join("");
 }
 
+/** Replaces each measurement with as many left-to-right letters, so that it keeps its order. */
+function maskMeasurements(text) {
+  return text.replace(MEASUREMENT_PATTERN, (measurement) => "a".repeat(measurement.length));
+}
+
 /** Wraps mixed-direction runs at `maxWidth`, and returns them in visual order with explicit line feeds. */
 export function orderBidirectionalRuns(runs, maxWidth) {
-  const { levels } = bidi.getEmbeddingLevels(runs.map(({ text }) => text).join(""));
+  const { levels } = bidi.getEmbeddingLevels(
+    maskMeasurements(runs.map(({ text }) => text).join("")),
+  );
   return wrapTokens(splitIntoTokens(runs, levels, maxWidth), maxWidth).flatMap(
     (line, lineIndex) => [
       ...(lineIndex > 0 ? [{ text: "\n" }] : []),

@@ -8,6 +8,8 @@ import { formatOptionalReading } from "./selfCheck.js";
 
 const NUMBER_WIDTH = 22;
 const PHOTOS_PER_ROW = 3;
+/** A row moves to the next page whole, so a long note is printed as several rows of about this length. */
+const NOTE_PART_PATTERN = /[^]{1,900}$|[^]{1,900}(?:\n|\.\s)|[^]{1,900}\s|[^]{1,900}/gu;
 const PHOTO_ROW_WIDTH = CONTENT_WIDTH - NUMBER_WIDTH - 4 * CELL_PADDING_X;
 
 function describeReadings({ measurement, measuredValue, retestValue }) {
@@ -25,6 +27,10 @@ function describeReadings({ measurement, measuredValue, retestValue }) {
 
 function createEntryRows(entry, images, timeZone) {
   const readings = describeReadings(entry);
+  const [note, ...noteContinuations] =
+    entry.note
+      .match(NOTE_PART_PATTERN)
+      ?.map((part) => ({ text: part.trim(), ...TEXT.secondary })) ?? [];
   const pictures = entry.photos.map(({ url, caption, takenAt }) => ({
     image: images.get(url),
     label: `Item ${entry.number}`,
@@ -37,12 +43,16 @@ function createEntryRows(entry, images, timeZone) {
       [
         { text: entry.text, bold: entry.result === "fail" || entry.result === "monitor" },
         readings && { text: readings, ...TEXT.value },
-        entry.note && { text: entry.note, ...TEXT.secondary },
         entry.defects.length > 0 && { text: formatEntryDefects(entry), ...TEXT.value },
+        note,
       ],
       { text: entry.codeRef ?? EMPTY_CELL, ...TEXT.secondary },
       createStatusChip(entry.result),
     ],
+    ...noteContinuations.map((part) => ({
+      isContinuation: true,
+      cells: ["", { ...part, colSpan: 3 }],
+    })),
     ...chunkItems(pictures, PHOTOS_PER_ROW).map((row) => ({
       isContinuation: true,
       cells: [
