@@ -13,6 +13,7 @@ import {
   answerItem,
   getItemCard,
   passItems,
+  readPdfText,
   revealItem,
   startVisit,
   tapOnItem,
@@ -77,6 +78,8 @@ test("acceptance 5: an inspection completed offline with two photos reaches a se
   const secondPhone = await openPhone(owner);
   await secondPhone.tapText("Not satisfactory");
   await secondPhone.tap("View results");
+  const report = await secondPhone.receiveFile(() => secondPhone.tap("Open PDF"));
+  expect(readPdfText(report.path)).toContain("Straps missing");
   await revealItem(secondPhone, 1);
   await expect(getItemCard(secondPhone, 1)).toContainText(NOTE);
   await expect(getItemCard(secondPhone, 1).locator("img")).toHaveCount(2);
@@ -126,15 +129,13 @@ test("acceptance 11: denying location offers manual coordinates and the inspecti
   await phone.expectText("Location entered by hand");
   await answerItem(phone, 1, "Pass");
 
-  await expect
-    .poll(readInspection)
-    .toMatchObject({
-      status: "in_progress",
-      gpsLat: -33.6421,
-      gpsLng: 150.8964,
-      gpsAccuracyM: null,
-      results: [{ result: "pass" }],
-    });
+  await expect.poll(readInspection).toMatchObject({
+    status: "in_progress",
+    gpsLat: -33.6421,
+    gpsLng: 150.8964,
+    gpsAccuracyM: null,
+    results: [{ result: "pass" }],
+  });
 });
 
 test("Next unanswered steps through the run, which reopens where it was left", async ({

@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import { drawSitePhoto } from "../../server/dev/sitePhotos.js";
 import { expect } from "./fixtures.js";
 
@@ -89,4 +90,8 @@ export async function testCircuit(
   await passItems(phone, 15, 16);
   await answerItem(phone, 17, "Pass", faultLoop);
   await answerItem(phone, 18, "Pass");
+}
+
+export function readPdfText(path) {
+  return execFileSync("pdftotext", ["-layout", path, "-"], { encoding: "utf8" });
 }

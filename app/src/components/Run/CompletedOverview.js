@@ -1,11 +1,14 @@
+import { canCreateReport } from "@stringline/domain/reportRules";
 import { StyleSheet } from "react-native";
-import { useCachedRecord } from "../../hooks/useRecords";
 import { useRun } from "../../context/RunContext";
+import { useMembership } from "../../hooks/useMembership";
+import { useCachedRecord } from "../../hooks/useRecords";
 import { colours } from "../../styles/tokens";
 import { formatDate, formatTime } from "../../utils/Date/dates";
 import CompletedActions from "../Inspection/CompletedActions";
 import OutcomeLabel from "../Inspection/OutcomeLabel";
 import MediaImage from "../Media/MediaImage";
+import InspectionReportButtons from "../Report/InspectionReportButtons";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Column from "../ui/Column";
@@ -40,6 +43,7 @@ function Declaration({ declaration }) {
 
 export default function CompletedOverview({ inspectorName }) {
   const inspection = useCachedRecord("inspection", useRun().inspectionId);
+  const membership = useMembership();
   const timeZone = useCachedRecord("site", inspection.siteId)?.timeZone;
   const { outcome, completedAt, declaration } = inspection;
   return (
@@ -59,6 +63,11 @@ export default function CompletedOverview({ inspectorName }) {
           </AppText>
         </Column>
         {declaration && <Declaration declaration={declaration} />}
+        {canCreateReport(membership, inspection) && (
+          <Row align="stretch">
+            <InspectionReportButtons inspection={inspection} />
+          </Row>
+        )}
       </Card>
       <CompletedActions inspection={inspection} />
     </>

@@ -35,8 +35,11 @@ export default function RunFooter({ inspection, template, entries, getTopRow }) 
     dispatch({ type: "showBlockers" });
     if (key) {
       dispatch({ type: "showEntry", entry: entries.find((entry) => entry.key === key) });
+      const need = blockers.every(({ reason }) => reason === "unanswered")
+        ? "a result"
+        : "attention";
       showErrorMessage(
-        `${formatCount(blockers.length, "item needs", "items need")} attention before you can complete.`,
+        `${formatCount(blockers.length, "item still needs", "items still need")} ${need}.`,
       );
     } else {
       dispatch({ type: "showSection", section: emptySection });

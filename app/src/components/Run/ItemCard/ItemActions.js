@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     flexWrap: "wrap",
-    columnGap: spacing.edge,
+    columnGap: spacing.xl,
     marginTop: -spacing.sm,
     marginBottom: -spacing.lg,
   },
