@@ -1,7 +1,6 @@
 import { countResults, listChecklistEntries } from "@stringline/domain/checklist";
-import { RESULTS } from "@stringline/domain/enums";
-import { RESULT_LABELS } from "@stringline/domain/labels";
 import { useTemplateVersion } from "../../hooks/useTemplateVersion";
+import { formatResultCounts } from "../../utils/Reports/reportText";
 import ResultProgress from "../Inspection/ResultProgress";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
@@ -20,9 +19,7 @@ export default function VisitResults({ inspection, onPress }) {
       {counts && <ResultProgress counts={counts} />}
       {counts?.answered > 0 && (
         <AppText variant="label" colour="secondaryText">
-          {RESULTS.filter((result) => counts[result] > 0)
-            .map((result) => `${counts[result]} ${RESULT_LABELS[result]}`)
-            .join(" · ")}
+          {formatResultCounts(counts)}
         </AppText>
       )}
     </Card>
