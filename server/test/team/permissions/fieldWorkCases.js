@@ -1,7 +1,22 @@
 import { createHash, randomUUID } from "node:crypto";
 import { FRAME_TEMPLATE_ID } from "../../../dev/apiClient.js";
-import { attachPhoto, createDefect, FRAME_ITEM_IDS, scheduleInspection } from "../../support/factories.js";
-import { allOf, anyOf, EVERYONE, hasRole, holds, MANAGERS, MEMBERS, NOBODY, STAFF } from "./rules.js";
+import {
+  attachPhoto,
+  createDefect,
+  FRAME_ITEM_IDS,
+  scheduleInspection,
+} from "../../support/factories.js";
+import {
+  allOf,
+  anyOf,
+  EVERYONE,
+  hasRole,
+  holds,
+  MANAGERS,
+  MEMBERS,
+  NOBODY,
+  STAFF,
+} from "./rules.js";
 
 const NOW = new Date().toISOString();
 const CONTRACTOR = hasRole("contractor");
@@ -11,37 +26,82 @@ const APPROVERS = allOf(MANAGERS, REPORT_VIEWERS);
 const createMediaUrl = () => `/media/${randomUUID()}`;
 
 const INSPECTION_CASES = [
-  { target: "upsert itemResult", rule: MANAGERS, prepare: (world) => ({ id: world.startedInspectionId, body: { itemId: FRAME_ITEM_IDS[0], result: "pass", note: "" } }) },
+  {
+    target: "upsert itemResult",
+    rule: MANAGERS,
+    prepare: (world) => ({
+      id: world.startedInspectionId,
+      body: { itemId: FRAME_ITEM_IDS[0], result: "pass", note: "" },
+    }),
+  },
   {
     target: "upsert inspection",
     variant: "own self-check",
     rule: MEMBERS,
-    prepare: ({ site }, { user }) => ({ body: { ...site, templateId: FRAME_TEMPLATE_ID, inspectorId: user.id, scheduledStart: NOW, durationMin: 30, selfCheck: true } }),
+    prepare: ({ site }, { user }) => ({
+      body: {
+        ...site,
+        templateId: FRAME_TEMPLATE_ID,
+        inspectorId: user.id,
+        scheduledStart: NOW,
+        durationMin: 30,
+        selfCheck: true,
+      },
+    }),
   },
-  { target: "upsert inspection", variant: "cancel", rule: BOOKERS, prepare: async ({ author, site }) => ({ id: await scheduleInspection(author, site), body: { status: "cancelled", cancellationReason: "Rain" } }) },
-  { target: "POST /inspections/{id}/calendar-sync", rule: BOOKERS, prepare: (world) => ({ id: world.startedInspectionId }) },
+  {
+    target: "upsert inspection",
+    variant: "cancel",
+    rule: BOOKERS,
+    prepare: async ({ author, site }) => ({
+      id: await scheduleInspection(author, site),
+      body: { status: "cancelled", cancellationReason: "Rain" },
+    }),
+  },
+  {
+    target: "POST /inspections/{id}/calendar-sync",
+    rule: BOOKERS,
+    prepare: (world) => ({ id: world.startedInspectionId }),
+  },
   { target: "GET /calendar-events", rule: MEMBERS },
   { target: "GET /reminders", rule: MEMBERS },
 ];
 
 const TEMPLATE_CASES = [
-  { target: "GET /templates/{id}/versions", rule: MEMBERS, prepare: () => ({ id: FRAME_TEMPLATE_ID }) },
-  { target: "GET /templates/{id}/export", rule: MEMBERS, prepare: () => ({ id: FRAME_TEMPLATE_ID, query: { format: "csv" } }) },
-  { target: "POST /templates/import", rule: holds("editTemplates"), prepare: () => ({ body: {}, file: Buffer.from("Section,Item\nWalls,Walls are plumb\n") }) },
+  {
+    target: "GET /templates/{id}/versions",
+    rule: MEMBERS,
+    prepare: () => ({ id: FRAME_TEMPLATE_ID }),
+  },
+  {
+    target: "GET /templates/{id}/export",
+    rule: MEMBERS,
+    prepare: () => ({ id: FRAME_TEMPLATE_ID, query: { format: "csv" } }),
+  },
+  {
+    target: "POST /templates/import",
+    rule: holds("editTemplates"),
+    prepare: () => ({ body: {}, file: Buffer.from("Section,Item\nWalls,Walls are plumb\n") }),
+  },
 ];
 
 /** Returns the `prepare` of a transition of a contractor's defect that has reached `from`. */
 function prepareTransition(from, to) {
   return async (world) => {
     const contractor = world.actors.at(-1).client;
-    const id = await createDefect(world.author, { siteId: world.site.siteId, contractorMembershipId: world.contractorId });
+    const id = await createDefect(world.author, {
+      siteId: world.site.siteId,
+      contractorMembershipId: world.contractorId,
+    });
     const steps = [
       { from: "open", to: "in_progress" },
       { from: "in_progress", to: "pending_review" },
     ].slice(0, ["open", "in_progress", "pending_review"].indexOf(from));
     if (steps.length > 0) {
       await attachPhoto(contractor, `evidence:${id}`, { bytes: world.photoBytes });
-      await contractor.applyOps(steps.map((step) => contractor.createOp("defectTransition", id, step)));
+      await contractor.applyOps(
+        steps.map((step) => contractor.createOp("defectTransition", id, step)),
+      );
     }
     return { id, body: { from, to, comment: "Checked" } };
   };
@@ -49,26 +109,63 @@ function prepareTransition(from, to) {
 
 const DEFECT_CASES = [
   { target: "GET /defects/export", rule: MEMBERS, prepare: () => ({ query: { format: "csv" } }) },
-  { target: "upsert defectComment", rule: MEMBERS, prepare: (world) => ({ id: world.defectId, body: { comment: "Noted" } }) },
+  {
+    target: "upsert defectComment",
+    rule: MEMBERS,
+    prepare: (world) => ({ id: world.defectId, body: { comment: "Noted" } }),
+  },
   ...[
     ["open", "in_progress", anyOf(STAFF, CONTRACTOR)],
     ["in_progress", "pending_review", CONTRACTOR],
     ["pending_review", "closed", anyOf(MANAGERS, hasRole("inspector"))],
     ["in_progress", "open", MANAGERS],
-  ].map(([from, to, rule]) => ({ target: "upsert defectTransition", variant: `${from} to ${to}`, rule, prepare: prepareTransition(from, to) })),
+  ].map(([from, to, rule]) => ({
+    target: "upsert defectTransition",
+    variant: `${from} to ${to}`,
+    rule,
+    prepare: prepareTransition(from, to),
+  })),
 ];
 
 const ATTACHMENT_CASES = [
   ["photo", () => ({ originalUrl: createMediaUrl(), takenAt: NOW })],
   ["voiceNote", () => ({ audioUrl: createMediaUrl(), durationSeconds: 5 })],
 ].flatMap(([entity, createPayload]) => [
-  { target: `upsert ${entity}`, variant: "on a defect", rule: MEMBERS, prepare: (world) => ({ body: { ...createPayload(), ownerRef: `defect:${world.defectId}` } }) },
-  { target: `upsert ${entity}`, variant: "on an item", rule: MANAGERS, prepare: (world) => ({ body: { ...createPayload(), ownerRef: `item:${world.startedInspectionId}:${FRAME_ITEM_IDS[0]}` } }) },
-  { target: `delete ${entity}`, rule: MANAGERS, prepare: async (world) => ({ id: await world.author.createRecord(entity, { ...createPayload(), ownerRef: `defect:${world.defectId}` }) }) },
+  {
+    target: `upsert ${entity}`,
+    variant: "on a defect",
+    rule: MEMBERS,
+    prepare: (world) => ({ body: { ...createPayload(), ownerRef: `defect:${world.defectId}` } }),
+  },
+  {
+    target: `upsert ${entity}`,
+    variant: "on an item",
+    rule: MANAGERS,
+    prepare: (world) => ({
+      body: {
+        ...createPayload(),
+        ownerRef: `item:${world.startedInspectionId}:${FRAME_ITEM_IDS[0]}`,
+      },
+    }),
+  },
+  {
+    target: `delete ${entity}`,
+    rule: MANAGERS,
+    prepare: async (world) => ({
+      id: await world.author.createRecord(entity, {
+        ...createPayload(),
+        ownerRef: `defect:${world.defectId}`,
+      }),
+    }),
+  },
 ]);
 
 const MEDIA_CASES = [
-  { target: "GET /media/{id}", rule: MEMBERS, prepare: (world) => ({ id: world.mediaUrl.split("/").at(-1) }) },
+  {
+    target: "GET /media/{id}",
+    rule: MEMBERS,
+    prepare: (world) => ({ id: world.mediaUrl.split("/").at(-1) }),
+  },
   ...[
     ["photo", EVERYONE],
     ["document", MEMBERS],
@@ -76,11 +173,22 @@ const MEDIA_CASES = [
     target: "POST /media",
     variant: kind,
     rule,
-    prepare: ({ photoBytes }) => ({ body: { id: randomUUID(), kind, sha256: createHash("sha256").update(photoBytes).digest("hex") }, file: photoBytes }),
+    prepare: ({ photoBytes }) => ({
+      body: {
+        id: randomUUID(),
+        kind,
+        sha256: createHash("sha256").update(photoBytes).digest("hex"),
+      },
+      file: photoBytes,
+    }),
   })),
 ];
 
-const createReportBody = (world) => ({ id: randomUUID(), type: "inspection", scope: { inspectionId: world.completedInspectionId } });
+const createReportBody = (world) => ({
+  id: randomUUID(),
+  type: "inspection",
+  scope: { inspectionId: world.completedInspectionId },
+});
 
 /** Returns the `prepare` of a request with `body` on a new draft, or on a submitted report. */
 function prepareReport(body, { isSubmitted = false } = {}) {
@@ -93,14 +201,58 @@ function prepareReport(body, { isSubmitted = false } = {}) {
 
 const REPORT_CASES = [
   { target: "GET /reports", rule: MEMBERS },
-  { target: "POST /reports", rule: REPORT_VIEWERS, prepare: (world) => ({ body: createReportBody(world) }) },
-  ...["GET /reports/{id}", "GET /reports/{id}/readiness", "GET /reports/{id}/preview", "DELETE /reports/{id}", "POST /reports/{id}/submit"].map((target) => ({ target, rule: REPORT_VIEWERS, prepare: prepareReport() })),
-  { target: "PATCH /reports/{id}", rule: REPORT_VIEWERS, prepare: prepareReport({ statutoryReference: "OC 1" }) },
-  { target: "POST /reports/{id}/signatures", variant: "not a signer", rule: NOBODY, prepare: prepareReport({ name: "Mei Chen", imageUrl: createMediaUrl() }, { isSubmitted: true }) },
-  { target: "POST /reports/{id}/approve", rule: APPROVERS, prepare: prepareReport(), allowedStatus: 409 },
-  { target: "POST /reports/{id}/reject", rule: APPROVERS, prepare: prepareReport({ comment: "Redo" }), allowedStatus: 409 },
-  { target: "POST /reports/{id}/revise", rule: REPORT_VIEWERS, prepare: prepareReport(), allowedStatus: 409 },
-  { target: "POST /reports/{id}/issue", rule: REPORT_VIEWERS, prepare: prepareReport(), allowedStatus: 409 },
+  {
+    target: "POST /reports",
+    rule: REPORT_VIEWERS,
+    prepare: (world) => ({ body: createReportBody(world) }),
+  },
+  ...[
+    "GET /reports/{id}",
+    "GET /reports/{id}/readiness",
+    "DELETE /reports/{id}",
+    "POST /reports/{id}/submit",
+  ].map((target) => ({ target, rule: REPORT_VIEWERS, prepare: prepareReport() })),
+  {
+    target: "GET /reports/{id}/preview",
+    rule: REPORT_VIEWERS,
+    prepare: prepareReport(),
+    isSlow: true,
+  },
+  {
+    target: "PATCH /reports/{id}",
+    rule: REPORT_VIEWERS,
+    prepare: prepareReport({ statutoryReference: "OC 1" }),
+  },
+  {
+    target: "POST /reports/{id}/signatures",
+    variant: "not a signer",
+    rule: NOBODY,
+    prepare: prepareReport({ name: "Mei Chen", imageUrl: createMediaUrl() }, { isSubmitted: true }),
+  },
+  {
+    target: "POST /reports/{id}/approve",
+    rule: APPROVERS,
+    prepare: prepareReport(),
+    allowedStatus: 409,
+  },
+  {
+    target: "POST /reports/{id}/reject",
+    rule: APPROVERS,
+    prepare: prepareReport({ comment: "Redo" }),
+    allowedStatus: 409,
+  },
+  {
+    target: "POST /reports/{id}/revise",
+    rule: REPORT_VIEWERS,
+    prepare: prepareReport(),
+    allowedStatus: 409,
+  },
+  {
+    target: "POST /reports/{id}/issue",
+    rule: REPORT_VIEWERS,
+    prepare: prepareReport(),
+    allowedStatus: 409,
+  },
 ];
 
 const NOTICE_CASES = [
@@ -112,7 +264,13 @@ const NOTICE_CASES = [
     variant,
     rule,
     async prepare(world, client) {
-      const notification = { membershipId: getRecipient(world, client).membership.id, type: "test", title: "Title", body: "Body", read: false };
+      const notification = {
+        membershipId: getRecipient(world, client).membership.id,
+        type: "test",
+        title: "Title",
+        body: "Body",
+        read: false,
+      };
       return { id: await world.insertRecord("notification", notification), body: { read: true } };
     },
   },
@@ -121,7 +279,14 @@ const NOTICE_CASES = [
     variant,
     rule,
     async prepare(world, client) {
-      const conflict = { kind: "field", entity: "defect", recordId: world.defectId, replaced: {}, userIds: [getRecipient(world, client).user.id], dismissedUserIds: [] };
+      const conflict = {
+        kind: "field",
+        entity: "defect",
+        recordId: world.defectId,
+        replaced: {},
+        userIds: [getRecipient(world, client).user.id],
+        dismissedUserIds: [],
+      };
       return { id: await world.insertRecord("conflict", conflict) };
     },
   },
@@ -130,7 +295,20 @@ const NOTICE_CASES = [
 const SYNC_CASES = [
   { target: "GET /sync", rule: EVERYONE },
   { target: "GET /notifications", rule: EVERYONE },
-  { target: "POST /sync/ops", rule: EVERYONE, prepare: () => ({ body: { deviceId: "phone", sentAt: NOW, ops: [] } }) },
+  {
+    target: "POST /sync/ops",
+    rule: EVERYONE,
+    prepare: () => ({ body: { deviceId: "phone", sentAt: NOW, ops: [] } }),
+  },
 ];
 
-export const FIELD_WORK_CASES = [INSPECTION_CASES, TEMPLATE_CASES, DEFECT_CASES, ATTACHMENT_CASES, MEDIA_CASES, REPORT_CASES, NOTICE_CASES, SYNC_CASES].flat();
+export const FIELD_WORK_CASES = [
+  INSPECTION_CASES,
+  TEMPLATE_CASES,
+  DEFECT_CASES,
+  ATTACHMENT_CASES,
+  MEDIA_CASES,
+  REPORT_CASES,
+  NOTICE_CASES,
+  SYNC_CASES,
+].flat();

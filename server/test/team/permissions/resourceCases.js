@@ -6,7 +6,12 @@ import { anyOf, EVERYONE, holds, MANAGERS, MEMBERS, STAFF } from "./rules.js";
 const NOW = new Date().toISOString();
 
 function createDocumentPayload({ site }) {
-  const version = { id: randomUUID(), fileUrl: `/media/${randomUUID()}`, fileName: "plan.pdf", sizeBytes: 1 };
+  const version = {
+    id: randomUUID(),
+    fileUrl: `/media/${randomUUID()}`,
+    fileName: "plan.pdf",
+    sizeBytes: 1,
+  };
   return { projectId: site.projectId, title: "Plan", kind: "other", versions: [version] };
 }
 
@@ -23,28 +28,55 @@ const RESOURCES = [
     entity: "site",
     path: "/sites",
     rules: { create: STAFF, update: STAFF },
-    createPayload: ({ site }) => ({ projectId: site.projectId, name: "Lot 1", address: "1 Main St", timeZone: "Australia/Sydney" }),
+    createPayload: ({ site }) => ({
+      projectId: site.projectId,
+      name: "Lot 1",
+      address: "1 Main St",
+      timeZone: "Australia/Sydney",
+    }),
     createChanges: () => ({ name: randomUUID() }),
   },
   {
     entity: "template",
     path: "/templates",
     rules: { create: holds("editTemplates"), update: holds("editTemplates") },
-    createPayload: () => ({ name: "Checklist", inspectionType: "Frame", sections: [{ id: "walls", title: "Walls", items: [{ id: "plumb", text: "Walls are plumb", risk: "low" }] }] }),
+    createPayload: () => ({
+      name: "Checklist",
+      inspectionType: "Frame",
+      sections: [
+        {
+          id: "walls",
+          title: "Walls",
+          items: [{ id: "plumb", text: "Walls are plumb", risk: "low" }],
+        },
+      ],
+    }),
     createChanges: () => ({ name: randomUUID() }),
   },
   {
     entity: "inspection",
     path: "/inspections",
     rules: { create: holds("schedule"), update: anyOf(holds("schedule"), MANAGERS) },
-    createPayload: ({ site, author }) => ({ ...site, templateId: FRAME_TEMPLATE_ID, inspectorId: author.user.id, scheduledStart: NOW, durationMin: 60 }),
+    createPayload: ({ site, author }) => ({
+      ...site,
+      templateId: FRAME_TEMPLATE_ID,
+      inspectorId: author.user.id,
+      scheduledStart: NOW,
+      durationMin: 60,
+    }),
     createChanges: () => ({ durationMin: 90 }),
   },
   {
     entity: "defect",
     path: "/defects",
     rules: { list: EVERYONE, create: MEMBERS, update: MEMBERS, delete: MANAGERS },
-    createPayload: ({ site }) => ({ siteId: site.siteId, title: "Strap missing", severity: "low", priority: "P3", trade: "Carpenter" }),
+    createPayload: ({ site }) => ({
+      siteId: site.siteId,
+      title: "Strap missing",
+      severity: "low",
+      priority: "P3",
+      trade: "Carpenter",
+    }),
     createChanges: () => ({ title: randomUUID() }),
   },
   {
@@ -74,9 +106,16 @@ const RESOURCES = [
 ];
 
 function createCases({ entity, path, rules, createPayload, createChanges }) {
-  const prepareRecord = async (world) => ({ id: await world.author.createRecord(entity, await createPayload(world)) });
-  const prepareCreation = async (world) => ({ body: { id: randomUUID(), ...(await createPayload(world)) } });
-  const prepareUpdate = async (world) => ({ ...(await prepareRecord(world)), body: createChanges() });
+  const prepareRecord = async (world) => ({
+    id: await world.author.createRecord(entity, await createPayload(world)),
+  });
+  const prepareCreation = async (world) => ({
+    body: { id: randomUUID(), ...(await createPayload(world)) },
+  });
+  const prepareUpdate = async (world) => ({
+    ...(await prepareRecord(world)),
+    body: createChanges(),
+  });
   return [
     { target: `GET ${path}`, rule: rules.list ?? MEMBERS },
     { target: `GET ${path}/{id}`, rule: MEMBERS, prepare: prepareRecord },
@@ -89,4 +128,12 @@ function createCases({ entity, path, rules, createPayload, createChanges }) {
   ].filter(({ rule }) => rule);
 }
 
-export const RESOURCE_CASES = RESOURCES.flatMap(createCases);
+export const RESOURCE_CASES = [
+  ...RESOURCES.flatMap(createCases),
+  {
+    target: "GET /sites/{id}/induction-register",
+    rule: MEMBERS,
+    prepare: ({ site }) => ({ id: site.siteId }),
+    isSlow: true,
+  },
+];

@@ -16,9 +16,18 @@ export const ACTORS = [
   { role: "contractor", granted: ALL_PERMISSIONS },
 ];
 
-export const hasRole = (...roles) => (actor) => roles.includes(actor.role);
-export const anyOf = (...rules) => (actor) => rules.some((rule) => rule(actor));
-export const allOf = (...rules) => (actor) => rules.every((rule) => rule(actor));
+export const hasRole =
+  (...roles) =>
+  (actor) =>
+    roles.includes(actor.role);
+export const anyOf =
+  (...rules) =>
+  (actor) =>
+    rules.some((rule) => rule(actor));
+export const allOf =
+  (...rules) =>
+  (actor) =>
+    rules.every((rule) => rule(actor));
 
 export const NOBODY = hasRole();
 export const OWNER = hasRole("owner");
@@ -28,8 +37,14 @@ export const STAFF = anyOf(MANAGERS, hasRole("staff"));
 export const MEMBERS = anyOf(STAFF, hasRole("inspector"));
 export const EVERYONE = anyOf(MEMBERS, hasRole("contractor"));
 
-export const holds = (permission) => anyOf(ADMINS, allOf(MEMBERS, (actor) => actor.granted.includes(permission)));
+export const holds = (permission) =>
+  anyOf(
+    ADMINS,
+    allOf(MEMBERS, (actor) => actor.granted.includes(permission)),
+  );
 
 export function createPerms(granted) {
-  return Object.fromEntries(ALL_PERMISSIONS.map((permission) => [permission, granted.includes(permission)]));
+  return Object.fromEntries(
+    ALL_PERMISSIONS.map((permission) => [permission, granted.includes(permission)]),
+  );
 }

@@ -2,7 +2,17 @@ import { randomUUID } from "node:crypto";
 import { drawSitePhoto } from "../../../dev/sitePhotos.js";
 import { createSystemContext, runWriteBatch } from "../../../src/services/records/runWriteBatch.js";
 import { createMembership } from "../../../src/services/team/memberships.js";
-import { answerFrameItems, attachPhoto, completeInspection, createDefect, createMember, createOwner, createSite, scheduleInspection, startInspection } from "../../support/factories.js";
+import {
+  answerFrameItems,
+  attachPhoto,
+  completeInspection,
+  createDefect,
+  createMember,
+  createOwner,
+  createSite,
+  scheduleInspection,
+  startInspection,
+} from "../../support/factories.js";
 import { ACTORS, createPerms } from "./rules.js";
 
 /**
@@ -13,7 +23,10 @@ export async function createWorld(server) {
   const owner = await createOwner(server);
   const actors = [];
   for (const actor of ACTORS) {
-    const client = actor.role === "owner" ? owner : await createMember(owner, actor.role, { perms: createPerms(actor.granted) });
+    const client =
+      actor.role === "owner"
+        ? owner
+        : await createMember(owner, actor.role, { perms: createPerms(actor.granted) });
     actors.push({ ...actor, client, name: `${actor.role} [${actor.granted}]` });
   }
   const author = await createMember(owner, "admin");
@@ -47,8 +60,23 @@ export async function createWorld(server) {
     startedInspectionId: await createStartedInspection(),
     completedInspectionId: await createCompletedInspection(),
     /** Stores a record directly, and returns its id. */
-    insertRecord: async (entity, properties) => (await runWriteBatch(context, (batch) => batch.create(entity, { id: randomUUID(), ...properties }))).id,
+    insertRecord: async (entity, properties) =>
+      (
+        await runWriteBatch(context, (batch) =>
+          batch.create(entity, { id: randomUUID(), ...properties }),
+        )
+      ).id,
     /** Returns the id of a new membership that has no login. */
-    insertMember: async (role) => (await runWriteBatch(context, (batch) => createMembership(batch, { userId: randomUUID(), name: "Target", email: `${randomUUID()}@example.com`, role }))).id,
+    insertMember: async (role) =>
+      (
+        await runWriteBatch(context, (batch) =>
+          createMembership(batch, {
+            userId: randomUUID(),
+            name: "Target",
+            email: `${randomUUID()}@example.com`,
+            role,
+          }),
+        )
+      ).id,
   };
 }
