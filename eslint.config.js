@@ -41,6 +41,10 @@ module.exports = [
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
       "no-empty": "error",
+      "no-restricted-imports": [
+        "error",
+        { name: "date-fns", message: "Import by subpath; the index loads every function." },
+      ],
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "prefer-const": "error",
     },

@@ -35,7 +35,7 @@ module.exports = {
         "**/app/src/{api,database,sync,utils}/**/*.test.js",
       ],
       transform: { "\\.js$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
-      transformIgnorePatterns: ["/node_modules/(?!@formatjs|expo/virtual)"],
+      transformIgnorePatterns: ["/node_modules/(?!@formatjs|expo/virtual|fast-check|pure-rand)"],
     },
     createPlatformProject("ios"),
     createPlatformProject("android"),

@@ -38,6 +38,14 @@ export class Phone {
     );
     for (const eventName of ["requestfinished", "requestfailed"])
       page.on(eventName, (request) => this.openDownloads.delete(request));
+    // An error that the error boundary or a toast absorbs reaches only the console.
+    page.on(
+      "console",
+      (message) =>
+        message.type() === "error" &&
+        /^\w*Error\b/.test(message.text()) &&
+        this.pageErrors.push(message.text()),
+    );
     page.on("pageerror", (error) => this.pageErrors.push(error.stack));
   }
 

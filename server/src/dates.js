@@ -1,6 +1,7 @@
 import { TZDate, tzOffset } from "@date-fns/tz";
 import { getZoneAbbreviation } from "@stringline/domain/timeZones";
-import { format, parseISO } from "date-fns";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 
 /** `pattern` is a date-fns pattern. */
 export function formatInZone(instant, timeZone, pattern) {
