@@ -1,7 +1,7 @@
 /** Pages past this count are not rendered; the original file still holds them. */
 export const MAX_PLAN_PAGES = 60;
 
-/** The side of a plan crop, as a fraction of the page's longest edge, and its proportions. */
+/** The width of a plan crop, as a fraction of the longest edge of its page. */
 const CROP_WIDTH_FRACTION = 0.3;
 export const CROP_ASPECT_RATIO = 1.5;
 

@@ -100,7 +100,7 @@ const DEFAULT_SHEET = {
   title: "Ground floor plan",
   number: "A101",
   revision: "A",
-  project: "Lot 14, 8 Wattle St",
+  project: "Wattle Rise, Lots 14 and 15",
   notes: [
     "Dimensions are in millimetres. Do not scale.",
     "Timber framing to AS 1684.2.",

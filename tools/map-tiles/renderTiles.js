@@ -21,7 +21,7 @@ const PIXEL_RATIO = 2;
 const COLOURS = {
   water: "#CFE3F5",
   land: "#F6F4EE",
-  builtUp: "#EBE6DA",
+  builtUp: "#F0EDE3",
   coast: "#A9C4DE",
   label: "#44546A",
 };
@@ -29,6 +29,8 @@ const NORTH_WEST = projectCoordinates({ lat: -9, lng: 112 });
 const SOUTH_EAST = projectCoordinates({ lat: -44.5, lng: 154.5 });
 /** Above zoom 7 only populated tiles are rendered; the app enlarges a lower zoom for the rest. */
 const MIN_LOCALITY_COUNT_BY_ZOOM = { 8: 1, 9: 2, 10: 4, 11: 5 };
+/** The neighbours of a tile with this many localities are rendered too, so that a city has no gaps. */
+const MIN_CITY_LOCALITY_COUNT = 10;
 const MIN_POPULATION_BY_ZOOM = { 2: Infinity, 3: 100_000, 4: 24_000, 5: 3000 };
 const EARTH_CIRCUMFERENCE_KM = 40_075;
 const LABEL_HEIGHT = 30;
@@ -78,14 +80,14 @@ function layOutLabels(zoom) {
 
 function listTiles(zoom) {
   const getIndex = (value) => Math.floor(value * 2 ** zoom);
-  const countLocalities = (x, y) =>
-    localities.filter((locality) => getIndex(locality.x) === x && getIndex(locality.y) === y)
-      .length;
+  const localitiesByTile = Map.groupBy(localities, ({ x, y }) => `${getIndex(x)}/${getIndex(y)}`);
+  const countLocalities = (x, y) => localitiesByTile.get(`${x}/${y}`)?.length ?? 0;
+  const adjoinsCity = (x, y) =>
+    [x - 1, x, x + 1].some((otherX) => [y - 1, y, y + 1].some((otherY) => countLocalities(otherX, otherY) >= MIN_CITY_LOCALITY_COUNT));
   const tiles = [];
   for (let x = getIndex(NORTH_WEST.x); x <= getIndex(SOUTH_EAST.x); x += 1)
     for (let y = getIndex(NORTH_WEST.y); y <= getIndex(SOUTH_EAST.y); y += 1)
-      if (countLocalities(x, y) >= (MIN_LOCALITY_COUNT_BY_ZOOM[zoom] ?? 0))
-        tiles.push({ zoom, x, y });
+      if (countLocalities(x, y) >= (MIN_LOCALITY_COUNT_BY_ZOOM[zoom] ?? 0) || adjoinsCity(x, y)) tiles.push({ zoom, x, y });
   return tiles;
 }
 
@@ -142,7 +144,7 @@ function renderTile({ zoom, x, y }, labels) {
   labels.filter((label) => isNearTile(label.x, label.y)).forEach(drawLabel);
   const { width, height } = context.canvas;
   return sharp(context.canvas.data(), { raw: { width, height, channels: 4 } })
-    .png({ colours: 16, dither: 0 })
+    .png({ colours: 16, dither: 0, effort: 3, compressionLevel: 9 })
     .toBuffer();
 }
 

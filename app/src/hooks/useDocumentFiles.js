@@ -80,7 +80,7 @@ export function useOpenDocument() {
   const [openFile, isOpening] = useVersionFile("openFile");
   function openDocument(document, version = getLatestVersion(document)) {
     if (listPlanPages(version).length > 0)
-      navigation.navigate("PlanViewer", { documentId: document.id, versionId: version.id });
+      navigation.push("PlanViewer", { documentId: document.id, versionId: version.id });
     else openFile(version);
   }
   return [openDocument, isOpening];

@@ -14,7 +14,7 @@ const linkSchema = createDocumentLinkSchema(z);
 
 const renderingSchema = z.object({
   status: z.enum(["pending", "ready", "failed"]),
-  errorCode: z.enum(["unsupported", "password_protected", "damaged", "too_complex"]).optional(),
+  errorCode: z.enum(["unsupported", "password_protected", "damaged", "too_complex", "internal_error"]).optional(),
   pageCount: z.int().optional(),
   pages: z
     .array(z.object({ url: mediaUrl, thumbnailUrl: mediaUrl, width: z.int(), height: z.int() }))

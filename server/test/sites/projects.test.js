@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { beforeAll, describe, expect, test } from "vitest";
 import { createAttendee } from "../../dev/siteRecords.js";
+import { parsePdf } from "../reports/reportFixtures.js";
 import {
   createMember,
   createOwner,
@@ -8,7 +9,6 @@ import {
   scheduleInspection,
   startInspection,
 } from "../support/factories.js";
-import { parsePdf } from "../reports/reportFixtures.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
 
 const server = setUpTestServer();

@@ -1,8 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAction } from "../../hooks/useAction";
 import { sortByText } from "../../hooks/useProjects";
 import { useRecords } from "../../hooks/useRecords";
-import { useNavigation } from "@react-navigation/native";
 import { useDialogs } from "../Modal/DialogProvider";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";

@@ -11,11 +11,11 @@ import { formatDate } from "../../utils/Date/dates";
 import { DOCUMENT_KIND_ICONS, DOCUMENT_KIND_LABELS } from "../../utils/Documents/documentText";
 import { createSearchMatcher } from "../../utils/Search/matchesSearch";
 import MediaImage from "../Media/MediaImage";
+import ProjectRecordList from "../Project/ProjectRecordList";
 import RowCard from "../Project/RowCard";
-import SectionList from "../Project/SectionList";
+import Column from "../ui/Column";
 import IconTile from "../ui/IconTile";
 import SearchField from "../ui/SearchField";
-import Column from "../ui/Column";
 import UploadStatus, { hasUploadStatus } from "./UploadStatus";
 
 const MAX_DOCUMENTS_WITHOUT_SEARCH = 8;
@@ -63,7 +63,7 @@ export default function ProjectDocuments({ project }) {
           <SearchField label="Search documents" value={searchText} onChangeText={setSearchText} />
         </Column>
       )}
-      <SectionList
+      <ProjectRecordList
         data={documents.filter(({ title, kind }) =>
           matchesSearch(title, DOCUMENT_KIND_LABELS[kind]),
         )}

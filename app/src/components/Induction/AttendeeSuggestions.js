@@ -2,10 +2,10 @@ import { useMemo } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useRecords } from "../../hooks/useRecords";
 import { listEntries, suggestAttendees } from "../../utils/Inductions/attendees";
+import AppText from "../ui/AppText";
 import Avatar from "../ui/Avatar";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
-import AppText from "../ui/AppText";
 
 /** Earlier attendees who match the form's `name`, until a company is entered. Choosing one fills the form. */
 export default function AttendeeSuggestions({ induction }) {

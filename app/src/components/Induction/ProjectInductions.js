@@ -6,8 +6,8 @@ import { useIsReadOnly } from "../../hooks/useMembership";
 import { spacing } from "../../styles/tokens";
 import { formatDate } from "../../utils/Date/dates";
 import { useDialogs } from "../Modal/DialogProvider";
+import ProjectRecordList from "../Project/ProjectRecordList";
 import RowCard from "../Project/RowCard";
-import SectionList from "../Project/SectionList";
 import Button from "../ui/Button";
 import Chip from "../ui/Chip";
 
@@ -49,7 +49,7 @@ export default function ProjectInductions({ project, sites }) {
   }
 
   return (
-    <SectionList
+    <ProjectRecordList
       data={inductions}
       isLoading={isLoading}
       error={error}

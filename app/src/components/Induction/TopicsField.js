@@ -3,9 +3,9 @@ import { useController } from "react-hook-form";
 import FieldFrame from "../Form/FieldFrame";
 import { useDialogs } from "../Modal/DialogProvider";
 import CheckRow from "../ui/CheckRow";
+import Icon from "../ui/Icon";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
-import Icon from "../ui/Icon";
 
 export const CORE_TOPICS = [
   "Site rules, hours and sign-in",

@@ -23,12 +23,14 @@ const LEGEND_ENTRIES = [
 ];
 const MAX_PIN_COUNT = 99;
 
-/** `sites` as pins, each coloured by and numbered with its open defects. */
-export default function ProjectsMap({ sites }) {
+/** `sites` as pins, each coloured by and numbered with its open defects. A new `fitKey` fits the view to them again. */
+export default function ProjectsMap({ sites, fitKey }) {
   const navigation = useNavigation();
   const { chooseOption } = useDialogs();
   const openDefects = useOpenDefects();
   const [camera, setCamera] = useState(null);
+  const [size, setSize] = useState(null);
+  const [fittedKey, setFittedKey] = useState(null);
   const locatedSites = useMemo(() => sites.filter(hasCoordinates), [sites]);
   const defectsBySiteId = useMemo(
     () => groupBy(openDefects, (defect) => defect.siteId),
@@ -41,6 +43,11 @@ export default function ProjectsMap({ sites }) {
   );
   const listDefects = (site) => defectsBySiteId.get(site.id) ?? [];
   const unlocatedCount = sites.length - locatedSites.length;
+
+  if (size && fittedKey !== fitKey) {
+    setFittedKey(fitKey);
+    setCamera(fitCamera(locatedSites, size));
+  }
 
   async function handlePinPress(cluster) {
     const choice = await chooseOption({
@@ -80,7 +87,7 @@ export default function ProjectsMap({ sites }) {
         markers={markers}
         style={styles.map}
         onCameraChange={setCamera}
-        onSizeChange={(size) => setCamera((current) => current ?? fitCamera(locatedSites, size))}
+        onSizeChange={setSize}
       >
         {unlocatedCount > 0 && (
           <Notice
@@ -99,6 +106,6 @@ const styles = StyleSheet.create({
     position: "absolute",
     left: spacing.edge,
     right: spacing.edge,
-    bottom: spacing.xl + spacing.xs,
+    top: spacing.lg,
   },
 });

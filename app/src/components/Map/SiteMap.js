@@ -102,11 +102,11 @@ export default function SiteMap({
 }
 
 const styles = StyleSheet.create({
-  map: { justifyContent: "center", overflow: "hidden", backgroundColor: colours.mapWater },
+  map: { justifyContent: "center", overflow: "hidden", userSelect: "none", backgroundColor: colours.mapWater },
   still: { pointerEvents: "none" },
   zoomButtons: {
     position: "absolute",
-    top: spacing.lg,
+    bottom: spacing.xl + spacing.sm,
     right: spacing.lg,
     borderWidth: 1,
     borderColor: colours.buttonBorder,

@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { usePinnablePlans } from "../../hooks/useDocuments";
 import { usePinnedPlan } from "../../hooks/usePinnedPlan";
+import { useCachedRecord } from "../../hooks/useRecords";
 import FieldFrame from "../Form/FieldFrame";
 import { useDialogs } from "../Modal/DialogProvider";
 import AppText from "../ui/AppText";
@@ -11,7 +12,6 @@ import Button from "../ui/Button";
 import Row from "../ui/Row";
 import TextButton from "../ui/TextButton";
 import CropImage from "./CropImage";
-import { useCachedRecord } from "../../hooks/useRecords";
 
 const SET_OPTIONS = { shouldDirty: true };
 

@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useMediaUri } from "../../hooks/useMediaUri";
-import { colours, MIN_TOUCH_SIZE, spacing, tones } from "../../styles/tokens";
+import { colours, MIN_TOUCH_SIZE, tones } from "../../styles/tokens";
 import Pin, { PIN_HEIGHT } from "../Map/Pin";
 import ZoomView from "../Media/ZoomView";
 import EmptyState from "../ui/EmptyState";
@@ -84,8 +84,8 @@ export default function PlanSheet({ page, pins, onTap, onLongPress }) {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: tones.grey.border },
-  spinner: { flex: 1, padding: spacing.edge },
+  backdrop: { flex: 1, userSelect: "none", backgroundColor: tones.grey.border },
+  spinner: { flex: 1 },
   pin: { position: "absolute", transformOrigin: "bottom" },
   pinTarget: { width: MIN_TOUCH_SIZE, alignItems: "center" },
 });

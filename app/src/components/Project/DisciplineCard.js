@@ -14,35 +14,39 @@ import IconTile from "../ui/IconTile";
 import Row from "../ui/Row";
 import Touchable from "../ui/Touchable";
 
-const FIGURES = [
+const FIGURE_GROUPS = [
   {
-    property: "doneCount",
-    label: "Done",
-    description: "inspections done",
+    caption: "Inspections",
     routeName: "InspectionList",
+    figures: [
+      { property: "doneCount", label: "Done", description: "inspections done" },
+      { property: "dueCount", label: "Due", description: "inspections due" },
+    ],
   },
   {
-    property: "dueCount",
-    label: "Due",
-    description: "inspections due",
-    routeName: "InspectionList",
-  },
-  {
-    property: "openCount",
-    label: "Defects",
-    description: "open defects",
+    caption: "Defects",
     routeName: "DefectList",
-    tone: "amber",
-  },
-  {
-    property: "overdueCount",
-    label: "Overdue",
-    description: "overdue defects",
-    routeName: "DefectList",
-    params: { overdue: true },
-    tone: "red",
+    figures: [
+      { property: "openCount", label: "Open", description: "open defects", tone: "amber" },
+      { property: "overdueCount", label: "Overdue", description: "overdue defects", tone: "red", params: { overdue: true } },
+    ],
   },
 ];
+
+/** `tone` applies only to a `count` above 0. */
+function Figure({ count, label, tone, ...props }) {
+  const activeTone = count > 0 ? tone : undefined;
+  return (
+    <Touchable style={[styles.figure, activeTone && { backgroundColor: tones[activeTone].tint }]} {...props}>
+      <AppText variant="title" colour={activeTone ?? (count > 0 ? "text" : "secondaryText")}>
+        {formatInteger(count)}
+      </AppText>
+      <AppText variant="caption" colour={activeTone ?? "secondaryText"}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
 
 function LatestInspection({ inspection }) {
   const navigation = useNavigation();
@@ -76,29 +80,26 @@ export default function DisciplineCard({ projectId, summary }) {
           {title}
         </AppText>
       </Row>
-      <Row wrap align="stretch" style={styles.figures}>
-        {FIGURES.map(({ property, label, description, routeName, params, tone }) => {
-          const count = summary[property];
-          const activeTone = count > 0 ? tone : undefined;
-          return (
-            <Touchable
-              key={property}
-              aria-label={`${title}, ${description}: ${count}`}
-              style={[styles.figure, activeTone && { backgroundColor: tones[activeTone].tint }]}
-              onPress={() => navigation.navigate(routeName, { projectId, discipline, ...params })}
-            >
-              <AppText
-                variant="title"
-                colour={activeTone ?? (count > 0 ? "text" : "secondaryText")}
-              >
-                {formatInteger(count)}
-              </AppText>
-              <AppText variant="caption" colour={activeTone ?? "secondaryText"}>
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        })}
+      <Row wrap gap="md">
+        {FIGURE_GROUPS.map(({ caption, routeName, figures }) => (
+          <Column key={caption} gap="xs" style={styles.group}>
+            <AppText variant="caption" weight="medium" colour="secondaryText">
+              {caption}
+            </AppText>
+            <Row gap="xs" align="stretch">
+              {figures.map(({ property, label, description, tone, params }) => (
+                <Figure
+                  key={property}
+                  count={summary[property]}
+                  label={label}
+                  tone={tone}
+                  aria-label={`${title}, ${description}: ${summary[property]}`}
+                  onPress={() => navigation.navigate(routeName, { projectId, discipline, ...params })}
+                />
+              ))}
+            </Row>
+          </Column>
+        ))}
       </Row>
       {discipline && latestInspection && <LatestInspection inspection={latestInspection} />}
     </Card>
@@ -107,10 +108,10 @@ export default function DisciplineCard({ projectId, summary }) {
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
-  figures: { gap: 6 },
+  group: { flexGrow: 1, minWidth: "46%" },
   figure: {
     flexGrow: 1,
-    minWidth: "22%",
+    minWidth: "46%",
     paddingLeft: spacing.sm,
     paddingRight: 2,
     paddingVertical: spacing.sm,

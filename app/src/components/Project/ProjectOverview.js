@@ -54,7 +54,7 @@ export default function ProjectOverview({ project, sites }) {
       )}
       <OlderInspectionsNotice query={query} />
       <SectionHeader
-        title="Inspections and defects"
+        title="By discipline"
         detail={!query.isComplete && !query.error && "Updating…"}
       />
       {summaries.length !== 1 && (

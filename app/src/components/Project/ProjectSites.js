@@ -3,15 +3,15 @@ import { groupBy } from "@stringline/domain/collections";
 import { useCanMaintainProjects, useOpenDefects } from "../../hooks/useProjects";
 import Chip from "../ui/Chip";
 import OpenDefectsChip from "./OpenDefectsChip";
+import ProjectRecordList from "./ProjectRecordList";
 import RowCard from "./RowCard";
-import SectionList from "./SectionList";
 
 export default function ProjectSites({ project, sites }) {
   const navigation = useNavigation();
   const canAdd = useCanMaintainProjects() && !project.archived;
   const defectsBySiteId = groupBy(useOpenDefects(), (defect) => defect.siteId);
   return (
-    <SectionList
+    <ProjectRecordList
       data={[...sites].sort((left, right) => left.archived - right.archived)}
       empty={{
         icon: "location-outline",

@@ -35,7 +35,7 @@ export default function SectionTabs({ labels, selectedLabel, onSelect }) {
 
 const styles = StyleSheet.create({
   bar: { marginHorizontal: -spacing.edge, marginTop: -spacing.sm, marginBottom: -spacing.lg },
-  content: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  content: { flexGrow: 1, paddingHorizontal: spacing.xs },
   tab: {
     flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,

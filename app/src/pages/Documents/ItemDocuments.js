@@ -1,7 +1,7 @@
+import { groupBy } from "@stringline/domain/collections";
 import LinkList from "../../components/Document/LinkList";
 import { sortByText, useProjects } from "../../hooks/useProjects";
 import { useRecords } from "../../hooks/useRecords";
-import { groupBy } from "@stringline/domain/collections";
 
 /** Links one item of a template to documents of any current project. */
 export default function ItemDocuments({ route }) {

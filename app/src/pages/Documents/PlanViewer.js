@@ -4,6 +4,7 @@ import { formatCount, formatDefectNumber, STATUS_LABELS } from "@stringline/doma
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import PinLegend from "../../components/Map/PinLegend";
+import { useDialogs } from "../../components/Modal/DialogProvider";
 import PageStepper from "../../components/Plan/PageStepper";
 import PlanSheet from "../../components/Plan/PlanSheet";
 import Footer from "../../components/Screen/Footer";
@@ -14,11 +15,10 @@ import Button from "../../components/ui/Button";
 import IconButton from "../../components/ui/IconButton";
 import Notice from "../../components/ui/Notice";
 import { useGateways } from "../../context/GatewayContext";
-import { useVersionFile } from "../../hooks/useDocumentFiles";
+import { useOpenDocument, useVersionFile } from "../../hooks/useDocumentFiles";
 import { useIsReadOnly } from "../../hooks/useMembership";
 import { useAllOlderRecords, useProjects } from "../../hooks/useProjects";
 import { useRecord, useRecords } from "../../hooks/useRecords";
-import { useDialogs } from "../../components/Modal/DialogProvider";
 import { TONE_BY_VALUE } from "../../styles/tokens";
 
 const LEGEND_ENTRIES = DEFECT_STATUSES.map((status) => ({
@@ -42,6 +42,7 @@ function PlanContent({ navigation, document, version, initialPageNumber }) {
   const { chooseOption } = useDialogs();
   const isReadOnly = useIsReadOnly();
   const [shareFile, isSharing] = useVersionFile("shareFile");
+  const [openDocument] = useOpenDocument();
   const [pageNumber, setPageNumber] = useState(initialPageNumber);
   const [isPlacing, setIsPlacing] = useState(false);
   const sites = (useProjects().sitesByProjectId.get(document.projectId) ?? []).filter(
@@ -115,7 +116,7 @@ function PlanContent({ navigation, document, version, initialPageNumber }) {
           message={`Superseded by version ${latestVersion.n}.`}
           action={{
             label: "See the current version",
-            onPress: () => navigation.replace("DocumentDetail", { documentId: document.id }),
+            onPress: () => openDocument(document),
           }}
           style={styles.notice}
         />

@@ -1,5 +1,6 @@
-import { canChangeInduction } from "@stringline/domain/siteRules";
 import { MAX_INDUCTION_ATTENDEES } from "@stringline/domain/schemas/induction";
+import { canChangeInduction } from "@stringline/domain/siteRules";
+import { StyleSheet } from "react-native";
 import AttendeeCard from "../../components/Induction/AttendeeCard";
 import TopicList from "../../components/Induction/TopicList";
 import { useDialogs } from "../../components/Modal/DialogProvider";
@@ -7,23 +8,22 @@ import OptionsButton from "../../components/Project/OptionsButton";
 import Footer from "../../components/Screen/Footer";
 import RecordPlaceholder from "../../components/Screen/RecordPlaceholder";
 import Screen from "../../components/Screen/Screen";
+import ScrollBody from "../../components/Screen/ScrollBody";
 import StackHeader from "../../components/Screen/StackHeader";
 import Button from "../../components/ui/Button";
 import Card from "../../components/ui/Card";
 import Column from "../../components/ui/Column";
 import DetailGrid from "../../components/ui/DetailGrid";
 import Notice from "../../components/ui/Notice";
-import ScrollBody from "../../components/Screen/ScrollBody";
+import RecordList from "../../components/ui/RecordList";
 import SectionHeader from "../../components/ui/SectionHeader";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAction } from "../../hooks/useAction";
 import { useIsReadOnly, useMembership } from "../../hooks/useMembership";
 import { useCachedRecord, useRecord } from "../../hooks/useRecords";
+import { spacing } from "../../styles/tokens";
 import { formatDate, formatTime } from "../../utils/Date/dates";
 import { formatSiteLine } from "../../utils/Sites/formatSiteLine";
-import { StyleSheet } from "react-native";
-import RecordList from "../../components/ui/RecordList";
-import { spacing } from "../../styles/tokens";
 
 function InductionContent({ navigation, induction }) {
   const { id: inductionId, projectId, siteId, heldAt, attendees } = induction;
@@ -75,11 +75,9 @@ function InductionContent({ navigation, induction }) {
       <Card>
         <DetailGrid
           details={[
-            {
-              label: "Held",
-              value: `${formatDate(heldAt, site?.timeZone)}, ${formatTime(heldAt, site?.timeZone)}`,
-            },
-            { label: "By", value: induction.inductorName },
+            { label: "Date", value: formatDate(heldAt, site?.timeZone) },
+{ label: "Time", value: formatTime(heldAt, site?.timeZone) },
+{ label: "Held by", value: induction.inductorName, isWide: true },
           ]}
         />
       </Card>

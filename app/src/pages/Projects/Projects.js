@@ -71,7 +71,7 @@ export default function Projects({ navigation }) {
     return (
       <Screen header={header}>
         <ProjectsMap
-          key={searchText}
+          fitKey={searchText}
           sites={currentMatches.flatMap(listSites).filter((site) => !site.archived)}
         />
       </Screen>

@@ -1,4 +1,3 @@
-import { compareValues } from "@stringline/domain/collections";
 import { formatCount } from "@stringline/domain/labels";
 import { hasPermission } from "@stringline/domain/permissions";
 import { isUnfinished } from "@stringline/domain/scheduling";
@@ -22,6 +21,7 @@ import { useIsReadOnly, useMembership } from "../../hooks/useMembership";
 import { useOpenDefects } from "../../hooks/useProjects";
 import { useCachedRecord, useRecord, useRecords } from "../../hooks/useRecords";
 import { listEntries } from "../../utils/Inductions/attendees";
+import { sortByStart } from "../../utils/Schedule/scheduleRows";
 import { describeOpenDefects, getDefectsTone } from "../../utils/Sites/defectSummary";
 
 const MAX_LISTED_INSPECTIONS = 10;
@@ -33,9 +33,7 @@ function SiteContent({ navigation, site, project }) {
   const archiveOption = useArchiveOption("site", site);
   const openDefects = useOpenDefects().filter((defect) => defect.siteId === siteId);
   const { inductions } = useInductions("siteId", siteId);
-  const dueInspections = useRecords("inspection")
-    .records.filter((inspection) => inspection.siteId === siteId && isUnfinished(inspection))
-    .sort((left, right) => compareValues(left.scheduledStart, right.scheduledStart));
+  const dueInspections = sortByStart(useRecords("inspection").records.filter((inspection) => inspection.siteId === siteId && isUnfinished(inspection)));
   const isArchived = site.archived || project.archived;
   const canEdit = !isReadOnly && canChangeSite(membership, site, project);
   const canSchedule = !isReadOnly && !isArchived && hasPermission(membership, "schedule");

@@ -19,7 +19,7 @@ function createAttendeeRow(attendee, timeZone, images) {
     { text: attendee.name, ...TEXT.value },
     attendee.company,
     attendee.whiteCardNumber || { text: "Not given", ...TEXT.secondary },
-    { text: formatInZone(attendee.at, timeZone, "d MMM yyyy\nh:mm aaa"), ...TEXT.caption },
+    { stack: ["d MMM yyyy", "h:mm aaa"].map((pattern) => ({ text: formatInZone(attendee.at, timeZone, pattern) })), ...TEXT.caption },
     signature
       ? createFittedImage(signature, 96, 26)
       : { text: "Not uploaded yet", ...TEXT.caption },

@@ -1,8 +1,8 @@
-import { canChangeInduction } from "@stringline/domain/siteRules";
 import {
   createInductionSchema,
   MAX_INDUCTION_ATTENDEES,
 } from "@stringline/domain/schemas/induction";
+import { canChangeInduction } from "@stringline/domain/siteRules";
 import { z } from "zod";
 import { ApiError, assertAllowed, createNotFoundError } from "../../errors.js";
 import { parseInput } from "../../validation.js";

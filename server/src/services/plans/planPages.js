@@ -18,6 +18,10 @@ async function findPendingVersion(recordSet, { documentId, versionId }) {
   );
 }
 
+function createFailure(errorCode) {
+  return { rendering: { status: "failed", errorCode }, images: [] };
+}
+
 /** Returns `{ rendering, images }`. */
 async function renderMedia(context, media) {
   const { mediaStore, logger } = context;
@@ -31,7 +35,7 @@ async function renderMedia(context, media) {
   });
   if (result.errorCode) {
     logger.warn({ mediaId: media.id, ...result }, "plan rendering failed");
-    return { rendering: { status: "failed", errorCode: result.errorCode }, images: [] };
+    return createFailure(result.errorCode);
   }
   const images = [];
   const pages = [];
@@ -45,14 +49,18 @@ async function renderMedia(context, media) {
 }
 
 /** Renders one version of a plan, and records its page images or why it has none. */
-export async function renderPlanVersion(dependencies, { orgId, documentId, versionId }) {
+export async function renderPlanVersion(dependencies, { orgId, documentId, versionId }, { isLastAttempt }) {
   const context = await createSystemContext(dependencies, orgId);
   if (!context) return;
   const recordSet = new RecordSet(context);
   const version = await findPendingVersion(recordSet, { documentId, versionId });
   if (!version) return;
   const [media] = await recordSet.load("media", [getMediaId(version.fileUrl)]);
-  const { rendering, images } = await renderMedia(context, media);
+  const { rendering, images } = await renderMedia(context, media).catch((error) => {
+    if (!isLastAttempt) throw error;
+    context.logger.error({ err: error, mediaId: media.id }, "plan rendering failed on its last attempt");
+    return createFailure("internal_error");
+  });
 
   async function saveRendering(batch) {
     if (!(await findPendingVersion(batch, { documentId, versionId }))) return;

@@ -7,7 +7,7 @@ import RecordList from "../ui/RecordList";
  * One of a project's lists, with its empty state and add button. `empty` is the props of an
  * EmptyState; `onAdd` is falsy when the member cannot add.
  */
-export default function SectionList({ empty, addLabel, onAdd, ...props }) {
+export default function ProjectRecordList({ empty, addLabel, onAdd, ...props }) {
   return (
     <>
       <RecordList
