@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { findReworkRequest, getContractorName } from "@stringline/domain/defectRules";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useGateways } from "../../context/GatewayContext";
 import { useDefectSite } from "../../hooks/useDefectSite";
@@ -20,14 +21,15 @@ import StatusChip from "../ui/StatusChip";
 
 const THUMBNAIL_SIZE = 64;
 
-/** Opens the defect when pressed. With a boolean `isSelected` it is a checkbox that calls `onToggle`. */
-export default function DefectCard({ defect, isSelected, onToggle }) {
+/** Opens the defect when pressed. With a boolean `isSelected` it is a checkbox that calls `onToggle(id)`. */
+function DefectCard({ defect, isSelected, onToggle }) {
   const navigation = useNavigation();
   const { clock } = useGateways();
   const site = useDefectSite(defect);
   const contractor = useCachedRecord("membership", defect.contractorMembershipId);
   const [photo] = listFoundPhotos(defect);
   const due = describeDueDate(defect, clock.now(), site?.timeZone);
+  const handleToggle = onToggle && (() => onToggle(defect.id));
   const isCheckbox = isSelected !== undefined;
   // The portal lists a contractor's own defects under their site.
   const details = defect.site
@@ -42,9 +44,11 @@ export default function DefectCard({ defect, isSelected, onToggle }) {
       role={isCheckbox ? "checkbox" : "button"}
       aria-checked={isSelected}
       onPress={
-        isCheckbox ? onToggle : () => navigation.navigate("DefectDetail", { defectId: defect.id })
+        isCheckbox
+          ? handleToggle
+          : () => navigation.navigate("DefectDetail", { defectId: defect.id })
       }
-      onLongPress={onToggle}
+      onLongPress={handleToggle}
     >
       <Row gap="lg" align="flex-start">
         {photo ? (
@@ -97,6 +101,8 @@ export default function DefectCard({ defect, isSelected, onToggle }) {
     </Card>
   );
 }
+
+export default memo(DefectCard);
 
 const styles = StyleSheet.create({
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },

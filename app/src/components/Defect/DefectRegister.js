@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useDefects } from "../../hooks/useDefects";
 import { useIsReadOnly } from "../../hooks/useMembership";
@@ -56,11 +56,15 @@ export default function DefectRegister({
     pillProps.onChange(null);
   }
 
-  function handleToggle({ id }) {
-    const ids = new Set(selectedIds);
-    if (!ids.delete(id)) ids.add(id);
-    setSelectedIds(ids);
-  }
+  const handleToggle = useCallback(
+    (id) =>
+      setSelectedIds((currentIds) => {
+        const ids = new Set(currentIds);
+        if (!ids.delete(id)) ids.add(id);
+        return ids;
+      }),
+    [],
+  );
 
   function handleRaise(draftPhotos) {
     const defaults = {
@@ -127,7 +131,7 @@ export default function DefectRegister({
             <DefectCard
               defect={item}
               isSelected={selectedIds?.has(item.id)}
-              onToggle={() => handleToggle(item)}
+              onToggle={handleToggle}
             />
           ) : (
             <DefectCard defect={item} />

@@ -1,8 +1,11 @@
 import { useState } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { useDefectExport } from "../../hooks/useDefectExport";
+import { getDefectExportRoute } from "../../api/defects";
+import { useGateways } from "../../context/GatewayContext";
+import { useSpreadsheetExport } from "../../hooks/useSpreadsheetExport";
 import { colours, MIN_TOUCH_SIZE, spacing } from "../../styles/tokens";
-import { NOT_CLOSED } from "../../utils/Defects/selectDefects";
+import { getCalendarDate } from "../../utils/Date/dates";
+import { createDefectQuery, NOT_CLOSED } from "../../utils/Defects/selectDefects";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import SearchField from "../ui/SearchField";
@@ -30,7 +33,12 @@ const TILES = [
 /** Fills `Header`, a TabHeader or StackHeader, with the counts, search and export of a defect list. */
 export default function RegisterHeader({ Header, subtitle, filters, counts, onChange }) {
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const [exportRegister, isExporting] = useDefectExport(filters);
+  const { clock } = useGateways();
+  const [exportRegister, isExporting] = useSpreadsheetExport({
+    title: "Export these defects",
+    fileName: `Defect register ${getCalendarDate(clock.now())}`,
+    getRoute: (format) => getDefectExportRoute({ ...createDefectQuery(filters), format }),
+  });
 
   function handleToggleSearch() {
     if (isSearchOpen) onChange({ search: "" });

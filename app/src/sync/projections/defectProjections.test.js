@@ -14,7 +14,7 @@ test("shows an unsent assignment in the history once", () => {
 });
 
 test("keeps showing a defect whose deletion was rejected", () => {
-  expect(defectProjections.defect(DEFECT, { op: "delete", flag: "rejected" }, CONTEXT)).toBe(
-    DEFECT,
-  );
+  expect(
+    defectProjections.defect(DEFECT, { op: "delete", flag: { reason: "rejected" } }, CONTEXT),
+  ).toBe(DEFECT);
 });

@@ -3,25 +3,30 @@ import { DUE_HOUR } from "@stringline/domain/defectDates";
 /** The instant at which the defect "record" falls due, given its site under the alias "sites". */
 export const DUE_INSTANT_SQL = `((record.dueDate + time '${DUE_HOUR}:00') AT TIME ZONE sites.time_zone)`;
 
-/** Folds case and diacritics as the app's search does. ASCII text skips the costly normalisation. */
+const SEARCHED_PROPERTIES = ["title", "description", "locationDescription", "trade", "codeRef"];
+const DEFECT_NUMBER_PART = /^d?-?\d*$/i;
+const DEFECT_NUMBER_SQL =
+  "'D-' || lpad(CAST(record.sequenceNumber AS text), greatest(4, length(CAST(record.sequenceNumber AS text))), '0')";
+
+/** Folds case and diacritics as the app's search does. ASCII text skips the costly Unicode functions. */
 function foldText(expression) {
-  return `lower(CASE WHEN octet_length(${expression}) = length(${expression}) THEN ${expression}
-    ELSE regexp_replace(normalize(${expression}, NFD), '[\\u0300-\\u036f]', '', 'g') END)`;
+  return `(CASE WHEN octet_length(${expression}) = length(${expression}) THEN lower(${expression} COLLATE "C")
+    ELSE lower(regexp_replace(normalize(${expression}, NFD), '[\\u0300-\\u036f]', '', 'g')) END)`;
 }
 
-function createWordCondition(parameterName) {
+function createWordCondition([parameterName, word]) {
   const containsWord = (expression) =>
     `strpos(${foldText(expression)}, ${foldText(`CAST(:${parameterName} AS text)`)}) > 0`;
-  const number =
-    "'D-' || lpad(CAST(record.sequenceNumber AS text), greatest(4, length(CAST(record.sequenceNumber AS text))), '0')";
-  const textProperties = ["title", "description", "locationDescription", "trade", "codeRef"];
-  return `(${textProperties.map((property) => containsWord(`record.${property} `)).join(" OR ")}
-    OR strpos(${number}, upper(:${parameterName})) > 0
-    OR record.siteId IN (SELECT id FROM sites WHERE org_id = :orgId AND ${containsWord("concat_ws(' ', name, address)")})
-    OR record.contractorMembershipId IN (SELECT id FROM memberships WHERE org_id = :orgId AND ${containsWord("concat_ws(' ', name, company)")}))`;
+  const conditions = [
+    ...SEARCHED_PROPERTIES.map((property) => containsWord(`record.${property} `)),
+    DEFECT_NUMBER_PART.test(word) && `strpos(${DEFECT_NUMBER_SQL}, upper(:${parameterName})) > 0`,
+    `record.siteId IN (SELECT id FROM sites WHERE org_id = :orgId AND ${containsWord("concat_ws(' ', name, address)")})`,
+    `record.contractorMembershipId IN (SELECT id FROM memberships WHERE org_id = :orgId AND ${containsWord("concat_ws(' ', name, company)")})`,
+  ];
+  return `(${conditions.filter(Boolean).join(" OR ")})`;
 }
 
-/** The conditions of the list and export routes that are not a plain equality; see listRecords. */
+/** The conditions of the list and export routes. One that returns undefined is a plain equality. */
 export const defectFilters = {
   status: (status) => (status === "not_closed" ? { sql: "record.status <> 'closed'" } : undefined),
   contractorMembershipId: (id) =>
@@ -36,10 +41,10 @@ export const defectFilters = {
     parameters: { now: clock.now() },
   }),
   search(searchText) {
-    const words = searchText.split(/\s+/).map((word, index) => [`searchWord${index}`, word]);
+    const entries = searchText.split(/\s+/).map((word, index) => [`searchWord${index}`, word]);
     return {
-      sql: words.map(([name]) => createWordCondition(name)).join(" AND "),
-      parameters: Object.fromEntries(words),
+      sql: entries.map(createWordCondition).join(" AND "),
+      parameters: Object.fromEntries(entries),
     };
   },
 };
