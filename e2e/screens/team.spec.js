@@ -1,5 +1,5 @@
-import { addMembership } from "../../server/dev/apiClient.js";
-import { createAccount, createMember, createOwner } from "../../server/test/support/factories.js";
+import { addMembership, signUp } from "../../server/dev/apiClient.js";
+import { createAccount, createOwner } from "../../server/test/support/factories.js";
 import { test } from "../support/fixtures.js";
 import { inviteByEmail, pasteInviteLink } from "../support/invites.js";
 
@@ -66,8 +66,12 @@ test("joining", async ({ openPhone, server }) => {
 });
 
 test("organisations", async ({ openPhone, server }) => {
-  const owner = await createOwner(server, createAccount({ email: "grace@harbourline.example" }));
-  const staff = await createMember(owner, "staff", { name: "Leo Marino" });
+  const owner = await createOwner(server);
+  const user = await signUp(
+    server,
+    createAccount({ name: "Leo Marino", email: "leo@example.com" }),
+  );
+  const staff = await addMembership(server, owner.orgId, user, { role: "staff" });
   const otherOwner = await createOwner(server, {
     organisationName: "Northern Beaches Fire Protection and Compliance Services",
   });
@@ -75,9 +79,9 @@ test("organisations", async ({ openPhone, server }) => {
   const phone = await openPhone(staff);
   await phone.capture("organisation-picker");
   await phone.tap(/^Harbourline/);
-  await phone.waitUntilSynced();
-  await phone.setOffline(true);
   await phone.openTab("Projects");
+  await phone.expectText("No projects yet");
+  await phone.setOffline(true);
   await phone.tap("Add a project");
   await phone.fill("Project name", "Wattle Rise");
   await phone.tap("Save project");

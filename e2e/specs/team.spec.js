@@ -16,6 +16,11 @@ async function openTeam(phone) {
   await phone.tap("Team");
 }
 
+async function expectNoProjects(phone) {
+  await phone.openTab("Projects");
+  await phone.expectText("No projects yet");
+}
+
 async function addProject(phone, name) {
   await phone.openTab("Projects");
   await phone.tap("Add a project");
@@ -58,9 +63,11 @@ test("a deep link adds a second organisation, and the first one's unsent work st
     await inviteByEmail(await createOwner(server), plumber.user.email),
   );
   const phone = await openPhone(plumber);
+  await expectNoProjects(phone);
   await phone.page.goto(APP_ORIGIN + pathname + search);
   await phone.tap("Accept invite");
-  await phone.waitUntilSynced();
+  await phone.expectText("You joined");
+  await expectNoProjects(phone);
 
   await phone.setOffline(true);
   await phone.tap("Harbourline Certifiers, switch organisation");
@@ -69,8 +76,7 @@ test("a deep link adds a second organisation, and the first one's unsent work st
   await phone.restart();
   await phone.tap("Flowrite Plumbing, switch organisation");
   await phone.tap(/^Harbourline Certifiers/);
-  await phone.openTab("Projects");
-  await phone.expectText("No projects yet");
+  await expectNoProjects(phone);
   await phone.setOffline(false);
 
   await expect
@@ -123,7 +129,8 @@ test("removing a member reassigns their inspection, and their phone offers its u
   const staff = await createMember(owner, "staff", { name: "Leo Marino" });
   const inspectionId = await scheduleInspection(owner, { inspectorId: staff.user.id });
   const phone = await openPhone(staff);
-  await phone.waitUntilSynced();
+  await phone.openTab("Projects");
+  await phone.expectText("Wattle Rise");
   await phone.setOffline(true);
   await addProject(phone, "Unsent project");
 

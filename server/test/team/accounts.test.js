@@ -9,6 +9,7 @@ import {
   createDefect,
   createMember,
   createOwner,
+  createSite,
   scheduleInspection,
 } from "../support/factories.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
@@ -238,6 +239,21 @@ describe("account deletion", () => {
       ]);
     expect(existsSync(join(mediaStore.rootDirectory, owner.orgId))).toBe(false);
     await server.runJobs();
+  });
+
+  test("closes a sole owner's organisation that has an issued report, and keeps the report", async () => {
+    const { manager } = server.dependencies.dataSource;
+    const { projectId } = await createSite(owner);
+    const id = crypto.randomUUID();
+    await owner.post("/reports", { id, type: "open_defects", scope: { projectId } }).expect(201);
+    await manager.update("report", { orgId: owner.orgId, id }, { state: "issued" });
+
+    await requestDeletion(owner).expect(204);
+
+    expect(await manager.existsBy("report", { orgId: owner.orgId, id })).toBe(true);
+    expect(await manager.findOneBy("organisation", { id: owner.orgId })).toMatchObject({
+      plan: "lapsed",
+    });
   });
 
   test("the web page deletes an account only with its password", async () => {

@@ -3,6 +3,7 @@ import { DISCIPLINE_LABELS } from "@stringline/domain/labels";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { DISCIPLINE_ICONS } from "../../styles/icons";
+import { spacing } from "../../styles/tokens";
 import FieldFrame from "../Form/FieldFrame";
 import PillButton from "../ui/PillButton";
 import Row from "../ui/Row";
@@ -11,12 +12,8 @@ import Row from "../ui/Row";
 export default function DisciplinesField() {
   const { field } = useController({ name: "disciplines" });
   return (
-    <FieldFrame
-      label="Disciplines"
-      isOptional
-      hint="Schedule and Defects open on these. They don't limit access."
-    >
-      <Row wrap style={styles.pills}>
+    <FieldFrame label="Disciplines" isOptional hint="Sets where Schedule and Defects open.">
+      <Row wrap gap={null} style={styles.pills}>
         {DISCIPLINES.map((discipline) => {
           const isSelected = field.value.includes(discipline);
           return (
@@ -41,5 +38,5 @@ export default function DisciplinesField() {
 }
 
 const styles = StyleSheet.create({
-  pills: { rowGap: 0 },
+  pills: { columnGap: spacing.sm },
 });

@@ -38,7 +38,7 @@ export default function MemberCard({ member, isCurrentUser }) {
             {formatMemberLine(member)}
           </AppText>
           {member.disciplines.length > 0 && (
-            <Row wrap style={styles.disciplines}>
+            <Row wrap gap={null} style={styles.disciplines}>
               {member.disciplines.map((discipline) => (
                 <Row key={discipline} gap="xs">
                   <Icon name={DISCIPLINE_ICONS[discipline]} size={15} colour="secondaryText" />

@@ -4,7 +4,7 @@ const ROLE_DESCRIPTIONS = {
   admin: "Manages the team, templates and all records",
   manager: "Schedules inspections and approves reports",
   staff: "Looks after projects, sites and documents",
-  inspector: "Carries out inspections and signs reports",
+  inspector: "Inspects sites and signs reports",
   contractor: "Sees only the defects assigned to them",
 };
 

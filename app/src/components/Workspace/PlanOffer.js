@@ -17,7 +17,7 @@ import TextButton from "../ui/TextButton";
 
 const AUDIENCES_BY_PLAN = {
   starter: "For sole traders and small crews",
-  professional: "For teams across several disciplines",
+  professional: "For multi-discipline teams",
   enterprise: "For large firms and councils",
 };
 
@@ -106,7 +106,7 @@ export default function PlanOffer({ currentPlan }) {
       <AppText variant="caption" colour="secondaryText" align="center">
         {`Charged to your store account now, and renews each ${selected.period} until you cancel at least 24 hours before renewal. Viewing and exporting never need a plan.`}
       </AppText>
-      <Row wrap justify="center" style={styles.links}>
+      <Row wrap gap={null} justify="center" style={styles.links}>
         <TextButton
           label={isRestoring ? "Restoring…" : "Restore purchases"}
           disabled={isRestoring}
@@ -120,5 +120,5 @@ export default function PlanOffer({ currentPlan }) {
 }
 
 const styles = StyleSheet.create({
-  links: { columnGap: spacing.xl, rowGap: 0, marginTop: -spacing.sm },
+  links: { columnGap: spacing.xl, marginTop: -spacing.sm },
 });

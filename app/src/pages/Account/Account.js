@@ -32,7 +32,7 @@ export default function Account({ navigation }) {
         <ListCard>
           <ExportRow
             title="Export my data"
-            subtitle="Your details, work and photos as a ZIP"
+            subtitle="Your details and work as a ZIP"
             source={PERSONAL_EXPORT}
           />
           <ListRow

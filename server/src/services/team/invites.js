@@ -23,7 +23,7 @@ function enqueueInviteEmail(batch, { email, role, invitedByName }, url) {
   enqueueEmail(batch, {
     to: email,
     subject: `${invitedByName} invited you to ${organisationName}`,
-    heading: `Join ${organisationName}`,
+    heading: "You're invited to join the team",
     blocks: [
       purpose,
       {
