@@ -5,13 +5,14 @@ import SelectField from "../../components/Form/SelectField";
 import SiteFields from "../../components/Schedule/SiteFields";
 import TimeFields from "../../components/Schedule/TimeFields";
 import RecordPlaceholder from "../../components/Screen/RecordPlaceholder";
+import NccEditionNotice from "../../components/Template/NccEditionNotice";
 import { showToast } from "../../components/ui/toasts";
 import { useGateways } from "../../context/GatewayContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAppForm } from "../../hooks/useAppForm";
 import { useIsReadOnly, useMembership, useTeam } from "../../hooks/useMembership";
 import { useProjects } from "../../hooks/useProjects";
-import { useRecord, useRecords } from "../../hooks/useRecords";
+import { useCachedRecord, useRecord, useRecords } from "../../hooks/useRecords";
 import { describeError } from "../../utils/Errors/describeError";
 import {
   createInspectorOptions,
@@ -69,11 +70,12 @@ function BookingForm({ navigation, params, inspection }) {
       navigation.goBack();
     },
   });
-  const [templateId, intervalMonths] = useWatch({
+  const [projectId, templateId, intervalMonths] = useWatch({
     control: form.control,
-    name: ["templateId", "recurrenceIntervalMonths"],
+    name: ["projectId", "templateId", "recurrenceIntervalMonths"],
   });
-  const discipline = templates.find(({ id }) => id === templateId)?.discipline;
+  const project = useCachedRecord("project", projectId);
+  const chosenTemplate = useCachedRecord("template", templateId);
   const isSubjectFixed = Boolean(inspection?.templateVersion);
   const isAllowed = inspection
     ? canChangeBooking(membership, inspection)
@@ -101,10 +103,11 @@ function BookingForm({ navigation, params, inspection }) {
         )}
         disabled={isSubjectFixed}
       />
+      <NccEditionNotice template={chosenTemplate} project={project} />
       <SelectField
         name="inspectorId"
         label="Inspector"
-        options={createInspectorOptions(members, discipline)}
+        options={createInspectorOptions(members, chosenTemplate?.discipline)}
         disabled={Boolean(inspection) && !canChangeBooking(membership, { selfCheck: false })}
       />
       <TimeFields inspectionId={inspection?.id} />
