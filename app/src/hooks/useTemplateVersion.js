@@ -1,5 +1,4 @@
 import { useQuery } from "@tanstack/react-query";
-import { fetchTemplateVersion } from "../api/records";
 import { useWorkspace, useWorkspaceValue } from "../context/WorkspaceContext";
 
 /** Returns the versions of a template that this phone holds, the current one first. */
@@ -55,12 +54,7 @@ export function useTemplateVersion(reference) {
   );
   const { error, refetch } = useQuery({
     queryKey: [workspace.orgId, "templateVersion", templateId, templateVersion],
-    queryFn: () =>
-      workspace.requestRecords(
-        "templateVersion",
-        (client) => fetchTemplateVersion(client, templateId, templateVersion),
-        (fetched) => [{ ...fetched, id: `${templateId}.${templateVersion}`, templateId }],
-      ),
+    queryFn: () => workspace.fetchTemplateVersion({ templateId, templateVersion }),
     enabled: Boolean(templateVersion) && !template,
   });
   return { template, error, refetch };

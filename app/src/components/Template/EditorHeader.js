@@ -41,7 +41,7 @@ export default function EditorHeader({ template, draft }) {
         <Notice
           tone="amber"
           title={`Version ${template.version} was saved while you were editing`}
-          message="Saving makes your copy the newest version. Theirs stays in the version history."
+          message="Saving makes your copy the newest version. The other stays in the version history."
         />
       )}
       <UnfinishedItemNotice templateId={templateId} />

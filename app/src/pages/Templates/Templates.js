@@ -13,11 +13,13 @@ import PillButton from "../../components/ui/PillButton";
 import RecordList from "../../components/ui/RecordList";
 import SearchField from "../../components/ui/SearchField";
 import SectionHeader from "../../components/ui/SectionHeader";
-import { useDisciplineFilter } from "../../hooks/useDisciplineFilter";
 import { useRecords } from "../../hooks/useRecords";
 import { useStoredDraft } from "../../hooks/useTemplateDraft";
 import { useCanEditTemplates } from "../../hooks/useTemplates";
+import { createOptions } from "../../utils/Options/createOptions";
 import { createSearchMatcher } from "../../utils/Search/matchesSearch";
+
+const DISCIPLINE_OPTIONS = createOptions(DISCIPLINE_LABELS);
 
 function listGroupRows(title, templates) {
   if (templates.length === 0) return [];
@@ -47,7 +49,7 @@ export default function Templates({ navigation }) {
   const { chooseOption } = useDialogs();
   const { records, isLoading, error } = useRecords("template");
   const [newDraft] = useStoredDraft();
-  const { disciplines, pillProps } = useDisciplineFilter("templates");
+  const [shownDiscipline, setShownDiscipline] = useState(null);
   const [searchText, setSearchText] = useState("");
   const [showsSelfChecks, setShowsSelfChecks] = useState(false);
   const [showsArchived, setShowsArchived] = useState(false);
@@ -58,7 +60,7 @@ export default function Templates({ navigation }) {
       (template) =>
         Boolean(template.archived) === showsArchived && (template.selfCheck || !showsSelfChecks),
     )
-    .filter((template) => !disciplines || disciplines.includes(template.discipline))
+    .filter(({ discipline }) => !shownDiscipline || discipline === shownDiscipline)
     .filter(({ name, inspectionType, discipline, sections }) =>
       matchesSearch(
         name,
@@ -83,7 +85,7 @@ export default function Templates({ navigation }) {
     setSearchText("");
     setShowsSelfChecks(false);
     setShowsArchived(false);
-    pillProps.onChange(null);
+    setShownDiscipline(null);
   }
 
   async function handleAdd() {
@@ -120,7 +122,7 @@ export default function Templates({ navigation }) {
     <EmptyState
       icon="search-outline"
       title="No matches"
-      message="No template matches this search and these filters."
+      message="Try another word, or clear the filters."
     >
       <Button label="Show all templates" variant="secondary" onPress={handleClearFilters} />
     </EmptyState>
@@ -128,7 +130,7 @@ export default function Templates({ navigation }) {
   return (
     <Screen header={header}>
       <PillBar>
-        <FilterPill {...pillProps} />
+        <FilterPill label="Discipline" allLabel="All disciplines" options={DISCIPLINE_OPTIONS} value={shownDiscipline} onChange={setShownDiscipline} />
         <PillButton
           label="Self-checks"
           isSelected={showsSelfChecks}
