@@ -1,3 +1,11 @@
+import { MEGABYTE } from "./limits.js";
+
+/** A phone stores a version as one value, and Android cannot read a value of 2 MB. */
+export const MAX_SECTIONS_BYTES = Math.floor(1.8 * MEGABYTE);
+
+export const TOO_MUCH_TEXT_MESSAGE =
+  "This checklist has more than 1.8 MB of text. Shorten its guidance, or split it in two.";
+
 /** The fields that a version fixes. A save that carries any of them makes a new version. */
 export const TEMPLATE_CONTENT_FIELDS = [
   "name",
@@ -30,4 +38,8 @@ export function countTemplateItems({ sections }) {
 export function summariseTemplateVersion(template) {
   const { version, name, savedAt = null, savedByUserId = null } = template;
   return { version, name, savedAt, savedByUserId, itemCount: countTemplateItems(template) };
+}
+
+export function exceedsSizeLimit(sections) {
+  return new TextEncoder().encode(JSON.stringify(sections)).length > MAX_SECTIONS_BYTES;
 }

@@ -46,6 +46,7 @@ test("editor", async ({ openPhone, demo }) => {
   await phone.capture("templates-item-menu");
   await phone.tapOption("Delete item");
   await phone.capture("templates-editor-deleted");
+  await phone.tap("Undo");
   await phone.tapText("Walls facing the site");
   await phone.capture("templates-item-form");
   await phone.fill("Minimum", "5");

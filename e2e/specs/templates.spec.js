@@ -15,6 +15,8 @@ import {
 } from "../support/templates.js";
 
 const NEW_ITEM_TEXT = "Temporary braces are still in place";
+const STORAGE_WRITE_MS = 1000;
+const LONG_PRESS_MS = 1000;
 
 function createFenceTemplate(owner) {
   const items = ["Posts", "Rails", "Palings"].map((text) => ({ id: text, text, risk: "low" }));
@@ -78,9 +80,15 @@ test("acceptance 4: editing a copy of Frame saves version 2, and a started inspe
   await phone.tap("Make a copy");
   await expect.poll(() => findTemplate(owner, "Our frame")).toMatchObject({ version: 1 });
   const { id: templateId } = await findTemplate(owner, "Our frame");
-  await scheduleInspection(owner, { templateId, scheduledStart: server.clock.now().toISOString() });
+  const inspectionId = await scheduleInspection(owner, {
+    templateId,
+    scheduledStart: server.clock.now().toISOString(),
+  });
   await phone.restart();
   await startVisit(phone, "Our frame");
+  await expect
+    .poll(() => owner.read(`/inspections/${inspectionId}`))
+    .toMatchObject({ templateVersion: 1 });
   await phone.restart();
 
   await editTemplate(phone, "Our frame");
@@ -108,6 +116,7 @@ test("keeps a draft and a partly typed item across an offline restart", async ({
   await addItem(phone, "Boundary", "Gate");
   await phone.tap("Add an item to Boundary");
   await phone.fill("What to check", "Latch");
+  await phone.page.waitForTimeout(STORAGE_WRITE_MS);
 
   await phone.restart();
   await editTemplate(phone, "Fence");
@@ -131,7 +140,7 @@ test("reorders items by dragging and by the menu", async ({ openPhone, server })
   await phone.getControl("Reorder item 1").hover();
   const { x, y, height } = await phone.getControl("Reorder item 2").boundingBox();
   await mouse.down();
-  await phone.page.waitForTimeout(600);
+  await phone.page.waitForTimeout(LONG_PRESS_MS);
   await mouse.move(x + 24, y + 0.7 * height, { steps: 20 });
   await mouse.up();
   await phone.expectText("Draft kept on this phone");

@@ -1,6 +1,7 @@
 import { DISCIPLINES, NCC_EDITIONS, RISKS } from "../enums.js";
 import { formatInteger } from "../labels.js";
 import { MAX_TEMPLATE_ITEMS } from "../limits.js";
+import { exceedsSizeLimit, TOO_MUCH_TEXT_MESSAGE } from "../templates.js";
 import { createFieldSchemas } from "./fields.js";
 
 export function createTemplateItemSchema(z) {
@@ -79,6 +80,7 @@ export function createTemplateSchema(z) {
         (sections) => listItemIds(sections).length <= MAX_TEMPLATE_ITEMS,
         `A checklist can have up to ${formatInteger(MAX_TEMPLATE_ITEMS)} items.`,
       )
+      .refine((sections) => !exceedsSizeLimit(sections), TOO_MUCH_TEXT_MESSAGE)
       .refine((sections) => areUnique(listItemIds(sections)), "Two items have the same id.")
       .refine(
         (sections) => areUnique(sections.flatMap(({ id }) => id ?? [])),

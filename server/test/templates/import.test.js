@@ -84,6 +84,7 @@ describe("parser", () => {
     ["unclosed_quote", 'Item\n"Studs\nPlates'],
     ["invalid_encoding", Buffer.from(CSV, "latin1")],
     ["cell_too_long", `Item\n${"x".repeat(301)}`],
+    ["too_much_text", `Item,Guidance\n${`Studs,${"x".repeat(10_000)}\n`.repeat(200)}`],
     ["too_many_items", `Item\n${"Studs\n".repeat(2001)}`],
   ])("rejects with reason %s", (reason, content) => {
     expect(() => parseCsv(content)).toThrow(

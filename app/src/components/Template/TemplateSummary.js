@@ -1,4 +1,4 @@
-import { DISCIPLINE_LABELS, formatCount } from "@stringline/domain/labels";
+import { DISCIPLINE_LABELS, formatInteger } from "@stringline/domain/labels";
 import { countTemplateItems } from "@stringline/domain/templates";
 import { DISCIPLINE_ICONS } from "../../styles/icons";
 import AppText from "../ui/AppText";
@@ -10,10 +10,8 @@ import Row from "../ui/Row";
 
 export default function TemplateSummary({ template }) {
   const details = [
-    {
-      label: "Length",
-      value: `${formatCount(countTemplateItems(template), "item")}, ${formatCount(template.sections.length, "section")}`,
-    },
+    { label: "Items", value: formatInteger(countTemplateItems(template)) },
+    { label: "Sections", value: formatInteger(template.sections.length) },
     { label: "Cites", value: template.nccEdition },
     {
       label: "Inspection type",

@@ -53,6 +53,7 @@ function Editor({ navigation, templateId, template, draft, hasEdits, updateDraft
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    showToast("Changes discarded");
     navigation.goBack();
     await discardDraft();
   });

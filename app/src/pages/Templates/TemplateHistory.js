@@ -44,7 +44,7 @@ export default function TemplateHistory({ navigation, route }) {
       style={styles.notice}
     />
   ) : (
-    <Notice message="An inspection keeps the version that it started with." style={styles.notice} />
+    <Notice message="A started inspection keeps its version." style={styles.notice} />
   );
   return (
     <Screen header={<StackHeader title="Version history" subtitle={latest?.name} />}>

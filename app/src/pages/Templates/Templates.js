@@ -130,7 +130,13 @@ export default function Templates({ navigation }) {
   return (
     <Screen header={header}>
       <PillBar>
-        <FilterPill label="Discipline" allLabel="All disciplines" options={DISCIPLINE_OPTIONS} value={shownDiscipline} onChange={setShownDiscipline} />
+        <FilterPill
+          label="Discipline"
+          allLabel="All disciplines"
+          options={DISCIPLINE_OPTIONS}
+          value={shownDiscipline}
+          onChange={setShownDiscipline}
+        />
         <PillButton
           label="Self-checks"
           isSelected={showsSelfChecks}

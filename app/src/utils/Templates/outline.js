@@ -1,3 +1,5 @@
+import { exceedsSizeLimit, TOO_MUCH_TEXT_MESSAGE } from "@stringline/domain/templates";
+
 // Pure operations on a template's sections. A position is `{ sectionId, index }`.
 
 export function insertAt(elements, index, element) {
@@ -72,6 +74,7 @@ export function moveRow(sections, fromIndex, toIndex) {
 /** Returns the reason that `sections` cannot be saved, as a sentence, or null. */
 export function getSaveBlocker(sections) {
   if (sections.length === 0) return "Add a section and its items first.";
+  if (exceedsSizeLimit(sections)) return TOO_MUCH_TEXT_MESSAGE;
   const emptySection = sections.find(({ items }) => items.length === 0);
   return emptySection ? `Add an item to “${emptySection.title}”, or delete that section.` : null;
 }

@@ -4,9 +4,15 @@ import {
   MAX_TEMPLATE_ITEMS,
   MEGABYTE,
 } from "@stringline/domain/limits";
+import { TOO_MUCH_TEXT_MESSAGE } from "@stringline/domain/templates";
 import { ApiError } from "../../../errors.js";
 
-const TOO_LARGE_REASONS = ["too_many_items", "unzipped_too_large", "resource_limit"];
+const TOO_LARGE_REASONS = [
+  "too_many_items",
+  "too_much_text",
+  "unzipped_too_large",
+  "resource_limit",
+];
 
 /** The sentence that the user sees for each reason. */
 const EXPLANATIONS = {
@@ -25,6 +31,7 @@ const EXPLANATIONS = {
     `Row ${row}: ${column} is longer than ${formatInteger(maxLength)} characters. Shorten it, or move the detail to Guidance.`,
   too_many_items: () =>
     `A checklist can have up to ${formatInteger(MAX_TEMPLATE_ITEMS)} items. Split this file into smaller ones.`,
+  too_much_text: () => TOO_MUCH_TEXT_MESSAGE,
   unzipped_too_large: () =>
     `This workbook holds more than ${MAX_SPREADSHEET_UNZIPPED_BYTES / MEGABYTE} MB of data. Copy the checklist into a new workbook.`,
   resource_limit: () =>

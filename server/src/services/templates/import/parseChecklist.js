@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { formatInteger } from "@stringline/domain/labels";
 import { MAX_TEMPLATE_ITEMS } from "@stringline/domain/limits";
+import { exceedsSizeLimit, MAX_SECTIONS_BYTES } from "@stringline/domain/templates";
 import { CHECKLIST_COLUMNS, findHeader } from "./columns.js";
 import { createImportError } from "./importErrors.js";
 
@@ -139,6 +140,11 @@ export function parseChecklist(sheets) {
   const sections = parseSheet(sheet, findHeader(sheet.rows), (row, message) => {
     warnings.push({ row, message });
   });
+  if (exceedsSizeLimit(sections))
+    throw createImportError(
+      "too_much_text",
+      `sections exceed MAX_SECTIONS_BYTES ${MAX_SECTIONS_BYTES}`,
+    );
   return {
     sections,
     warnings: limitWarnings(warnings.sort((left, right) => left.row - right.row)),
