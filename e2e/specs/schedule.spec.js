@@ -87,14 +87,17 @@ test("failure case 9: a Sydney visit at 09:00 on 3 October 2027, booked from Bri
   openPhone,
   server,
 }) => {
-  const now = new Date("2027-09-28T00:00:00Z");
-  server.clock.setTime(now);
+  // Only the server's clock moves: Playwright's fake Date breaks TZDate, which extends Date.
+  server.clock.setTime("2027-09-28T00:00:00Z");
   const owner = await createOwner(server);
+  // A paid plan stays writable whatever the phone's date.
+  await server.dependencies.dataSource.manager.update(
+    "organisation",
+    { id: owner.orgId },
+    { plan: "professional" },
+  );
   await createSite(owner);
-  const phone = await openPhone(null, { timezoneId: "Australia/Brisbane" });
-  await phone.page.clock.setSystemTime(now);
-  await phone.restart();
-  await phone.signIn(owner);
+  const phone = await openPhone(owner, { timezoneId: "Australia/Brisbane" });
 
   await bookFrame(phone, "2027-10-03", "09:00");
 

@@ -1,8 +1,7 @@
 import { DISCIPLINE_LABELS } from "@stringline/domain/labels";
 import { hasPermission } from "@stringline/domain/permissions";
-import { isUnfinished } from "@stringline/domain/scheduling";
 import { useState } from "react";
-import InspectionCard from "../../components/Inspection/InspectionCard";
+import InspectionRow from "../../components/Project/InspectionRow";
 import Screen from "../../components/Screen/Screen";
 import StackHeader from "../../components/Screen/StackHeader";
 import Button from "../../components/ui/Button";
@@ -11,19 +10,12 @@ import Fab from "../../components/ui/Fab";
 import FilterPill from "../../components/ui/FilterPill";
 import PillBar from "../../components/ui/PillBar";
 import RecordList from "../../components/ui/RecordList";
-import SectionHeader from "../../components/ui/SectionHeader";
 import { useIsReadOnly, useMembership } from "../../hooks/useMembership";
 import { useCachedRecord, useOlderRecords, useRecords } from "../../hooks/useRecords";
 import { createOptions } from "../../utils/Options/createOptions";
-import { createVisitRows, sortByStart } from "../../utils/Schedule/scheduleRows";
+import { createProjectInspectionRows } from "../../utils/Sites/projectInspectionRows";
 
 const DISCIPLINE_OPTIONS = createOptions(DISCIPLINE_LABELS);
-
-function createSectionRows(title, inspections) {
-  return inspections.length === 0
-    ? []
-    : [{ type: "heading", id: title, title }, ...createVisitRows(inspections)];
-}
 
 /** Every inspection of one project: those still due, soonest first, then the rest, latest first. */
 export default function InspectionList({ navigation, route }) {
@@ -38,19 +30,12 @@ export default function InspectionList({ navigation, route }) {
     discipline: discipline ?? undefined,
   });
 
-  const inspections = sortByStart(
+  const rows = createProjectInspectionRows(
     records.filter(
       (inspection) =>
         inspection.projectId === projectId && (!discipline || inspection.discipline === discipline),
     ),
   );
-  const rows = [
-    ...createSectionRows("Due", inspections.filter(isUnfinished)),
-    ...createSectionRows(
-      "Finished",
-      inspections.filter((inspection) => !isUnfinished(inspection)).reverse(),
-    ),
-  ];
   const canSchedule = hasPermission(membership, "schedule") && !isReadOnly && !project?.archived;
   const handleSchedule = () => navigation.navigate("InspectionForm", { projectId });
 
@@ -79,13 +64,7 @@ export default function InspectionList({ navigation, route }) {
           </EmptyState>
         }
         getItemType={(row) => row.type}
-        renderItem={({ item: row }) =>
-          row.type === "heading" ? (
-            <SectionHeader title={row.title} />
-          ) : (
-            <InspectionCard inspection={row.inspection} showsDate />
-          )
-        }
+        renderItem={({ item }) => <InspectionRow row={item} />}
         onEndReached={olderRecords.loadMore}
       />
       {canSchedule && rows.length > 0 && (

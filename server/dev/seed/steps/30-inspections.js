@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import { TZDate } from "@date-fns/tz";
 import { MINUTE_MS } from "@stringline/domain/limits";
 import { createItemOwnerRef } from "@stringline/domain/ownerRef";
-import { addDays, set } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { set } from "date-fns/set";
 import { listBuiltInTemplates } from "../../../src/services/templates/builtInTemplates.js";
 import { drawSitePhoto } from "../../sitePhotos.js";
 

@@ -1,7 +1,7 @@
 import { TZDate } from "@date-fns/tz";
 import { pickProperties } from "@stringline/domain/collections";
 import { formatRecurrence } from "@stringline/domain/scheduling";
-import { addMonths } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
 import { createScheduledInspection } from "../inspections/inspectionBooking.js";
 import { deriveUuid } from "../sync/conflicts.js";
 import { hasBecome } from "./bookingChanges.js";
