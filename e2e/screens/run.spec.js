@@ -140,3 +140,21 @@ test("electrical self-check", async ({ openPhone, server }) => {
   await phone.drawSignature();
   await phone.capture("self-check-10-declaration");
 });
+
+test("demo self-checks", async ({ openPhone, demo }) => {
+  const plumberPhone = await openPhone(demo.members.plumber);
+  await plumberPhone.tapText(/^Plumbing fit-off$/);
+  await plumberPhone.capture("self-check-11-plumbing");
+  await plumberPhone.tap("Edit Ensuite basin");
+  await plumberPhone.capture("self-check-12-instance-actions");
+
+  const phone = await openPhone(demo.members.electrician);
+  await phone.openTab("Projects");
+  await phone.tapText("Self-checks");
+  await phone.tapText(/^Electrical verification$/);
+  await phone.tap("View results");
+  await phone.capture("self-check-13-signed");
+  await phone.tap("Sections and filters");
+  await phone.tapOption("Kitchen power");
+  await phone.capture("self-check-14-read-only");
+});

@@ -4,6 +4,7 @@ import { useRun } from "../../context/RunContext";
 import { useMembershipOfUser } from "../../hooks/useMembership";
 import { useCachedRecord } from "../../hooks/useRecords";
 import { spacing } from "../../styles/tokens";
+import NccEditionNotice from "../Template/NccEditionNotice";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Column from "../ui/Column";
@@ -59,9 +60,6 @@ export default function RunOverview({ inspection, template, location }) {
   const project = useCachedRecord("project", inspection.projectId);
   const inspectorName = useMembershipOfUser(inspection.inspectorId)?.name ?? "The inspector";
   const isCompleted = inspection.status === "completed";
-  const editionsDiffer =
-    Boolean(project?.nccEdition && template.nccEdition) &&
-    project.nccEdition !== template.nccEdition;
   return (
     <Column gap="md">
       {isCompleted && <CompletedOverview inspectorName={inspectorName} />}
@@ -79,12 +77,7 @@ export default function RunOverview({ inspection, template, location }) {
           onEdit={isEditable && location.editLocation}
         />
       ) : null}
-      {editionsDiffer && (
-        <Notice
-          tone="amber"
-          message={`This checklist cites ${template.nccEdition}, but the project is approved under ${project.nccEdition}. Check each clause against that edition.`}
-        />
-      )}
+      <NccEditionNotice template={template} project={project} />
       {template.setupFields?.length > 0 && (
         <SetupCard inspection={inspection} template={template} />
       )}

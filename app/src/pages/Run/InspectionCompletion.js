@@ -7,13 +7,11 @@ import { useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 import FormScreen from "../../components/Form/FormScreen";
-import TextField from "../../components/Form/TextField";
 import ChoiceField from "../../components/Run/ChoiceField";
+import DeclarationCard, { DECLARATION_TEXT, findLicenceNumber, requiresLicence } from "../../components/Run/DeclarationCard";
 import InspectionLoader from "../../components/Run/InspectionLoader";
 import { FindingList, ResultTotals } from "../../components/Run/ResultSummary";
-import SignaturePad from "../../components/Signature/SignaturePad";
 import AppText from "../../components/ui/AppText";
-import Card from "../../components/ui/Card";
 import Notice from "../../components/ui/Notice";
 import { showErrorMessage, showToast } from "../../components/ui/toasts";
 import { useGateways } from "../../context/GatewayContext";
@@ -25,15 +23,10 @@ import { useCachedRecord } from "../../hooks/useRecords";
 import { getRunState } from "../../utils/Run/runState";
 import { formatSiteLine } from "../../utils/Sites/formatSiteLine";
 
-const DECLARATION_TEXT =
-  "I carried out the checks and tests in this record, and the results and readings are true and correct.";
 const BLOCKER_DESCRIPTIONS = {
   unresolved_failure: "Not available until every failed item is fixed.",
   all_not_applicable: "Not available when every item is N/A.",
 };
-/** Work in these disciplines is licensed in every state, so its declaration needs the number. */
-const LICENSED_DISCIPLINES = ["electrical", "plumbing"];
-const LICENCE_TYPE_PATTERNS = { electrical: /electri/i, plumbing: /plumb|gas|drain/i };
 
 const { createRequiredText, shortText } = createFieldSchemas(z);
 
@@ -42,7 +35,7 @@ function createSchema({ selfCheck, discipline }, { hasOutcome }) {
     ...(hasOutcome && { outcome: z.enum(OUTCOMES) }),
     ...(selfCheck && {
       name: createRequiredText("Enter your name."),
-      licenceNumber: LICENSED_DISCIPLINES.includes(discipline)
+      licenceNumber: requiresLicence(discipline)
         ? createRequiredText("Enter your licence number.")
         : shortText,
     }),
@@ -65,11 +58,6 @@ function listOutcomeOptions(blocker) {
       description: "Work is needed before it is accepted.",
     },
   ].map((option) => ({ ...option, label: OUTCOME_LABELS[option.value] }));
-}
-
-function findLicenceNumber({ licences }, discipline) {
-  return (licences.find(({ type }) => LICENCE_TYPE_PATTERNS[discipline]?.test(type)) ?? licences[0])
-    ?.number;
 }
 
 function CompletionForm({
@@ -163,27 +151,7 @@ function CompletionForm({
       )}
       <FindingList runState={runState} entries={entries} />
       {selfCheck && (
-        <Card gap="lg">
-          <AppText role="heading" variant="heading">
-            Declaration
-          </AppText>
-          <AppText>{DECLARATION_TEXT}</AppText>
-          <TextField
-            name="name"
-            label="Your name"
-            autoCapitalize="words"
-            autoComplete="name"
-            nextName="licenceNumber"
-          />
-          <TextField
-            name="licenceNumber"
-            label="Licence number"
-            isOptional={!LICENSED_DISCIPLINES.includes(discipline)}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
-          <SignaturePad ref={signaturePadRef} error={signatureError} />
-        </Card>
+        <DeclarationCard discipline={discipline} signaturePadRef={signaturePadRef} signatureError={signatureError} />
       )}
       <AppText variant="label" colour="secondaryText" align="center">
         Results lock until a manager reopens them.
