@@ -1,4 +1,4 @@
-import { createAccount } from "../../server/test/support/factories.js";
+import { createAccount, createOwner } from "../../server/test/support/factories.js";
 import { expect, test } from "../support/fixtures.js";
 import {
   addInstance,
@@ -117,4 +117,34 @@ test("a one-person plumber pressure-tests offline and issues the PDF", async ({ 
   for (const expectedText of ["Flowrite Plumbing", "000000C", "Cold main", "1520", "1515"])
     expect(pdfText).toContain(expectedText);
   expect(pdfText).not.toContain("DRAFT");
+});
+
+test("a self-check remembers its instrument, and duplicates a circuit without its results", async ({
+  openPhone,
+  server,
+}) => {
+  const phone = await openPhone(await createOwner(server));
+  await startSelfCheck(phone, "Electrical verification", "1 First St");
+  await phone.tap("Add set-up details");
+  await phone.fill("Instrument serial number", "MFT-20417");
+  await phone.tap("Save set-up");
+  await expect(phone.getControl("Edit set-up")).toBeVisible();
+  await phone.tap("Back");
+
+  await startSelfCheck(phone, "Electrical verification", "2 Second St");
+  await phone.expectText("MFT-20417");
+  await revealItem(phone, 12);
+  await addInstance(phone, "Add circuit", "Lights 1", ["1.5 mm²"]);
+  await answerItem(phone, 13, "Pass", "0.4");
+  await phone.tap("Edit Lights 1");
+  await phone.tapOption("Duplicate");
+  await phone.tap("Save circuit");
+
+  await expect(phone.getControl("Circuit 2, 0 of 6 answered")).toBeVisible();
+  await phone.expectText("1.5 mm²");
+  await phone.tap("Edit Circuit 2");
+  await phone.tapOption("Remove circuit");
+  await phone.expectText("1 of 18");
+  await phone.tap("Undo");
+  await phone.expectText("1 of 24");
 });

@@ -2,8 +2,28 @@ import { randomUUID } from "node:crypto";
 import { createItemOwnerRef } from "@stringline/domain/ownerRef";
 import { beforeEach, describe, expect, test } from "vitest";
 import { FRAME_TEMPLATE_ID } from "../../dev/apiClient.js";
-import { attachPhoto, completeInspection, createSite, startInspection } from "../support/factories.js";
-import { colleague, contractor, createDeclaration, FAILED, finishInspection, inspectionId, inspector, manager, readBracing, readInspection, sendChange, sendResult, site, setUpInspection } from "./inspectionFixture.js";
+import {
+  attachPhoto,
+  completeInspection,
+  createSite,
+  startInspection,
+} from "../support/factories.js";
+import {
+  colleague,
+  contractor,
+  createDeclaration,
+  FAILED,
+  finishInspection,
+  inspectionId,
+  inspector,
+  manager,
+  readBracing,
+  readInspection,
+  sendChange,
+  sendResult,
+  site,
+  setUpInspection,
+} from "./inspectionFixture.js";
 
 const server = setUpInspection();
 

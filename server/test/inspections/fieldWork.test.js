@@ -2,10 +2,23 @@ import { randomUUID } from "node:crypto";
 import { createItemOwnerRef } from "@stringline/domain/ownerRef";
 import { beforeEach, describe, expect, test } from "vitest";
 import { answerFrameItems, completeInspection, startInspection } from "../support/factories.js";
-import { colleague, createDeclaration, FAILED, finishInspection, inspectionId, inspector, listConflicts, manager, readBracing, readInspection, sendChange, sendResult, setUpInspection } from "./inspectionFixture.js";
+import {
+  colleague,
+  createDeclaration,
+  FAILED,
+  finishInspection,
+  inspectionId,
+  inspector,
+  listConflicts,
+  manager,
+  readBracing,
+  readInspection,
+  sendChange,
+  sendResult,
+  setUpInspection,
+} from "./inspectionFixture.js";
 
 const server = setUpInspection();
-
 
 describe("work in progress", () => {
   beforeEach(() => startInspection(inspector, inspectionId));

@@ -1,6 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { beforeAll, beforeEach } from "vitest";
-import { answerFrameItems, completeInspection, createMember, createOwner, createSite, scheduleInspection, startInspection } from "../support/factories.js";
+import {
+  answerFrameItems,
+  completeInspection,
+  createMember,
+  createOwner,
+  createSite,
+  scheduleInspection,
+  startInspection,
+} from "../support/factories.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
 
 export const FAILED = { result: "fail", note: "Missing" };
@@ -10,20 +18,20 @@ export let manager, inspector, colleague, contractor, site, inspectionId;
 
 /** Schedules a new Frame inspection for `inspector` before each test. Returns the server. */
 export function setUpInspection() {
-const server = setUpTestServer();
-beforeAll(async () => {
-  const owner = await createOwner(server);
-  [manager, inspector, colleague, contractor] = await Promise.all(
-    ["manager", "inspector", "inspector", "contractor"].map((role) => createMember(owner, role)),
-  );
-  site = await createSite(manager);
-});
+  const server = setUpTestServer();
+  beforeAll(async () => {
+    const owner = await createOwner(server);
+    [manager, inspector, colleague, contractor] = await Promise.all(
+      ["manager", "inspector", "inspector", "contractor"].map((role) => createMember(owner, role)),
+    );
+    site = await createSite(manager);
+  });
 
-beforeEach(async () => {
-  inspectionId = await scheduleInspection(manager, { ...site, inspectorId: inspector.user.id });
-});
+  beforeEach(async () => {
+    inspectionId = await scheduleInspection(manager, { ...site, inspectorId: inspector.user.id });
+  });
 
-return server;
+  return server;
 }
 
 export const readInspection = (id = inspectionId) => manager.read(`/inspections/${id}`);
@@ -40,7 +48,6 @@ export const readBracing = async () =>
 export const listConflicts = async (client) =>
   (await client.pullRecords("conflict")).filter(({ recordId }) => recordId === inspectionId);
 
-
 export async function finishInspection(resultsByItemId, completion) {
   await startInspection(inspector, inspectionId);
   await answerFrameItems(inspector, inspectionId, resultsByItemId);
@@ -56,4 +63,3 @@ export function createDeclaration(client) {
     signedAt: client.server.clock.now().toISOString(),
   };
 }
-

@@ -8,7 +8,11 @@ import { useWatch } from "react-hook-form";
 import { z } from "zod";
 import FormScreen from "../../components/Form/FormScreen";
 import ChoiceField from "../../components/Run/ChoiceField";
-import DeclarationCard, { DECLARATION_TEXT, findLicenceNumber, requiresLicence } from "../../components/Run/DeclarationCard";
+import DeclarationCard, {
+  DECLARATION_TEXT,
+  findLicenceNumber,
+  requiresLicence,
+} from "../../components/Run/DeclarationCard";
 import InspectionLoader from "../../components/Run/InspectionLoader";
 import { FindingList, ResultTotals } from "../../components/Run/ResultSummary";
 import AppText from "../../components/ui/AppText";
@@ -151,7 +155,11 @@ function CompletionForm({
       )}
       <FindingList runState={runState} entries={entries} />
       {selfCheck && (
-        <DeclarationCard discipline={discipline} signaturePadRef={signaturePadRef} signatureError={signatureError} />
+        <DeclarationCard
+          discipline={discipline}
+          signaturePadRef={signaturePadRef}
+          signatureError={signatureError}
+        />
       )}
       <AppText variant="label" colour="secondaryText" align="center">
         Results lock until a manager reopens them.

@@ -2,7 +2,12 @@ import { createFixEdits, findFixableDefect } from "./fixOnSite";
 import { getRunState } from "./runState";
 
 const MEMBERSHIP = { id: "membership", userId: "aisha", role: "inspector" };
-const ENTRY = { key: "insulation", itemId: "insulation", instanceId: null, item: { text: "Insulation", risk: "high", measurement: { unit: "MΩ", min: 1 } } };
+const ENTRY = {
+  key: "insulation",
+  itemId: "insulation",
+  instanceId: null,
+  item: { text: "Insulation", risk: "high", measurement: { unit: "MΩ", min: 1 } },
+};
 const INSPECTION = {
   id: "inspection",
   inspectorId: "aisha",
@@ -15,7 +20,10 @@ const INSPECTION = {
 function listFixEdits(defect) {
   return createFixEdits({
     workspace: { createId: () => "new-defect", clock: { now: () => new Date() } },
-    createPhotoEdits: (drafts, ownerRef) => ({ edits: drafts.map(() => ({ entity: "photo", payload: { ownerRef } })), uploads: [] }),
+    createPhotoEdits: (drafts, ownerRef) => ({
+      edits: drafts.map(() => ({ entity: "photo", payload: { ownerRef } })),
+      uploads: [],
+    }),
     runState: getRunState({ getRecord: () => INSPECTION, listRecords: () => [] }),
     entry: ENTRY,
     defect,
@@ -26,7 +34,14 @@ function listFixEdits(defect) {
 
 test("raises a defect, closes it through every status and keeps both readings", () => {
   expect(listFixEdits()).toMatchObject([
-    { entity: "defect", payload: { severity: "high", trade: "Electrician", description: "Reading: 0.6 MΩ (limit: 1 MΩ or more)." } },
+    {
+      entity: "defect",
+      payload: {
+        severity: "high",
+        trade: "Electrician",
+        description: "Reading: 0.6 MΩ (limit: 1 MΩ or more).",
+      },
+    },
     { entity: "photo", payload: { ownerRef: "evidence:new-defect" } },
     { payload: { from: "open", to: "in_progress" } },
     { payload: { to: "pending_review", comment: "Replaced cable" } },
@@ -38,7 +53,12 @@ test("raises a defect, closes it through every status and keeps both readings", 
 test("continues an existing defect from its status", () => {
   const edits = listFixEdits({ id: "defect", status: "in_progress" });
 
-  expect(edits.map(({ entity, payload }) => payload.to ?? entity)).toEqual(["photo", "pending_review", "closed", "itemResult"]);
+  expect(edits.map(({ entity, payload }) => payload.to ?? entity)).toEqual([
+    "photo",
+    "pending_review",
+    "closed",
+    "itemResult",
+  ]);
 });
 
 test.each([
@@ -46,5 +66,7 @@ test.each([
   [{ status: "closed" }, false],
   [{ status: "open", contractorMembershipId: "contractor" }, false],
 ])("whether the author can fix defect %j is %s", (defect, expected) => {
-  expect(Boolean(findFixableDefect([{ createdByUserId: "aisha", ...defect }], MEMBERSHIP, INSPECTION))).toBe(expected);
+  expect(
+    Boolean(findFixableDefect([{ createdByUserId: "aisha", ...defect }], MEMBERSHIP, INSPECTION)),
+  ).toBe(expected);
 });

@@ -5,7 +5,11 @@ import { getRunState } from "./runState";
 
 const template = {
   sections: [
-    { id: "visual", title: "Visual", items: [{ id: "board" }, { id: "labels", photoRequired: true }] },
+    {
+      id: "visual",
+      title: "Visual",
+      items: [{ id: "board" }, { id: "labels", photoRequired: true }],
+    },
     { id: "circuits", title: "Circuits", repeatable: true, items: [{ id: "earth" }] },
   ],
 };
@@ -14,14 +18,26 @@ function createRun(resultsByKey, options) {
   const inspection = {
     status: "in_progress",
     sectionInstances: ["lights", "oven"].map((id) => ({ id, name: id, sectionId: "circuits" })),
-    results: Object.entries(resultsByKey).map(([key, result]) => ({ itemId: key.split(":")[0], instanceId: key.split(":")[1], result })),
+    results: Object.entries(resultsByKey).map(([key, result]) => ({
+      itemId: key.split(":")[0],
+      instanceId: key.split(":")[1],
+      result,
+    })),
     photos: [],
     voiceNotes: [],
   };
   const runState = getRunState({ getRecord: () => inspection, listRecords: () => [] });
   const entries = listChecklistEntries(template, inspection);
-  const listEntryKeys = (listState) => listRunRows({ template, inspection, entries, listState }).flatMap(({ entry }) => entry?.key ?? []);
-  return { runState, entries, listEntryKeys, listState: createListState({ runState, entries, ...options }) };
+  const listEntryKeys = (listState) =>
+    listRunRows({ template, inspection, entries, listState }).flatMap(
+      ({ entry }) => entry?.key ?? [],
+    );
+  return {
+    runState,
+    entries,
+    listEntryKeys,
+    listState: createListState({ runState, entries, ...options }),
+  };
 }
 
 test("collapses on opening only the passed entries that need nothing more", () => {
@@ -31,14 +47,21 @@ test("collapses on opening only the passed entries that need nothing more", () =
 });
 
 test("opens on the first unanswered entry, selecting its instance", () => {
-  const { listState, listEntryKeys } = createRun({ board: "fail", labels: "fail", "earth:lights": "fail" });
+  const { listState, listEntryKeys } = createRun({
+    board: "fail",
+    labels: "fail",
+    "earth:lights": "fail",
+  });
 
   expect(listState.scrollTarget.rowId).toBe("earth:oven");
   expect(listEntryKeys(listState)).toEqual(["board", "labels", "earth:oven"]);
 });
 
 test("prefers a requested entry to the saved position, and expands it", () => {
-  const { listState } = createRun({ board: "pass" }, { requestedKey: "board", savedPosition: { rowId: "labels", instanceIds: {} } });
+  const { listState } = createRun(
+    { board: "pass" },
+    { requestedKey: "board", savedPosition: { rowId: "labels", instanceIds: {} } },
+  );
 
   expect(listState).toMatchObject({ scrollTarget: { rowId: "board" }, collapsedKeys: new Set() });
 });
@@ -47,14 +70,19 @@ test("lists a filter's entries from every instance", () => {
   const { listState, listEntryKeys } = createRun({});
   const filter = { name: "Failed", keys: new Set(["earth:lights", "earth:oven"]) };
 
-  expect(listEntryKeys(reduceListState(listState, { type: "setFilter", filter }))).toEqual(["earth:lights", "earth:oven"]);
+  expect(listEntryKeys(reduceListState(listState, { type: "setFilter", filter }))).toEqual([
+    "earth:lights",
+    "earth:oven",
+  ]);
 });
 
 test("drops a filter that hides the entry to show", () => {
   const { listState, entries } = createRun({});
   const filteredState = { ...listState, filter: { name: "Failed", keys: new Set() } };
 
-  expect(reduceListState(filteredState, { type: "showEntry", entry: entries[0] }).filter).toBeNull();
+  expect(
+    reduceListState(filteredState, { type: "showEntry", entry: entries[0] }).filter,
+  ).toBeNull();
 });
 
 test.each([

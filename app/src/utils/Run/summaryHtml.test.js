@@ -2,7 +2,10 @@ import { getRunState } from "./runState";
 import { createSummaryHtml } from "./summaryHtml";
 
 function renderSummary(failureCount, note) {
-  const items = Array.from({ length: failureCount }, (value, index) => ({ id: `item-${index}`, text: `Check ${index}` }));
+  const items = Array.from({ length: failureCount }, (value, index) => ({
+    id: `item-${index}`,
+    text: `Check ${index}`,
+  }));
   const inspection = {
     completedAt: "2027-01-11T22:15:00.000Z",
     sectionInstances: [],
