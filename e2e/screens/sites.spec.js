@@ -62,7 +62,10 @@ test("documents and plans", async ({ openPhone, demo }) => {
   await phone.getControl("Move pin").scrollIntoViewIfNeeded();
   await phone.capture("document-pin-field");
   await phone.tap("Move pin");
+  await phone.getControl("Plan", "img").click({ position: { x: 190, y: 60 } });
   await phone.capture("document-pin-picker");
+  await phone.tap("Use this spot");
+  await phone.capture("document-pin-moved");
 });
 
 test("an empty project, and a plan that cannot be rendered", async ({ openPhone, server }) => {

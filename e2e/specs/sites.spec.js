@@ -139,6 +139,15 @@ test("a long press on a plan raises a pinned defect offline, and its contractor 
   const { width, height } = await plan.boundingBox();
   await phone.setOffline(true);
   await plan.click({ position: { x: 0.25 * width, y: 0.6 * height }, delay: 1000 });
+  await phone.tap("Move pin");
+  const pickerPlan = phone.getControl("Plan", "img");
+  const pin = phone.getControl("The pin");
+  const { x: initialLeft } = await pin.boundingBox();
+  await pickerPlan.click({ position: { x: 0.75 * width, y: 0.6 * height } });
+  await expect
+    .poll(async () => (await pin.boundingBox()).x - initialLeft)
+    .toBeCloseTo(0.5 * width, -1);
+  await phone.tap("Use this spot");
   await phone.fill("Title", "Lintel undersized");
   await phone.choose("Trade", "Carpenter");
   await phone.tap(/^(Save|Raise) defect$/);
@@ -147,20 +156,20 @@ test("a long press on a plan raises a pinned defect offline, and its contractor 
   await phone.setOffline(false);
 
   const readPosition = async () => (await owner.read("/defects")).items[0]?.planPosition;
-  await expect
-    .poll(readPosition, RENDER_TIMEOUT)
-    .toMatchObject({
-      x: expect.closeTo(0.25),
-      y: expect.closeTo(0.6),
-      cropUrl: expect.any(String),
-    });
+  await expect.poll(readPosition, RENDER_TIMEOUT).toMatchObject({
+    x: expect.closeTo(0.75),
+    y: expect.closeTo(0.6),
+    cropUrl: expect.any(String),
+  });
   const [{ id }] = (await owner.read("/defects")).items;
   await owner
     .patch(`/defects/${id}`, { contractorMembershipId: contractor.membership.id })
     .expect(200);
   const contractorPhone = await openPhone(contractor);
   await contractorPhone.tapText("Lintel undersized");
-  await expect(contractorPhone.page.getByAltText("The plan around the pin")).toBeVisible();
+  await expect(
+    contractorPhone.getControl("The plan around the pin", "img").locator("img"),
+  ).toBeVisible();
 });
 
 test("an induction signed offline survives a restart and reaches the register", async ({

@@ -6,15 +6,13 @@ import { colours, radii } from "../../styles/tokens";
 import Pin, { PIN_HEIGHT, PIN_WIDTH } from "../Map/Pin";
 import MediaImage from "../Media/MediaImage";
 
-const LABEL = "The plan around the pin";
-
 function formatPercent(fraction) {
   return `${100 * fraction}%`;
 }
 
 function PageCrop({ page, planPosition }) {
   const { uri } = useMediaUri(page.url);
-  if (!uri) return <MediaImage url={page.url} label={LABEL} style={styles.frame} />;
+  if (!uri) return <MediaImage url={page.url} style={StyleSheet.absoluteFill} />;
   const { region, pin } = getCropRegion(page, planPosition);
   const pageStyle = {
     position: "absolute",
@@ -24,12 +22,12 @@ function PageCrop({ page, planPosition }) {
     height: formatPercent(page.height / region.height),
   };
   return (
-    <View accessible role="img" aria-label={LABEL} style={styles.frame}>
+    <>
       <Image source={{ uri }} contentFit="fill" style={pageStyle} />
       <View style={[styles.pin, { left: formatPercent(pin.x), top: formatPercent(pin.y) }]}>
         <Pin tone="red" />
       </View>
-    </View>
+    </>
   );
 }
 
@@ -37,9 +35,16 @@ function PageCrop({ page, planPosition }) {
 export default function CropImage({ planPosition, page }) {
   const { cropUrl } = planPosition;
   const { isUnavailable } = useMediaUri(cropUrl);
-  if (page && (!cropUrl || isUnavailable))
-    return <PageCrop page={page} planPosition={planPosition} />;
-  return cropUrl ? <MediaImage url={cropUrl} label={LABEL} style={styles.frame} /> : null;
+  if (!page && !cropUrl) return null;
+  return (
+    <View accessible role="img" aria-label="The plan around the pin" style={styles.frame}>
+      {page && (!cropUrl || isUnavailable) ? (
+        <PageCrop page={page} planPosition={planPosition} />
+      ) : (
+        <MediaImage url={cropUrl} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

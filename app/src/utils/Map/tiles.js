@@ -7,6 +7,7 @@ import {
 
 /** A tile enlarged by more zoom levels than this is only a blur. */
 const MAX_ENLARGEMENT_LEVELS = 7;
+const MAX_UNIFORM_ENLARGEMENT_LEVELS = 1;
 
 function findCoveringTile(zoom, x, y, urisByName) {
   for (
@@ -21,15 +22,8 @@ function findCoveringTile(zoom, x, y, urisByName) {
   return null;
 }
 
-/**
- * Returns `{ name, uri, left, top, size }` for the tiles that cover the view, lowest zoom first. A
- * tile that is not bundled is replaced by its nearest bundled ancestor.
- */
-export function listVisibleTiles(camera, { width, height }, urisByName) {
-  const zoom = Math.min(MAX_TILE_ZOOM, Math.round(camera.zoom));
-  const worldSize = getWorldSize(camera.zoom);
-  const centre = projectCoordinates(camera);
-  const [originX, originY] = [centre.x * worldSize - width / 2, centre.y * worldSize - height / 2];
+/** Returns the distinct tiles that cover `view` at `zoom`, each the tile itself or its nearest ancestor. */
+function listCoveringTiles({ originX, originY, width, height, worldSize }, zoom, urisByName) {
   const getIndex = (offset) => Math.floor((offset / worldSize) * 2 ** zoom);
   const tilesByName = new Map();
   for (let x = getIndex(originX); x <= getIndex(originX + width); x += 1) {
@@ -38,10 +32,27 @@ export function listVisibleTiles(camera, { width, height }, urisByName) {
       if (tile) tilesByName.set(tile.name, tile);
     }
   }
-  return [...tilesByName.values()]
-    .sort((left, right) => left.zoom - right.zoom)
-    .map(({ name, x, y, zoom: tileZoom }) => {
-      const size = worldSize / 2 ** tileZoom;
+  return [...tilesByName.values()];
+}
+
+/** Labels are cut where two zoom levels meet, so one level is preferred, even if slightly enlarged. */
+function selectTiles(view, zoom, urisByName) {
+  for (let levels = 0; levels <= MAX_UNIFORM_ENLARGEMENT_LEVELS; levels += 1) {
+    const tiles = listCoveringTiles(view, zoom - levels, urisByName);
+    if (tiles.every((tile) => tile.zoom === tiles[0].zoom)) return tiles;
+  }
+  return listCoveringTiles(view, zoom, urisByName).sort((left, right) => left.zoom - right.zoom);
+}
+
+/** Returns `{ name, uri, left, top, size }` for the tiles that cover the view, in drawing order. */
+export function listVisibleTiles(camera, { width, height }, urisByName) {
+  const worldSize = getWorldSize(camera.zoom);
+  const centre = projectCoordinates(camera);
+  const [originX, originY] = [centre.x * worldSize - width / 2, centre.y * worldSize - height / 2];
+  const view = { originX, originY, width, height, worldSize };
+  return selectTiles(view, Math.min(MAX_TILE_ZOOM, Math.round(camera.zoom)), urisByName).map(
+    ({ name, x, y, zoom }) => {
+      const size = worldSize / 2 ** zoom;
       return {
         name,
         uri: urisByName.get(name),
@@ -49,5 +60,6 @@ export function listVisibleTiles(camera, { width, height }, urisByName) {
         top: y * size - originY,
         size,
       };
-    });
+    },
+  );
 }
