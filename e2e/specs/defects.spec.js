@@ -106,7 +106,7 @@ test("acceptance 8: a defect raised offline and assigned emails the contractor w
     .toEqual([[`Defect assigned: D-0001 ${TITLE}`, 1]]);
 });
 
-test("assigns a selection in one step and exports the filtered register", async ({
+test("assigns and reschedules a selection, then exports the filtered register", async ({
   openPhone,
   server,
 }) => {
@@ -121,11 +121,17 @@ test("assigns a selection in one step and exports the filtered register", async 
   await phone.tap("Assign");
   await phone.tapOption("Apex Carpentry");
   await phone.expectText("2 defects assigned to Apex Carpentry");
+  await phone.tap("Select");
+  await phone.tap("Select all");
+  await phone.tap("Due date");
+  await phone.page.getByLabel("Pick a date").fill("2099-03-15");
+  await phone.tap("Done");
+  await phone.expectText("Due 15 Mar");
   await phone.tap("Export");
   const { path } = await phone.receiveFile(() => phone.tapOption("CSV file"));
 
   const rows = (await readFile(path, "utf8")).trim().split("\r\n").slice(1);
-  expect(rows.map((row) => row.includes("Apex Carpentry"))).toEqual([true, true]);
+  expect(rows.map((row) => /Apex Carpentry.*2099-03-15/.test(row))).toEqual([true, true]);
 });
 
 test("failure case 10: a due date reads the same in Perth and Los Angeles", async ({
@@ -182,4 +188,60 @@ test("a failed push registration is retried at the next launch", async ({ openPh
   await phone.restart();
 
   await expect.poll(() => countPushTokens(server, owner)).toBe(1);
+});
+
+test("a first defect adds its project, site and contractor from the form", async ({
+  openPhone,
+  server,
+}) => {
+  const phone = await openPhone(await createOwner(server));
+  await phone.openTab("Defects");
+  await phone.tap("Raise a defect");
+  await phone.fill("Title", TITLE);
+
+  await phone.choose("Site", "Add a site");
+  await phone.fill("Project name", "Wattle Rise");
+  await phone.tap("Save project");
+  await phone.fill("Site name", "Lot 14");
+  await phone.fill("Address", "8 Wattle St");
+  await phone.tap("Save site");
+  await phone.tap(/^Contractor: /);
+  await phone.tapOption("Invite a contractor");
+  await phone.fill("Email", "holly@flowrite.example");
+  await phone.fill("Name", "Holly Tran");
+  await phone.tap("Send invite");
+  await phone.waitForSheetToClose();
+  await phone.tap("Save and add another");
+  await expect(phone.page.getByLabel("Title", { exact: true })).toHaveValue("");
+  await phone.fill("Title", "Nogging missing");
+  await phone.tap("Save defect");
+
+  await phone.expectText("D-0001 · Lot 14 · Holly Tran");
+  await phone.expectText("D-0002 · Lot 14 · Holly Tran");
+});
+
+test("Not my work reaches the assigner, who takes the defect over", async ({
+  openPhone,
+  server,
+}) => {
+  const { owner, contractor, siteId } = await createTeam(server);
+  await createDefect(owner, { siteId, contractorMembershipId: contractor.membership.id });
+  const phone = await openPhone(contractor);
+  await phone.tapText(TITLE);
+  await phone.tap("Not my work");
+  await phone.fill("Whose work is it?", "Ask the roofer.");
+  await phone.tap("Send");
+  await phone.tap("Back");
+  await phone.waitUntilSynced();
+
+  const ownerPhone = await openPhone(owner);
+  await ownerPhone.tap("Notifications, 1 unread");
+  await ownerPhone.tapText("Not my work. Ask the roofer.");
+  await ownerPhone.tap("More actions");
+  await ownerPhone.tapOption("Take over from the contractor");
+  await ownerPhone.tap("Take over");
+
+  await phone.expectText("Nothing to fix");
+  await phone.tap("More");
+  await expect(phone.getControl(/^Sign out/)).toBeVisible();
 });

@@ -100,7 +100,7 @@ export default function PhotoComparison({ defect, permissions, timeZone }) {
         timeZone={timeZone}
       />
       <PhotoTile
-        label={newEvidence || evidencePhotos.length === 0 ? "Fixed" : "Earlier fix"}
+        label={newEvidence || evidencePhotos.length === 0 ? "Fixed" : "Earlier"}
         emptyText="Not fixed yet"
         ownerRef={createEvidenceOwnerRef(defect.id)}
         photo={newEvidence ?? evidencePhotos.at(-1)}
