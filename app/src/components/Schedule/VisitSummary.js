@@ -1,6 +1,6 @@
 import { DISCIPLINE_LABELS, formatDuration } from "@stringline/domain/labels";
 import { formatRecurrence, isVisitOverdue } from "@stringline/domain/scheduling";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useCurrentMinute } from "../../hooks/useCurrentMinute";
 import { useMembershipOfUser } from "../../hooks/useMembership";
 import { DISCIPLINE_ICONS } from "../../styles/icons";
@@ -18,9 +18,13 @@ import Row from "../ui/Row";
 import StatusChip from "../ui/StatusChip";
 import TextButton from "../ui/TextButton";
 
+/** Below this width, three actions fit on one line only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 360;
+
 /** `actions` is the result of useBookingActions. */
 export default function VisitSummary({ inspection, timeZone, actions }) {
   const now = useCurrentMinute();
+  const showsIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const inspector = useMembershipOfUser(inspection.inspectorId);
   const { scheduledStart, startedAt, completedAt, discipline, recurrenceIntervalMonths } =
     inspection;
@@ -59,12 +63,20 @@ export default function VisitSummary({ inspection, timeZone, actions }) {
       <DetailGrid details={details} />
       {actions.reschedule && (
         <Row wrap justify="space-between" style={styles.actions}>
-          <TextButton icon="calendar-outline" label="Reschedule" onPress={actions.reschedule} />
+          <TextButton
+            icon={showsIcons && "calendar-outline"}
+            label="Reschedule"
+            onPress={actions.reschedule}
+          />
           {actions.reassign && (
-            <TextButton icon="person-outline" label="Reassign" onPress={actions.reassign} />
+            <TextButton
+              icon={showsIcons && "person-outline"}
+              label="Reassign"
+              onPress={actions.reassign}
+            />
           )}
           <TextButton
-            icon="close-circle-outline"
+            icon={showsIcons && "close-circle-outline"}
             label="Cancel"
             colour="red"
             onPress={actions.cancel}
