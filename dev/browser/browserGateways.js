@@ -11,11 +11,13 @@ import { map } from "./map";
 import { sharing } from "./sharing";
 import { storage } from "./storage";
 
-// A phone draws no focus ring inside a text box, and keeps a covered page's layout and scroll position.
+// As on a phone: no focus ring inside a text box, a white switch thumb, and a covered page keeps
+// its layout and scroll position.
 document.head.insertAdjacentHTML(
   "beforeend",
   `<style>
     input, textarea { outline: none }
+    div:has(+ input[role=switch]) { background-color: white !important }
     [aria-hidden=true][style*="display: none"] { display: flex !important; visibility: hidden }
   </style>`,
 );

@@ -22,7 +22,7 @@ export default function MediaImage({
       {uri && (
         <Image
           source={{ uri }}
-          alt={label}
+          accessibilityLabel={label}
           recyclingKey={url}
           allowDownscaling={!isFullSize}
           draggable={false}
