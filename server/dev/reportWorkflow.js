@@ -52,7 +52,7 @@ export async function approveAndIssue(approver, reportId) {
   await approver.post(`/reports/${reportId}/issue`).expect(200);
   await issueReport(
     approver.server.dependencies,
-    { orgId: approver.orgId, reportId },
+    { orgId: approver.orgId, reportId, membershipId: approver.membership.id },
     { isLastAttempt: true },
   );
   return approver.read(`/reports/${reportId}`);

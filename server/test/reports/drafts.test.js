@@ -1,5 +1,4 @@
 import { createHash, randomUUID } from "node:crypto";
-import { once } from "node:events";
 import { createDefectOwnerRef, createItemOwnerRef, getMediaId } from "@stringline/domain/ownerRef";
 import { describe, expect, test } from "vitest";
 import { createReport } from "../../dev/reportWorkflow.js";
@@ -38,7 +37,7 @@ describe("creation", () => {
   });
 
   test("answers 404 for an unknown scope", async () => {
-    await owner
+    await team.owner
       .post("/reports", {
         id: randomUUID(),
         type: "inspection",
@@ -50,7 +49,7 @@ describe("creation", () => {
   test("forbids a report on another's inspection without viewReports", async () => {
     const { inspectionId } = await runInspection();
 
-    await staff
+    await team.staff
       .post("/reports", { id: randomUUID(), type: "inspection", scope: { inspectionId } })
       .expect(403);
   });

@@ -158,7 +158,7 @@ describe("an issued report", () => {
     try {
       expect(await hashPdf()).toBe(report.pdfSha256);
       await team.inspector.get(`/reports/${report.id}/preview`).expect(200);
-      await owner
+      await team.owner
         .post("/reports", { id: randomUUID(), type: report.type, scope: report.scope })
         .expect(402);
     } finally {

@@ -10,6 +10,11 @@ function listChangeOptions(report, membership) {
   const { state } = report;
   const isChangeable = isInReview(report) && !isIssuing(report);
   return [
+    isIssuing(report) && {
+      value: "issue",
+      label: "Try making the PDF again",
+      icon: "refresh-outline",
+    },
     isChangeable && { value: "revise", label: "Return to draft", icon: "arrow-undo-outline" },
     isChangeable &&
       canApproveReports(membership) && {

@@ -1,3 +1,4 @@
+import { listMissingSigners } from "@stringline/domain/reportRules";
 import { StyleSheet, View } from "react-native";
 import { colours, radii, spacing } from "../../styles/tokens";
 import AppText from "../ui/AppText";
@@ -11,9 +12,11 @@ const STEPS = [
   { label: "Issued", doneLabel: "Issued" },
 ];
 
-function getCurrentIndex({ state, approverId }) {
+function getCurrentIndex(report) {
+  const { state, approverId } = report;
+  if (state === "rejected") return listMissingSigners(report).length > 0 ? 1 : 2;
   if (state === "awaiting_approval") return approverId ? 3 : 2;
-  return { draft: 0, awaiting_signature: 1, rejected: 2, issued: STEPS.length }[state];
+  return { draft: 0, awaiting_signature: 1, issued: STEPS.length }[state];
 }
 
 function Marker({ status }) {

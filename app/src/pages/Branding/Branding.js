@@ -109,7 +109,7 @@ export default function Branding({ navigation }) {
             label="Footer text"
             isOptional
             hint="At the foot of every page, such as your phone and email."
-            nextName="name"
+            multiline
           />
           <TextField name="name" label="Business name" autoCapitalize="words" nextName="abn" />
           <TextField name="abn" label="ABN" isOptional keyboardType="number-pad" />

@@ -86,7 +86,7 @@ function SignatureForm({ navigation, report, isContact }) {
       <Column gap="sm">
         <SignaturePad ref={padRef} error={padError} />
         <AppText variant="label" colour="secondaryText">
-          {`Signed on ${formatDate(now, timeZone)} at ${formatTime(now, timeZone)}`}
+          {`Signing on ${formatDate(now, timeZone)} at ${formatTime(now, timeZone)}`}
         </AppText>
       </Column>
     </FormScreen>

@@ -1,7 +1,11 @@
 import { REPORT_STATES } from "@stringline/domain/enums";
 import { REPORT_TYPE_LABELS, STATUS_LABELS } from "@stringline/domain/labels";
 import { hasPermission } from "@stringline/domain/permissions";
-import { needsApprovalFrom, needsSignatureFrom } from "@stringline/domain/reportRules";
+import {
+  canApproveReports,
+  needsApprovalFrom,
+  needsSignatureFrom,
+} from "@stringline/domain/reportRules";
 import { useState } from "react";
 import { ActivityIndicator } from "react-native";
 import ReportCard from "../../components/Report/ReportCard";
@@ -25,8 +29,8 @@ import { createSearchMatcher } from "../../utils/Search/matchesSearch";
 const TYPE_OPTIONS = createOptions(REPORT_TYPE_LABELS);
 const STATE_OPTIONS = REPORT_STATES.map((state) => ({ value: state, label: STATUS_LABELS[state] }));
 const TASKS = [
-  { label: "Needs my signature", isNeeded: needsSignatureFrom },
-  { label: "Needs my approval", isNeeded: needsApprovalFrom },
+  { label: "Needs my signature", isNeeded: needsSignatureFrom, isAvailable: () => true },
+  { label: "Needs my approval", isNeeded: needsApprovalFrom, isAvailable: canApproveReports },
 ];
 const NO_FILTERS = { searchText: "", type: null, state: null, task: null };
 
@@ -123,18 +127,16 @@ export default function Reports({ navigation }) {
             value={filters.state}
             onChange={(state) => changeFilters({ state })}
           />
-          {TASKS.map((task) => {
+          {TASKS.filter(({ isAvailable }) => isAvailable(membership)).map((task) => {
             const count = records.filter((report) => task.isNeeded(report, membership)).length;
             const isSelected = filters.task === task;
             return (
-              (count > 0 || isSelected) && (
-                <PillButton
-                  key={task.label}
-                  label={`${task.label} (${count})`}
-                  isSelected={isSelected}
-                  onPress={() => changeFilters({ task: isSelected ? null : task })}
-                />
-              )
+              <PillButton
+                key={task.label}
+                label={count > 0 ? `${task.label} (${count})` : task.label}
+                isSelected={isSelected}
+                onPress={() => changeFilters({ task: isSelected ? null : task })}
+              />
             );
           })}
         </PillBar>

@@ -36,7 +36,11 @@ export function requestIssue(context, reportId) {
         verificationToken: randomBytes(16).toString("base64url"),
       });
     }
-    batch.enqueueJob(ISSUE_REPORT_JOB, { orgId: batch.orgId, reportId });
+    batch.enqueueJob(ISSUE_REPORT_JOB, {
+      orgId: batch.orgId,
+      reportId,
+      membershipId: batch.membership.id,
+    });
   });
 }
 
@@ -74,10 +78,17 @@ async function recordIssue(batch, report, { id, sha256, sizeBytes }) {
  * Renders and stores the PDF of an issue request. Any number of runs leave one PDF: the first to
  * commit wins, and rendering is deterministic, so the others write the same path.
  */
-export async function issueReport(dependencies, { orgId, reportId }, { isLastAttempt }) {
-  const context = await createSystemContext(dependencies, orgId);
-  if (!context) return;
-  const recordSet = new RecordSet(context);
+export async function issueReport(
+  dependencies,
+  { orgId, reportId, membershipId },
+  { isLastAttempt },
+) {
+  const systemContext = await createSystemContext(dependencies, orgId);
+  if (!systemContext) return;
+  const recordSet = new RecordSet(systemContext);
+  // The job acts as the member who asked, who therefore gets no notification.
+  const [membership] = await recordSet.load("membership", [membershipId]);
+  const context = { ...systemContext, membership };
   const [report] = await recordSet.load("report", [reportId]);
   if (!isIssuing(report)) return;
   try {
