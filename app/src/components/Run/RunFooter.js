@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { listCompletionBlockers, listEmptySections } from "@stringline/domain/completion";
 import { formatCount } from "@stringline/domain/labels";
 import { isAssignedInspector } from "@stringline/domain/permissions";
+import { useWindowDimensions } from "react-native";
 import { useGateways } from "../../context/GatewayContext";
 import { useRun } from "../../context/RunContext";
 import { useMembership } from "../../hooks/useMembership";
@@ -10,6 +11,8 @@ import { findNextUnanswered, getInstanceLabel } from "../../utils/Run/runRows";
 import Footer from "../Screen/Footer";
 import Button from "../ui/Button";
 import { showErrorMessage } from "../ui/toasts";
+
+const MIN_FULL_LABEL_WIDTH = 385;
 
 export default function RunFooter({ inspection, template, entries, getTopRow }) {
   const navigation = useNavigation();
@@ -24,7 +27,10 @@ export default function RunFooter({ inspection, template, entries, getTopRow }) 
   const [emptySection] = listEmptySections(template, inspection);
   const hasNext = hasUnanswered || Boolean(emptySection);
 
-  function handleNext() {
+  const nextLabel = hasNext ? "Next unanswered" : "All answered";
+const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH;
+
+function handleNext() {
     const entry = findNextUnanswered(readRunState(), entries, getTopRow());
     dispatch(entry ? { type: "showEntry", entry } : { type: "showSection", section: emptySection });
   }
@@ -68,7 +74,7 @@ export default function RunFooter({ inspection, template, entries, getTopRow }) 
         fill
         variant="secondary"
         icon={hasNext ? "arrow-down" : "checkmark"}
-        label={hasNext ? "Next unanswered" : "All answered"}
+        label={hasNext && isNarrow ? "Next" : nextLabel} aria-label={nextLabel}
         disabled={!hasNext}
         onPress={handleNext}
       />

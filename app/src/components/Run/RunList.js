@@ -40,13 +40,14 @@ export default function RunList({ listRef, rows, overview, scrollTarget, onScrol
     );
   const [initial] = useState(() => ({ scrollTarget, rowIndex: findRowIndex(scrollTarget) }));
 
-  const scrollToTarget = useEffectEvent(() => {
+  function scrollToTarget(animated) {
     const index = findRowIndex(scrollTarget);
     if (index === 0) listRef.current.scrollToTop();
-    else listRef.current.scrollToIndex({ index, viewOffset: SCROLL_OVERSHOOT, animated: true });
-  });
+    else listRef.current.scrollToIndex({ index, viewOffset: SCROLL_OVERSHOOT, animated });
+}
+const handleTargetChange = useEffectEvent(() => scrollToTarget(true));
   useEffect(() => {
-    if (scrollTarget !== initial.scrollTarget) scrollToTarget();
+    if (scrollTarget !== initial.scrollTarget) handleTargetChange();
   }, [scrollTarget, initial]);
 
   const renderRow = useCallback(
@@ -74,7 +75,9 @@ export default function RunList({ listRef, rows, overview, scrollTarget, onScrol
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingTop: spacing.xs, paddingBottom: insets.bottom + spacing.xl }}
-      onScroll={onScroll}
+      // initialScrollIndex works from estimated heights, so the offset is corrected once rows are measured.
+onLoad={() => initial.rowIndex > 0 && scrollToTarget(false)}
+onScroll={onScroll}
     />
   );
 }

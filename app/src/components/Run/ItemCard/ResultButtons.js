@@ -8,12 +8,15 @@ import Icon from "../../ui/Icon";
 import Row from "../../ui/Row";
 import Touchable from "../../ui/Touchable";
 
+/** "Monitor" is the longest label, and needs a larger share of a narrower row. */
+const NARROW_WIDTH = 360;
 /** Above this font scale the four buttons form two rows. */
 const MAX_SINGLE_ROW_FONT_SCALE = 1.25;
 
 /** `suggestedResult` is outlined until a result is chosen. */
 export default function ResultButtons({ result, suggestedResult, onSelect }) {
-  const isStacked = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
+  const { fontScale, width } = useWindowDimensions();
+const isStacked = fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   return (
     <Row
       role="radiogroup"
@@ -36,7 +39,7 @@ export default function ResultButtons({ result, suggestedResult, onSelect }) {
             aria-checked={isSelected}
             style={[
               styles.button,
-              isStacked && styles.stacked,
+              isStacked ? styles.stacked : value === "monitor" && { flexGrow: width < NARROW_WIDTH ? 1.4 : 1.12 },
               isSuggested && { borderColor: solid, borderStyle: "dashed", backgroundColor: tint },
               isSelected && { borderColor: solid, backgroundColor: solid },
             ]}
