@@ -123,7 +123,7 @@ test("electrical self-check", async ({ openPhone, server }) => {
   await phone.tap("Sections and filters");
   await phone.tapOption("Kitchen power");
   await phone.page.waitForTimeout(1000);
-await phone.tap(/^Kitchen power, /);
+  await phone.tap(/^Kitchen power, /);
   await phone.capture("self-check-06-readings");
   await tapOnItem(phone, 14, "Fixed on site");
   await phone.fill("Retest reading", ">200");
@@ -151,8 +151,8 @@ test("demo self-checks", async ({ openPhone, demo }) => {
 
   const phone = await openPhone(demo.members.electrician);
   await phone.openTab("Projects");
-await phone.tapText("Self-checks");
-await phone.tapText(/^Unit 2$/);
+  await phone.tapText("Self-checks");
+  await phone.tapText(/^Unit 2$/);
   await phone.tapText(/^Electrical verification$/);
   await phone.tap("View results");
   await phone.capture("self-check-13-signed");

@@ -28,9 +28,9 @@ export default function RunFooter({ inspection, template, entries, getTopRow }) 
   const hasNext = hasUnanswered || Boolean(emptySection);
 
   const nextLabel = hasNext ? "Next unanswered" : "All answered";
-const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH;
+  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH;
 
-function handleNext() {
+  function handleNext() {
     const entry = findNextUnanswered(readRunState(), entries, getTopRow());
     dispatch(entry ? { type: "showEntry", entry } : { type: "showSection", section: emptySection });
   }
@@ -74,7 +74,8 @@ function handleNext() {
         fill
         variant="secondary"
         icon={hasNext ? "arrow-down" : "checkmark"}
-        label={hasNext && isNarrow ? "Next" : nextLabel} aria-label={nextLabel}
+        label={hasNext && isNarrow ? "Next" : nextLabel}
+        aria-label={nextLabel}
         disabled={!hasNext}
         onPress={handleNext}
       />

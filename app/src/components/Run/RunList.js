@@ -44,8 +44,8 @@ export default function RunList({ listRef, rows, overview, scrollTarget, onScrol
     const index = findRowIndex(scrollTarget);
     if (index === 0) listRef.current.scrollToTop();
     else listRef.current.scrollToIndex({ index, viewOffset: SCROLL_OVERSHOOT, animated });
-}
-const handleTargetChange = useEffectEvent(() => scrollToTarget(true));
+  }
+  const handleTargetChange = useEffectEvent(() => scrollToTarget(true));
   useEffect(() => {
     if (scrollTarget !== initial.scrollTarget) handleTargetChange();
   }, [scrollTarget, initial]);
@@ -76,8 +76,8 @@ const handleTargetChange = useEffectEvent(() => scrollToTarget(true));
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingTop: spacing.xs, paddingBottom: insets.bottom + spacing.xl }}
       // initialScrollIndex works from estimated heights, so the offset is corrected once rows are measured.
-onLoad={() => initial.rowIndex > 0 && scrollToTarget(false)}
-onScroll={onScroll}
+      onLoad={() => initial.rowIndex > 0 && scrollToTarget(false)}
+      onScroll={onScroll}
     />
   );
 }

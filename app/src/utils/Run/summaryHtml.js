@@ -30,7 +30,10 @@ function renderBox(toneName, content) {
 }
 
 function renderDetail([label, value]) {
-  return html`<tr><td class="muted" width="80">${label}</td><td><b>${value}</b></td></tr>`;
+  return html`<tr>
+    <td class="muted" width="80">${label}</td>
+    <td><b>${value}</b></td>
+  </tr>`;
 }
 
 function renderFinding(runState, entry) {
@@ -44,7 +47,14 @@ function renderFinding(runState, entry) {
     note || defects[0]?.title,
   ];
   const resultColour = tones[TONE_BY_VALUE[result]].text;
-  return html`<tr><td width="28">${number}</td><td><p><b>${item.text}</b></p><p class="muted">${details.filter(Boolean).join(" · ")}</p></td><td width="46" style="color: ${resultColour}"><b>${RESULT_LABELS[result]}</b></td></tr>`;
+  return html`<tr>
+    <td width="28">${number}</td>
+    <td>
+      <p><b>${item.text}</b></p>
+      <p class="muted">${details.filter(Boolean).join(" · ")}</p>
+    </td>
+    <td width="46" style="color: ${resultColour}"><b>${RESULT_LABELS[result]}</b></td>
+  </tr>`;
 }
 
 /** A one-page summary of a completed inspection, made on the phone and marked as not a report. */
@@ -56,24 +66,49 @@ export function createSummaryHtml({ runState, template, organisation, site, insp
   const findings = entries.filter(({ key }) => needsFollowUp(runState.resultsByKey.get(key)));
   const details = [
     ["Site", formatSiteLine(site)],
-    ["Completed", `${formatDate(completedAt, site?.timeZone)}, ${formatTime(completedAt, site?.timeZone)}`],
+    [
+      "Completed",
+      `${formatDate(completedAt, site?.timeZone)}, ${formatTime(completedAt, site?.timeZone)}`,
+    ],
     ["Inspector", inspectorName],
     ["Licence", declaration?.licenceNumber],
     ["Outcome", OUTCOME_LABELS[outcome]],
   ].filter(([, value]) => value);
   const omittedCount = findings.length - MAX_FINDINGS;
-  const omissionNote = omittedCount > 0 ? `${formatCount(omittedCount, "more item")} will be in the full report.` : "";
-  const warning = html`<b>This is not an issued report.</b> It has not been approved, and is not a certificate.`;
-  const countBoxes = RESULTS.map((result) => renderBox(TONE_BY_VALUE[result], html`<b>${counts[result]}</b> ${RESULT_LABELS[result]}`));
-  const findingRows = findings.slice(0, MAX_FINDINGS).map((entry) => renderFinding(runState, entry));
-  return String(html`<!doctype html><html lang="en-AU"><head><meta charset="utf-8" /><title>${template.name} summary</title>${STYLE_SHEET}</head><body>
-    <p class="muted">${organisation.name}</p>
-    <h1>${template.name}: site summary</h1>
-    <div class="boxes">${renderBox("amber", warning)}</div>
-    <table>${details.map(renderDetail)}</table>
-    <div class="boxes">${countBoxes}</div>
-    <h2>${findings.length > 0 ? "Failed and monitored items" : "No item failed or needs monitoring"}</h2>
-    <table>${findingRows}</table>
-    <p class="muted">${omissionNote}</p>
-  </body></html>`);
+  const omissionNote =
+    omittedCount > 0 ? `${formatCount(omittedCount, "more item")} will be in the full report.` : "";
+  const warning = html`<b>This is not an issued report.</b> It has not been approved, and is not a
+    certificate.`;
+  const countBoxes = RESULTS.map((result) =>
+    renderBox(TONE_BY_VALUE[result], html`<b>${counts[result]}</b> ${RESULT_LABELS[result]}`),
+  );
+  const findingRows = findings
+    .slice(0, MAX_FINDINGS)
+    .map((entry) => renderFinding(runState, entry));
+  return String(
+    html`<!doctype html>
+      <html lang="en-AU">
+        <head>
+          <meta charset="utf-8" />
+          <title>${template.name} summary</title>
+          ${STYLE_SHEET}
+        </head>
+        <body>
+          <p class="muted">${organisation.name}</p>
+          <h1>${template.name}: site summary</h1>
+          <div class="boxes">${renderBox("amber", warning)}</div>
+          <table>
+            ${details.map(renderDetail)}
+          </table>
+          <div class="boxes">${countBoxes}</div>
+          <h2>
+            ${findings.length > 0 ? "Failed and monitored items" : "No item failed or needs monitoring"}
+          </h2>
+          <table>
+            ${findingRows}
+          </table>
+          <p class="muted">${omissionNote}</p>
+        </body>
+      </html>`,
+  );
 }

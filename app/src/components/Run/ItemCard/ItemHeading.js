@@ -14,13 +14,24 @@ import ItemNumber from "./ItemNumber";
 
 /** With `onCollapse`, tapping the text collapses the card. */
 export default function ItemHeading({ entry, result, showsLimit, onCollapse }) {
-  const { key, number, item } = entry;
+  const { key, number, item, instance } = entry;
   const [showsGuidance, setShowsGuidance] = useRecyclingState(false, [key]);
   const details = [
     item.codeRef,
     showsLimit && item.measurement && formatLimit(item.measurement),
   ].filter(Boolean);
-  const text = <AppText weight="medium">{item.text}</AppText>;
+  const text = (
+    <AppText weight="medium">
+      {item.text}
+      {instance && (
+        <AppText
+          variant="label"
+          weight="regular"
+          colour="secondaryText"
+        >{` · ${instance.name}`}</AppText>
+      )}
+    </AppText>
+  );
   return (
     <>
       <Row gap="md" align="flex-start">

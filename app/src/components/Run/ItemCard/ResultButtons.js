@@ -16,7 +16,7 @@ const MAX_SINGLE_ROW_FONT_SCALE = 1.25;
 /** `suggestedResult` is outlined until a result is chosen. */
 export default function ResultButtons({ result, suggestedResult, onSelect }) {
   const { fontScale, width } = useWindowDimensions();
-const isStacked = fontScale > MAX_SINGLE_ROW_FONT_SCALE;
+  const isStacked = fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   return (
     <Row
       role="radiogroup"
@@ -39,7 +39,9 @@ const isStacked = fontScale > MAX_SINGLE_ROW_FONT_SCALE;
             aria-checked={isSelected}
             style={[
               styles.button,
-              isStacked ? styles.stacked : value === "monitor" && { flexGrow: width < NARROW_WIDTH ? 1.4 : 1.12 },
+              isStacked
+                ? styles.stacked
+                : value === "monitor" && { flexGrow: width < NARROW_WIDTH ? 1.4 : 1.12 },
               isSuggested && { borderColor: solid, borderStyle: "dashed", backgroundColor: tint },
               isSelected && { borderColor: solid, backgroundColor: solid },
             ]}
