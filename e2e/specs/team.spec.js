@@ -179,3 +179,56 @@ test("a user resets a forgotten password, exports their data and deletes their a
   await phone.expectText("Your account was deleted");
   await expect(phone.getControl("Sign in")).toBeVisible();
 });
+
+test("an existing user joins from Sign in, adds a licence and creates a further organisation", async ({
+  openPhone,
+  server,
+}) => {
+  const user = await createOwner(server, { organisationName: "Flowrite Plumbing" });
+  const owner = await createOwner(server);
+  const phone = await openPhone();
+  await pasteInviteLink(phone, await inviteByEmail(owner, user.user.email));
+  await phone.fill("Password", user.password);
+  await phone.tap("Sign in and join");
+
+  await phone.openTab("More");
+  await phone.tap("Profile");
+  await phone.tap("Add a licence");
+  await phone.choose("Type", "Plumber");
+  await phone.choose("State", "NSW");
+  await phone.fill("Licence number", "123456C");
+  await phone.tap("Save licence");
+  await phone.expectText("NSW · 123456C");
+
+  await phone.tap("Leave organisation");
+  await phone.tap("Leave");
+  await phone.tap(/^Create an organisation/);
+  await phone.fill("Business name", "Flowrite Gas");
+  await phone.tap("Start free trial");
+  await expect(phone.getControl("Flowrite Gas, switch organisation")).toBeVisible();
+});
+
+test("the owner grants a permission, changes a role and transfers ownership", async ({
+  openPhone,
+  server,
+}) => {
+  const owner = await createOwner(server);
+  const { membership } = await createMember(owner, "inspector", { name: "Mei Chen" });
+  const phone = await openPhone(owner);
+  await openTeam(phone);
+  await phone.tap(/^Mei Chen/);
+
+  await phone.choose("Role", "Staff");
+  await phone.expectText("Role changed to Staff");
+  await phone.tap("Edit templates", "switch");
+  await phone.expectText("Permission saved");
+  expect(await owner.read(`/memberships/${membership.id}`)).toMatchObject({
+    role: "staff",
+    perms: { editTemplates: true },
+  });
+
+  await phone.tap("Make owner");
+  await phone.tap("Transfer ownership");
+  await phone.expectText("Mei Chen is now the owner");
+  await expect(phone.getControl("Remove from team")).toBeHidden();
+});
