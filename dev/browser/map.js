@@ -11,7 +11,4 @@ export const map = {
     const createUrl = (bytes) => URL.createObjectURL(new Blob([bytes], { type: "image/png" }));
     return { urisByName: new Map(entries.map(([name, bytes]) => [name, createUrl(bytes)])) };
   },
-
-  openDirections: async (destination) =>
-    void window.open(`geo:0,0?q=${encodeURIComponent(destination)}`),
 };

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { appendVersions, getCropRegion } from "./documents.js";
 
 test("appendVersions numbers new versions and ignores a repeated id", () => {

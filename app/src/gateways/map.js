@@ -1,7 +1,7 @@
 import Constants from "expo-constants";
 import { Directory, File, Paths } from "expo-file-system";
 import { unzipSync } from "fflate";
-import { Linking, Platform } from "react-native";
+import { Platform } from "react-native";
 import NativeMap from "./NativeMap";
 import { loadTileArchive } from "./tileArchive";
 
@@ -30,11 +30,5 @@ export const map = {
       urisByName.set(name, file.uri);
     }
     return { directoryUri: directory.uri.replace(/\/$/, ""), urisByName };
-  },
-
-  /** Opens the phone's maps app. `destination` is an address or "lat, lng". */
-  openDirections(destination) {
-    const prefix = Platform.OS === "ios" ? "maps://?daddr=" : "geo:0,0?q=";
-    return Linking.openURL(prefix + encodeURIComponent(destination));
   },
 };

@@ -35,7 +35,7 @@ function DocumentCard({ document }) {
         )
       }
       title={document.title}
-      subtitle={`${DOCUMENT_KIND_LABELS[document.kind]} · Version ${version.n} · ${formatDate(version.at)}`}
+      subtitle={`${DOCUMENT_KIND_LABELS[document.kind]} · Version ${version.n}\n${formatDate(version.at)}`}
       onPress={() => navigation.navigate("DocumentDetail", { documentId: document.id })}
     >
       {hasUploadStatus(version) && <UploadStatus version={version} />}

@@ -15,7 +15,7 @@ function VersionRow({ document, version }) {
       subtitle={
         isOpening
           ? "Opening…"
-          : `${uploader?.name ?? "A former member"} · ${formatDate(version.at)}, ${formatTime(version.at)}`
+          : `${uploader?.name ?? "A former member"}\n${formatDate(version.at)}, ${formatTime(version.at)}`
       }
       trailing={isLatest ? <Chip tone="green" label="Current" /> : <Chip label="Superseded" />}
       disabled={isOpening}

@@ -11,7 +11,7 @@ import { clusterSites } from "../../utils/Map/clusterSites";
 import { describeOpenDefects, getDefectsTone } from "../../utils/Sites/defectSummary";
 import { formatSiteLine } from "../../utils/Sites/formatSiteLine";
 import { useDialogs } from "../Modal/DialogProvider";
-import Notice from "../ui/Notice";
+import AppText from "../ui/AppText";
 import Pin from "./Pin";
 import PinLegend from "./PinLegend";
 import SiteMap from "./SiteMap";
@@ -88,24 +88,17 @@ export default function ProjectsMap({ sites, fitKey }) {
         style={styles.map}
         onCameraChange={setCamera}
         onSizeChange={setSize}
-      >
-        {unlocatedCount > 0 && (
-          <Notice
-            message={`Not shown: ${formatCount(unlocatedCount, "site")} without coordinates.`}
-            style={styles.notice}
-          />
-        )}
-      </SiteMap>
+      />
+      {unlocatedCount > 0 && (
+        <AppText variant="caption" colour="secondaryText" align="center" style={styles.note}>
+          Not shown: {formatCount(unlocatedCount, "site")} without coordinates
+        </AppText>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  notice: {
-    position: "absolute",
-    left: spacing.edge,
-    right: spacing.edge,
-    top: spacing.lg,
-  },
+  note: { padding: spacing.xs },
 });

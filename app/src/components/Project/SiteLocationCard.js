@@ -2,16 +2,16 @@ import { formatCoordinates, hasCoordinates, isInAustralia } from "@stringline/do
 import { AUSTRALIAN_TIME_ZONES } from "@stringline/domain/timeZones";
 import { useGateways } from "../../context/GatewayContext";
 import { useAction } from "../../hooks/useAction";
+import { createDirectionsUrl } from "../../utils/Sites/createDirectionsUrl";
 import MapPreview from "../Map/MapPreview";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import DetailGrid from "../ui/DetailGrid";
 
 export default function SiteLocationCard({ site }) {
-  const { map } = useGateways();
+  const { browser } = useGateways();
   const coordinatesText = hasCoordinates(site) && formatCoordinates(site);
-  // The address, because a point picked on a map without roads can be streets away.
-  const [openDirections] = useAction(() => map.openDirections(site.address));
+  const [openDirections] = useAction(() => browser.openUrl(createDirectionsUrl(site)));
   const zoneLabel = AUSTRALIAN_TIME_ZONES.find(({ timeZone }) => timeZone === site.timeZone)?.label;
   return (
     <Card gap="lg">

@@ -39,7 +39,7 @@ function listCoveringTiles({ originX, originY, width, height, worldSize }, zoom,
 function selectTiles(view, zoom, urisByName) {
   for (let levels = 0; levels <= MAX_UNIFORM_ENLARGEMENT_LEVELS; levels += 1) {
     const tiles = listCoveringTiles(view, zoom - levels, urisByName);
-    if (tiles.every((tile) => tile.zoom === tiles[0].zoom)) return tiles;
+    if (tiles.every((tile) => tile.zoom === zoom - levels)) return tiles;
   }
   return listCoveringTiles(view, zoom, urisByName).sort((left, right) => left.zoom - right.zoom);
 }
