@@ -4,6 +4,8 @@ import { DISCIPLINE_ICONS } from "../../styles/icons";
 import RowCard from "../Project/RowCard";
 import Chip from "../ui/Chip";
 
+const preventWrapping = (text) => text.replaceAll(" ", "\u00A0");
+
 /** `template` may be a draft, which has no version. */
 export default function TemplateCard({ template, hasDraft = false, ...props }) {
   const details = [
@@ -16,7 +18,7 @@ export default function TemplateCard({ template, hasDraft = false, ...props }) {
       icon={DISCIPLINE_ICONS[template.discipline]}
       tone={template.archived ? "grey" : "blue"}
       title={template.name}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={details.filter(Boolean).map(preventWrapping).join(" · ")}
       {...props}
     >
       {template.selfCheck && <Chip icon="checkbox" tone="green" label="Self-check" />}
