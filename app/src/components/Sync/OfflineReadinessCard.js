@@ -19,7 +19,7 @@ function describeContent({ until, visitCount, documentCount, defectCount }, memb
       ? `${formatCount(defectCount, "defect")}, with photos`
       : "No defects are waiting for you";
   const lastDay = formatInZone(until, undefined, "d MMMM");
-  if (visitCount === 0) return `Your checklists. No visits booked to ${lastDay}`;
+  if (visitCount === 0) return `No visits of yours to ${lastDay}`;
   const documents = documentCount > 0 ? ` and ${formatCount(documentCount, "document")}` : "";
   return `${formatCount(visitCount, "visit")}${documents}, to ${lastDay}`;
 }

@@ -3,6 +3,7 @@ import { parseOwnerRef } from "@stringline/domain/ownerRef";
 import { PARENT_ENTITIES } from "../../sync/createOp";
 import { formatSiteLine } from "../../utils/Sites/formatSiteLine";
 import {
+  capitalise,
   createSubjectLink,
   describeSubject,
   findChecklistEntry,
@@ -31,7 +32,7 @@ function getTarget(view, { entity, recordId, replaced }) {
   return attachmentParent || { entity: PARENT_ENTITIES[entity] ?? entity, id: recordId };
 }
 
-/** Each returns `{ title, explanation?, keptText?, replacedLabel? }`. `keptText` stands for the kept copy. */
+/** Each returns `{ title, explanation?, keptText?, replacedLabel?, hasCopies? }`. `keptText` stands for the kept copy. */
 const WORDING_BY_KIND = {
   itemResult: ({ itemName, isOneAuthor }) => ({
     title: isOneAuthor ? `Two phones answered ${itemName}` : `Two people answered ${itemName}`,
@@ -39,7 +40,7 @@ const WORDING_BY_KIND = {
   field: ({ noun, isOneAuthor }) => ({
     title: `Two ${isOneAuthor ? "phones" : "people"} changed this ${noun}`,
   }),
-  transition: () => ({ title: "This defect had already moved on" }),
+  transition: () => ({ title: "This defect had already moved on", replacedLabel: "Not applied" }),
   template: () => ({
     title: "Two people edited this template",
     explanation: "The later save is the current version. The other is kept as an earlier version.",
@@ -61,14 +62,14 @@ const WORDING_BY_KIND = {
   }),
   cancelled: ({ whose }) => ({
     title: "This inspection was cancelled",
-    explanation: `Work had already begun on site. The results and photos, ${whose}, are saved with it.`,
+    explanation: `Work had already begun on site. ${whose} results and photos are saved with it.`,
     hasCopies: false,
   }),
   reassigned: ({ target, whose, conflict, view }) =>
     target.entity === "inspection"
       ? {
           title: `This inspection was reassigned to ${findUserName(view, conflict.kept?.values.inspectorId) ?? "someone else"}`,
-          explanation: `Work had already begun on site. The results and photos, ${whose}, are saved with it for the new inspector to complete.`,
+          explanation: `Work had already begun on site. ${whose} results and photos are saved with it, for the new inspector to complete.`,
           hasCopies: false,
         }
       : {
@@ -121,7 +122,7 @@ export function describeConflict(view, conflict, userId) {
     noun: getEntityNoun(entity),
     targetNoun: getEntityNoun(target.entity),
     isOneAuthor: kept?.userId === replaced.userId,
-    whose: getPossessive(replaced),
+    whose: replaced.userId === userId ? "Your" : capitalise(getPossessive(replaced)),
   });
   const { title, explanation, keptText, replacedLabel = "Replaced", hasCopies = true } = wording;
   const options = { showsBlanks: kind === "field" };
