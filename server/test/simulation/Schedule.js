@@ -1,5 +1,6 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@stringline/domain/limits";
+import { isManager } from "@stringline/domain/permissions";
 import { Device } from "./Device.js";
 import { EDITS } from "./edits.js";
 import { assertInvariants } from "./invariants.js";
@@ -126,12 +127,27 @@ export class Schedule {
     this.network.answerAll();
   }
 
+  /**
+   * The one rejection that is correct here: a manager assigned the inspection to themselves offline
+   * and completed it, but the assignment lost a conflict. They discard it, as Sync status offers.
+   */
+  async #discardRefusedCompletions({ workspace, member }) {
+    const isRefusedCompletion = ({ flag, payload }) => flag?.error.code === "forbidden" && payload.status === "completed";
+    const items = workspace.unsentWork.getSummary().items.filter(({ ops }) => ops.some(isRefusedCompletion));
+    if (items.length > 0 && isManager(member.membership)) await workspace.unsentWork.discardFlagged(items);
+  }
+
   /** Lets each device send its work and then pull the others'. */
   async settle() {
     const hasUnsentWork = () =>
       this.devices.some((device) => device.listUnsentEntries().length > 0);
     for (let round = 0; round < MAX_SETTLING_ROUNDS && hasUnsentWork(); round += 1)
-      for (const device of this.devices) await device.retry();
+      {
+      for (const device of this.devices) {
+        await device.retry();
+        await this.#discardRefusedCompletions(device);
+      }
+    }
     for (const device of this.devices) await device.sync();
   }
 
