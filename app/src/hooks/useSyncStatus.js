@@ -4,6 +4,11 @@ export function useIsOnline() {
   return useWorkspaceValue(({ engine }) => engine.status.isReachable);
 }
 
+/** False until the first pull has ended. */
+export function useHasPulled() {
+  return useWorkspaceValue(({ syncState }) => Boolean(syncState.lastSyncedAt));
+}
+
 export function useUnsentCount() {
   return useWorkspaceValue((workspace) => workspace.countUnsentWork());
 }

@@ -132,17 +132,20 @@ export class Schedule {
    * and completed it, but the assignment lost a conflict. They discard it, as Sync status offers.
    */
   async #discardRefusedCompletions({ workspace, member }) {
-    const isRefusedCompletion = ({ flag, payload }) => flag?.error.code === "forbidden" && payload.status === "completed";
-    const items = workspace.unsentWork.getSummary().items.filter(({ ops }) => ops.some(isRefusedCompletion));
-    if (items.length > 0 && isManager(member.membership)) await workspace.unsentWork.discardFlagged(items);
+    const isRefusedCompletion = ({ flag, payload }) =>
+      flag?.error.code === "forbidden" && payload.status === "completed";
+    const items = workspace.unsentWork
+      .getSummary()
+      .items.filter(({ ops }) => ops.some(isRefusedCompletion));
+    if (items.length > 0 && isManager(member.membership))
+      await workspace.unsentWork.discardFlagged(items);
   }
 
   /** Lets each device send its work and then pull the others'. */
   async settle() {
     const hasUnsentWork = () =>
       this.devices.some((device) => device.listUnsentEntries().length > 0);
-    for (let round = 0; round < MAX_SETTLING_ROUNDS && hasUnsentWork(); round += 1)
-      {
+    for (let round = 0; round < MAX_SETTLING_ROUNDS && hasUnsentWork(); round += 1) {
       for (const device of this.devices) {
         await device.retry();
         await this.#discardRefusedCompletions(device);

@@ -1,8 +1,8 @@
 import { formatCount } from "@stringline/domain/labels";
 import { isContractor } from "@stringline/domain/permissions";
 import { ActivityIndicator } from "react-native";
-import { useWorkspaceValue } from "../../context/WorkspaceContext";
 import { useMembership } from "../../hooks/useMembership";
+import { useHasPulled } from "../../hooks/useSyncStatus";
 import { colours } from "../../styles/tokens";
 import { formatInZone } from "../../utils/Date/dates";
 import AppText from "../ui/AppText";
@@ -47,7 +47,7 @@ function describeReadiness({ hasPulled, readiness, error, membership }) {
 
 export default function OfflineReadinessCard() {
   const membership = useMembership();
-  const hasPulled = useWorkspaceValue(({ syncState }) => Boolean(syncState.lastSyncedAt));
+  const hasPulled = useHasPulled();
   const { data: readiness, error } = useOfflineReadiness({ enabled: hasPulled });
   const { icon, colour, title, detail } = describeReadiness({
     hasPulled,

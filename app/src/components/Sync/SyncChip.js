@@ -5,7 +5,12 @@ import { StyleSheet } from "react-native";
 import { useGateways } from "../../context/GatewayContext";
 import { useMembership, useOrganisation } from "../../hooks/useMembership";
 import { useRecords } from "../../hooks/useRecords";
-import { useFlaggedCount, useIsOnline, useUnsentCount } from "../../hooks/useSyncStatus";
+import {
+  useFlaggedCount,
+  useHasPulled,
+  useIsOnline,
+  useUnsentCount,
+} from "../../hooks/useSyncStatus";
 import { MIN_TOUCH_SIZE } from "../../styles/tokens";
 import Chip from "../ui/Chip";
 import Touchable from "../ui/Touchable";
@@ -16,6 +21,7 @@ function useChipState() {
   const organisation = useOrganisation();
   const { role } = useMembership();
   const isOnline = useIsOnline();
+  const hasPulled = useHasPulled();
   const unsentCount = useUnsentCount();
   const attentionCount = useFlaggedCount() + useRecords("conflict").records.length;
   const trialDaysLeft =
@@ -28,6 +34,7 @@ function useChipState() {
   if (!isOnline) return { label: "Offline", icon: "cloud-offline", tone: "grey" };
   if (unsentCount > 0)
     return { label: `${formatInteger(unsentCount)} to send`, icon: "cloud-upload", tone: "blue" };
+  if (!hasPulled) return { label: "Syncing", icon: "cloud-download", tone: "blue" };
   if (trialDaysLeft > 0)
     return {
       label: `Trial: ${formatCount(trialDaysLeft, "day")} left`,

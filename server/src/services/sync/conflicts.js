@@ -14,13 +14,13 @@ function getRecordTitle(batch, recordId) {
 
 /**
  * Finishes `op` with status "conflict" and a notice for the authors of both copies. `replaced`
- * defaults to the op's payload. Notices with the same `id` replace each other.
+ * defaults to the op's payload. Notices with the same `id` and recipients replace each other.
  */
 export function addConflict(
   batch,
   op,
   {
-    id = randomUUID(),
+    id,
     kind,
     entity = op.entity,
     recordId = op.recordId,
@@ -30,19 +30,19 @@ export function addConflict(
   },
 ) {
   const replacedCopy = replaced ?? { userId: batch.userId, values: op.payload };
+  const userIds = [
+    ...new Set([batch.userId, kept?.userId, replacedCopy.userId, ...otherUserIds].filter(Boolean)),
+  ];
   op.hasConflict = true;
   return batch.create("conflict", {
-    id,
+    // A replacement that dropped a recipient would leave the old notice on their phone for good.
+    id: id ? deriveUuid(id, ...userIds.toSorted()) : randomUUID(),
     kind,
     entity,
     recordId,
     kept,
     replaced: { ...replacedCopy, ...getRecordTitle(batch, recordId) },
-    userIds: [
-      ...new Set(
-        [batch.userId, kept?.userId, replacedCopy.userId, ...otherUserIds].filter(Boolean),
-      ),
-    ],
+    userIds,
     dismissedUserIds: [],
   });
 }
