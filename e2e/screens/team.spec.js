@@ -1,6 +1,6 @@
 import { addMembership, signUp } from "../../server/dev/apiClient.js";
-import { createAccount, createOwner } from "../../server/test/support/factories.js";
-import { test } from "../support/fixtures.js";
+import { createAccount, createOwner, createSite } from "../../server/test/support/factories.js";
+import { expect, test } from "../support/fixtures.js";
 import { inviteByEmail, pasteInviteLink } from "../support/invites.js";
 
 async function capturePage(phone, controlName, captureName) {
@@ -98,4 +98,21 @@ test("organisations", async ({ openPhone, server }) => {
   const ownerPhone = await openPhone(owner);
   await ownerPhone.tapText("Read-only. Your plan has ended.");
   await ownerPhone.capture("organisation-lapsed");
+});
+
+test("contractor invite sheet", async ({ openPhone, server }) => {
+  const owner = await createOwner(server);
+  await createSite(owner);
+  const phone = await openPhone(owner);
+  await phone.openTab("Defects");
+  await phone.tap("Raise a defect");
+  await phone.tap(/^Contractor: /);
+  await phone.tapOption("Invite a contractor");
+  await phone.fill("Email", "dan@apexcarpentry.example");
+  await phone.fill("Company", "Apex Carpentry");
+  await phone.tap(/^Trade: Not set/);
+  await phone.tapOption("Carpenter");
+  await phone.capture("team-contractor-sheet");
+  await phone.tap("Send invite");
+  await expect(phone.getControl("Contractor: Apex Carpentry")).toBeVisible();
 });

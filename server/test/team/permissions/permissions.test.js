@@ -4,6 +4,7 @@ import { getOpHandler, listOpEntities } from "../../../src/services/records/regi
 import { OPERATIONS } from "../../support/apiWalker.js";
 import { setUpTestServer } from "../../support/setUpTestServer.js";
 import { FIELD_WORK_CASES } from "./fieldWorkCases.js";
+import { REPORT_CASES } from "./reportCases.js";
 import { RESOURCE_CASES } from "./resourceCases.js";
 import { ROLELESS_ROUTES, TEAM_CASES } from "./teamCases.js";
 import { createWorld } from "./world.js";
@@ -16,7 +17,7 @@ import { createWorld } from "./world.js";
 //   allowedStatus  for an allowed request that a business rule then refuses
 //   isSlow         renders a PDF, so only the last of the allowed actors is tried
 //   restore        (world, client) undoes an allowed request
-const CASES = [...TEAM_CASES, ...RESOURCE_CASES, ...FIELD_WORK_CASES];
+const CASES = [...TEAM_CASES, ...RESOURCE_CASES, ...FIELD_WORK_CASES, ...REPORT_CASES];
 const TARGETS = [...new Set(CASES.map(({ target }) => target))].sort();
 
 const server = setUpTestServer();
