@@ -110,7 +110,7 @@ test("contractor invite sheet", async ({ openPhone, server }) => {
   await phone.tapOption("Invite a contractor");
   await phone.fill("Email", "dan@apexcarpentry.example");
   await phone.fill("Company", "Apex Carpentry");
-  await phone.tap(/^Trade: Not set/);
+  await phone.tap(/^Trade: /);
   await phone.tapOption("Carpenter");
   await phone.capture("team-contractor-sheet");
   await phone.tap("Send invite");
