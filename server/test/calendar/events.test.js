@@ -138,6 +138,8 @@ describe.each(PROVIDERS)("$provider", ({ provider, rateLimit, refusal }) => {
     const member = await createMember(owner, "inspector");
     await connectCalendar(member, provider);
     await bookSyncedVisit({ inspectorId: member.user.id });
+    expect(listEvents(member)).toHaveLength(1);
+
     await owner.delete(`/memberships/${member.membership.id}`, {});
     await runCalendarJobs();
 

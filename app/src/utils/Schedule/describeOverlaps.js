@@ -11,7 +11,7 @@ export function describeOverlaps(view, visits) {
       const [start, end] = [visit.scheduledStart, getScheduledEnd(visit)].map((instant) =>
         formatTime(instant, site?.timeZone),
       );
-      return `${formatVisitName(visit)} at ${formatSiteLine(site)}, ${start} to ${end}`;
+      return `${start} to ${end}: ${formatVisitName(visit)} at ${formatSiteLine(site)}`;
     })
     .join("\n");
 }

@@ -88,7 +88,7 @@ async function stageOutcome(
 ) {
   const [calendarEvent] = await batch.load("calendarEvent", [calendarEventId]);
   const [inspection] = await batch.load("inspection", [calendarEvent.inspectionId]);
-  // After a later request or a disconnection, only the event's identity is still news.
+  // After a later request or a disconnection, status is stale, but externalId must still be stored.
   const isCurrent = calendarEvent.revision === revision && calendarEvent.status !== "disconnected";
   const { status, ...identity } = changes;
   batch.update("calendarEvent", calendarEventId, {

@@ -15,7 +15,7 @@ export function hasChanged(field, { before, after }) {
   return Boolean(before) && before[field] !== after[field];
 }
 
-/** True when a visit was booked or cancelled, or its time, place, checklist or inspector changed. */
+/** True when a visit was booked or cancelled, or its time, site, checklist or inspector changed. */
 export function isBookingChange(change) {
   if (!change.before) return isNewBooking(change);
   return (
