@@ -10,14 +10,15 @@ import { SyncEngine } from "./SyncEngine";
 import { UnsentWork } from "./UnsentWork";
 
 const SYNC_STATE_KEY = "syncState";
-/** Read at launch, because projections and most pages look them up. Others load on first use. */
-const REFERENCE_ENTITIES = [
+/** Read at launch, because projections and the first page need them. Others load on first use. */
+const LAUNCH_ENTITIES = [
   "organisation",
   "membership",
   "project",
   "site",
   "template",
   "templateVersion",
+  "inspection",
 ];
 
 /** One user's data for one organisation on this phone: the cache, the queues and their engine. */
@@ -56,7 +57,7 @@ export class Workspace {
       this.storage.read(SYNC_STATE_KEY),
       this.opQueue.load(),
       this.uploadQueue.load(),
-      ...REFERENCE_ENTITIES.map((entity) => this.cache.load(entity)),
+      ...LAUNCH_ENTITIES.map((entity) => this.cache.load(entity)),
     ]);
     this.syncState = syncState ?? {};
     return this;
