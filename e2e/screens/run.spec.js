@@ -152,7 +152,7 @@ test("demo self-checks", async ({ openPhone, demo }) => {
   const phone = await openPhone(demo.members.electrician);
   await phone.openTab("Projects");
   await phone.tapText("Self-checks");
-  await phone.tapText(/^Unit 2$/);
+  await phone.openTab("Inspections");
   await phone.tapText(/^Electrical verification$/);
   await phone.tap("View results");
   await phone.capture("self-check-13-signed");
