@@ -12,15 +12,19 @@ export function tapOnItem(phone, number, name, role = "button") {
   return getItemCard(phone, number).getByRole(role, { name }).click();
 }
 
-/** The list is virtualised, so an item may need a scroll before its card exists. */
-export async function revealItem(phone, number) {
+/** The list is virtualised, so an element may need a scroll before it exists. */
+async function scrollUntilRendered(phone, locator) {
   await expect(async () => {
-    if (!(await getItemCard(phone, number).isVisible())) {
+    if (!(await locator.isVisible())) {
       await phone.page.mouse.move(8, 400);
       await phone.page.mouse.wheel(0, 300);
     }
-    await expect(getItemCard(phone, number)).toBeVisible({ timeout: 300 });
+    await expect(locator).toBeVisible({ timeout: 300 });
   }).toPass({ intervals: [0], timeout: 20_000 });
+}
+
+export function revealItem(phone, number) {
+  return scrollUntilRendered(phone, getItemCard(phone, number));
 }
 
 export async function answerItem(phone, number, resultLabel, reading) {
@@ -72,6 +76,7 @@ export async function startSelfCheck(phone, templateName, address) {
 }
 
 export async function addInstance(phone, addLabel, name, suggestions) {
+  await scrollUntilRendered(phone, phone.getControl(addLabel));
   await phone.tap(addLabel);
   await phone.fill("Name", name);
   for (const suggestion of suggestions) await phone.tap(suggestion);

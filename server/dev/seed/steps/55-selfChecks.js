@@ -7,6 +7,7 @@ import { drawSignature } from "../../reportWorkflow.js";
 import { drawSitePhoto } from "../../sitePhotos.js";
 
 const PHOTO_SIZE = { width: 1024, height: 768 };
+const CALIBRATION_DATE = new Date(Date.now() - 120 * DAY_MS).toISOString().slice(0, 10);
 
 function createCircuit(
   name,
@@ -29,8 +30,9 @@ function createCircuit(
 const ELECTRICAL_CHECK = {
   templateName: "Electrical verification",
   site: { name: "Unit 2", address: "Unit 2, 17 Boronia Ave, Epping NSW 2121" },
+  location: { gpsLat: -33.7772, gpsLng: 151.0745, gpsAccuracyM: 8 },
   ageMs: DAY_MS,
-  setupValues: { "instrument-serial": "MFT-20417" },
+  setupValues: { "instrument-serial": "MFT-20417", "calibration-date": CALIBRATION_DATE },
   readings: { "main-earth": "0.21", "mains-insulation": ">200" },
   instances: [
     createCircuit("Lights 1", "1.5 mm²", "10 A RCBO", ["0.42", ">200", "0.94", "24"]),
@@ -42,6 +44,7 @@ const ELECTRICAL_CHECK = {
 const PLUMBING_CHECK = {
   templateName: "Plumbing fit-off",
   site: { name: "12 Kurrajong Cres", address: "12 Kurrajong Cres, Penrith NSW 2750" },
+  location: { gpsLat: -33.7489, gpsLng: 150.7063, gpsAccuracyM: 5 },
   ageMs: 25 * MINUTE_MS,
   answeredCount: 15,
   readings: { "static-pressure": "460", "stored-temperature": "63" },
@@ -83,6 +86,7 @@ async function startSelfCheck(member, projectId, check) {
     durationMin: 30,
     status: "in_progress",
     startedAt,
+    ...check.location,
     setupValues: check.setupValues,
     sectionInstances: sectionInstances.map(({ readings, ...instance }) => instance),
   });

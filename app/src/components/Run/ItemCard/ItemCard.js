@@ -58,7 +58,7 @@ export default function ItemCard({ entry }) {
       <ItemHeading
         entry={entry}
         result={result}
-        showsLimit={!isEditable}
+
         onCollapse={result && (() => dispatch({ type: "collapse", keys: [key] }))}
       />
       {parentInspectionId ? (
@@ -67,7 +67,7 @@ export default function ItemCard({ entry }) {
       {isEditable ? (
         <ItemAnswer entry={entry} entryState={entryState} />
       ) : (
-        <RecordedAnswer item={item} result={result} measuredValue={measuredValue} />
+        <RecordedAnswer item={item} result={result} measuredValue={measuredValue} showsLimit />
       )}
       {isEditable && isEditingNote ? (
         <NoteInput key={key} ref={noteInputRef} entry={entry} note={note} />

@@ -1,6 +1,5 @@
 import { useRecyclingState } from "@shopify/flash-list";
 import { RISK_LABELS } from "@stringline/domain/labels";
-import { formatLimit } from "@stringline/domain/measurement";
 import { StyleSheet } from "react-native";
 import { spacing, TONE_BY_VALUE } from "../../../styles/tokens";
 import AppText from "../../ui/AppText";
@@ -13,13 +12,9 @@ import Touchable from "../../ui/Touchable";
 import ItemNumber from "./ItemNumber";
 
 /** With `onCollapse`, tapping the text collapses the card. */
-export default function ItemHeading({ entry, result, showsLimit, onCollapse }) {
+export default function ItemHeading({ entry, result, onCollapse }) {
   const { key, number, item, instance } = entry;
   const [showsGuidance, setShowsGuidance] = useRecyclingState(false, [key]);
-  const details = [
-    item.codeRef,
-    showsLimit && item.measurement && formatLimit(item.measurement),
-  ].filter(Boolean);
   const text = (
     <AppText weight="medium">
       {item.text}
@@ -28,7 +23,7 @@ export default function ItemHeading({ entry, result, showsLimit, onCollapse }) {
           variant="label"
           weight="regular"
           colour="secondaryText"
-        >{` · ${instance.name}`}</AppText>
+        >{` (${instance.name})`}</AppText>
       )}
     </AppText>
   );
@@ -48,11 +43,11 @@ export default function ItemHeading({ entry, result, showsLimit, onCollapse }) {
             <Row wrap gap="xs" style={styles.details}>
               <Chip label={RISK_LABELS[item.risk]} tone={TONE_BY_VALUE[item.risk]} />
               {item.photoRequired && <Chip label="Photo required" icon="camera" tone="blue" />}
-              {details.length > 0 && (
+              {item.codeRef ? (
                 <AppText variant="caption" colour="secondaryText" style={styles.reference}>
-                  {details.join(" · ")}
+                  {item.codeRef}
                 </AppText>
-              )}
+              ) : null}
             </Row>
             {item.guidance ? (
               <IconButton
