@@ -1,24 +1,26 @@
-// The entry of a render process: a JSON request on stdin, the PDF on stdout.
-import { json } from "node:stream/consumers";
-import { pipeline } from "node:stream/promises";
+// The entry of a process of renderPool.js, which sends it one request at a time.
 import pdfmake from "pdfmake";
+import { createMediaStore } from "../integrations/mediaStore.js";
 import { FONT_FAMILIES, listFontPaths } from "./fonts.js";
 import { loadPrintImages } from "./printImages.js";
 
-const { layout, data, imageSources } = await json(process.stdin);
-const [images, { default: createDefinition }] = await Promise.all([
-  loadPrintImages(imageSources),
-  import(`./layouts/${layout}.js`),
-]);
+async function renderFile({ layout, data, imageSources, mediaDirectory }) {
+  const [images, { default: createDefinition }] = await Promise.all([loadPrintImages(imageSources), import(`./layouts/${layout}.js`)]);
+  const readablePaths = new Set([...listFontPaths(), ...[...images.values()].map(({ path }) => path)]);
+  pdfmake.setLocalAccessPolicy((path) => readablePaths.has(path));
+  const pdfStream = await pdfmake.createPdf(createDefinition(data, images)).getStream();
+  pdfStream.end();
+  return createMediaStore(mediaDirectory).writeTemporaryFile(pdfStream);
+}
 
-const readablePaths = new Set([
-  ...listFontPaths(),
-  ...[...images.values()].map(({ path }) => path),
-]);
 pdfmake.setFonts(FONT_FAMILIES);
 pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => readablePaths.has(path));
 
-const pdfStream = await pdfmake.createPdf(createDefinition(data, images)).getStream();
-pdfStream.end();
-await pipeline(pdfStream, process.stdout);
+process.on("disconnect", () => process.exit());
+process.on("message", async (request) => {
+  const outcome = await renderFile(request).then(
+    (file) => ({ file }),
+    (error) => ({ errorStack: error.stack ?? String(error) }),
+  );
+  if (process.connected) process.send({ ...outcome, residentBytes: process.memoryUsage.rss() });
+});

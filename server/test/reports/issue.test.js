@@ -1,7 +1,7 @@
 import { fork } from "node:child_process";
 import { createHash, randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { globSync, readFileSync } from "node:fs";
+import { globSync, readFileSync, watch } from "node:fs";
 import { join } from "node:path";
 import { DAY_MS } from "@stringline/domain/limits";
 import supertest from "supertest";
@@ -74,7 +74,9 @@ describe("issue", () => {
       data: { orgId: team.owner.orgId, reportId },
     });
     const child = fork(join(import.meta.dirname, "issueInProcess.js"), [input], { execArgv: [] });
-    await once(child, "message");
+    const watcher = watch(server.dependencies.mediaStore.temporaryDirectory);
+await once(watcher, "change");
+watcher.close();
     child.kill("SIGKILL");
     await once(child, "exit");
     expect((await team.owner.read(`/reports/${reportId}`)).pdfUrl).toBeNull();

@@ -1,18 +1,10 @@
-// Runs one issue job in a process of its own, so that a test can kill it mid-render.
+// Runs one issue job in a process of its own, for a test to kill once the PDF starts to be written.
 import { createDependencies } from "../../src/dependencies.js";
 import { issueReport } from "../../src/services/reports/reportIssue.js";
 
 const { config, data } = JSON.parse(process.argv[2]);
 const dependencies = await createDependencies(config);
-const { mediaStore } = dependencies;
+// It never commits, so the test does not depend on how soon the signal arrives.
+const mediaStore = { ...dependencies.mediaStore, commitFile: () => new Promise(() => {}) };
 
-function announceRender(pdfStream) {
-  process.send("rendering");
-  return mediaStore.writeTemporaryFile(pdfStream);
-}
-
-await issueReport(
-  { ...dependencies, mediaStore: { ...mediaStore, writeTemporaryFile: announceRender } },
-  data,
-  { isLastAttempt: false },
-);
+await issueReport({ ...dependencies, mediaStore }, data, { isLastAttempt: false });

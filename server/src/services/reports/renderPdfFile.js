@@ -1,7 +1,6 @@
-import { rm } from "node:fs/promises";
 import { pickProperties } from "@stringline/domain/collections";
 import { createMediaUrl, getMediaId } from "@stringline/domain/ownerRef";
-import { runRenderProcess } from "../../pdf/runRenderProcess.js";
+import { renderInPool } from "../../pdf/renderPool.js";
 import { RecordSet } from "../records/RecordSet.js";
 
 export function getBranding(organisation) {
@@ -26,14 +25,5 @@ export async function renderPdfFile(context, { layout, data, imageUrls }) {
       kind: media.kind,
       path: mediaStore.getPath(media),
     }));
-  let file;
-  try {
-    await runRenderProcess({ layout, data, imageSources }, async (pdfStream) => {
-      file = await mediaStore.writeTemporaryFile(pdfStream);
-    });
-    return file;
-  } catch (error) {
-    if (file) await rm(file.path, { force: true });
-    throw error;
-  }
+  return renderInPool({ layout, data, imageSources, mediaDirectory: mediaStore.rootDirectory });
 }
