@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { existsSync } from "node:fs";
 import { access, rename, writeFile } from "node:fs/promises";
 import pLimit from "p-limit";
 import sharp from "sharp";
@@ -26,9 +27,7 @@ function encodeForPrint({ kind, path }) {
 /** Returns the path of an upright, print-sized copy, which is made once and kept beside `path`. */
 export async function preparePrintImage({ kind, path }) {
   const printPath = `${path}.print`;
-  try {
-    await access(printPath);
-  } catch {
+  if (!existsSync(printPath)) {
     // An unreadable original is a storage fault, which must not pass as an undecodable image.
     await access(path);
     const temporaryPath = `${printPath}.${randomUUID()}`;

@@ -7,12 +7,12 @@ import pLimit from "p-limit";
 // and compiling pdfmake costs more than a typical render.
 
 const ENTRY_PATH = join(import.meta.dirname, "renderProcess.js");
-const NODE_OPTIONS = ["--max-old-space-size=1536", "--max-semi-space-size=16"];
+const NODE_OPTIONS = ["--max-old-space-size=1536", "--max-semi-space-size=16", "--expose-gc"];
 const MAX_CONCURRENT_RENDERS = 2;
 const RENDER_TIMEOUT_MS = 10 * MINUTE_MS;
 const IDLE_TIMEOUT_MS = 30 * MINUTE_MS;
 /** A process that has grown past this is ended, which returns its memory. */
-const MAX_IDLE_RESIDENT_BYTES = 220 * MEGABYTE;
+const MAX_IDLE_RESIDENT_BYTES = 256 * MEGABYTE;
 
 const limitRenders = pLimit(MAX_CONCURRENT_RENDERS);
 const idleTimersByChild = new Map();
@@ -28,7 +28,10 @@ function acquireProcess() {
     removeIdleProcess(idleChild);
     return idleChild;
   }
-  const child = fork(ENTRY_PATH, { execArgv: NODE_OPTIONS, stdio: ["ignore", "ignore", "inherit", "ipc"] });
+  const child = fork(ENTRY_PATH, {
+    execArgv: NODE_OPTIONS,
+    stdio: ["ignore", "ignore", "inherit", "ipc"],
+  });
   child.once("exit", () => removeIdleProcess(child));
   // Only the timer of a render in progress keeps this process alive. The child exits when it does.
   child.unref();
@@ -46,7 +49,8 @@ function releaseProcess(child) {
 
 async function exchangeMessage(child, request) {
   const { promise, resolve, reject } = Promise.withResolvers();
-  const handleExit = (exitCode, signal) => reject(new Error(`render process ended with ${signal ?? exitCode}`));
+  const handleExit = (exitCode, signal) =>
+    reject(new Error(`render process ended with ${signal ?? exitCode}`));
   const timer = setTimeout(() => child.kill("SIGKILL"), RENDER_TIMEOUT_MS);
   child.on("message", resolve).on("error", reject).on("exit", handleExit);
   child.send(request, (error) => error && reject(error));

@@ -5,8 +5,14 @@ import { FONT_FAMILIES, listFontPaths } from "./fonts.js";
 import { loadPrintImages } from "./printImages.js";
 
 async function renderFile({ layout, data, imageSources, mediaDirectory }) {
-  const [images, { default: createDefinition }] = await Promise.all([loadPrintImages(imageSources), import(`./layouts/${layout}.js`)]);
-  const readablePaths = new Set([...listFontPaths(), ...[...images.values()].map(({ path }) => path)]);
+  const [images, { default: createDefinition }] = await Promise.all([
+    loadPrintImages(imageSources),
+    import(`./layouts/${layout}.js`),
+  ]);
+  const readablePaths = new Set([
+    ...listFontPaths(),
+    ...[...images.values()].map(({ path }) => path),
+  ]);
   pdfmake.setLocalAccessPolicy((path) => readablePaths.has(path));
   const pdfStream = await pdfmake.createPdf(createDefinition(data, images)).getStream();
   pdfStream.end();
@@ -23,4 +29,6 @@ process.on("message", async (request) => {
     (error) => ({ errorStack: error.stack ?? String(error) }),
   );
   if (process.connected) process.send({ ...outcome, residentBytes: process.memoryUsage.rss() });
+  // Frees the document's photo buffers now; an idle process would otherwise hold them.
+  globalThis.gc();
 });

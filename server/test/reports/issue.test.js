@@ -75,8 +75,8 @@ describe("issue", () => {
     });
     const child = fork(join(import.meta.dirname, "issueInProcess.js"), [input], { execArgv: [] });
     const watcher = watch(server.dependencies.mediaStore.temporaryDirectory);
-await once(watcher, "change");
-watcher.close();
+    await once(watcher, "change");
+    watcher.close();
     child.kill("SIGKILL");
     await once(child, "exit");
     expect((await team.owner.read(`/reports/${reportId}`)).pdfUrl).toBeNull();
