@@ -41,6 +41,7 @@ export default defineRecordEntity({
   indices: [
     { columns: ["orgId", "sequenceNumber"], unique: true },
     { columns: ["orgId", "createdAt", "id"] },
+    { columns: ["orgId", "createdAt", "id"], where: "status <> 'closed'" },
     { columns: ["orgId", "projectId"] },
     { columns: ["orgId", "siteId"] },
     { columns: ["orgId", "inspectionId"] },
