@@ -1,5 +1,5 @@
 import { TZDate, tzOffset } from "@date-fns/tz";
-import { MINUTE_MS } from "@stringline/domain/limits";
+import { DAY_MS, MINUTE_MS } from "@stringline/domain/limits";
 import { getZoneAbbreviation } from "@stringline/domain/timeZones";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
@@ -7,14 +7,22 @@ import { parseISO } from "date-fns/parseISO";
 // An instant is an ISO string or a Date. A calendar date is "2027-03-15", the same in every zone.
 // Without `timeZone`, an instant is shown in the device's zone.
 
-const OFFSET_BUCKET_MS = 15 * MINUTE_MS;
-const offsetsByBucket = new Map();
+const offsetsByDay = new Map();
 
-/** Memoised, because each lookup runs the Intl polyfill. Offsets change only on a quarter hour. */
+function getOffsetAtDayStart(timeZone, dayIndex) {
+  const key = `${timeZone}:${dayIndex}`;
+  if (!offsetsByDay.has(key))
+    offsetsByDay.set(key, tzOffset(timeZone, new Date(dayIndex * DAY_MS)));
+  return offsetsByDay.get(key);
+}
+
+/** Memoised per UTC day, because each lookup runs the Intl polyfill; exact on a day of transition. */
 function getOffsetMinutes(date, timeZone) {
-  const key = `${timeZone}:${Math.floor(date.getTime() / OFFSET_BUCKET_MS)}`;
-  if (!offsetsByBucket.has(key)) offsetsByBucket.set(key, tzOffset(timeZone, date));
-  return offsetsByBucket.get(key);
+  const dayIndex = Math.floor(date.getTime() / DAY_MS);
+  const startOffset = getOffsetAtDayStart(timeZone, dayIndex);
+  return startOffset === getOffsetAtDayStart(timeZone, dayIndex + 1)
+    ? startOffset
+    : tzOffset(timeZone, date);
 }
 
 function isDeviceOffset(date, timeZone) {
