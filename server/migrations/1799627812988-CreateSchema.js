@@ -7,8 +7,8 @@
  * @class
  * @implements {MigrationInterface}
  */
-export class CreateCoreTables1799623485695 {
-  name = "CreateCoreTables1799623485695";
+export class CreateSchema1799627812988 {
+  name = "CreateSchema1799627812988";
 
   /**
    * @param {QueryRunner} queryRunner
@@ -59,6 +59,54 @@ export class CreateCoreTables1799623485695 {
             CREATE INDEX "IDX_7dea0cb4cdbf38360e74b9f41f" ON "attachments" ("org_id", "parent_id")
         `);
     await queryRunner.query(`
+            CREATE TABLE "calendar_authorisations" (
+                "session_token_hash" text NOT NULL,
+                "state_hash" text NOT NULL,
+                "provider" text NOT NULL,
+                "encrypted_code_verifier" text NOT NULL,
+                "return_url" text NOT NULL,
+                "expires_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "UQ_8c99f4e60b70c27e60cfa4dd6af" UNIQUE ("state_hash"),
+                CONSTRAINT "PK_6745de9febd7f7916a0bf5731bd" PRIMARY KEY ("session_token_hash")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "calendar_connections" (
+                "user_id" uuid NOT NULL,
+                "provider" text NOT NULL,
+                "encrypted_tokens" text,
+                "connected_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_f50ba81b8bc18cd53c456c1b30f" PRIMARY KEY ("user_id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "calendar_events" (
+                "org_id" uuid NOT NULL,
+                "id" uuid NOT NULL,
+                "inspection_id" uuid NOT NULL,
+                "user_id" uuid NOT NULL,
+                "provider" text NOT NULL,
+                "status" text NOT NULL,
+                "error_code" text,
+                "external_id" text,
+                "idempotency_key" uuid NOT NULL,
+                "revision" integer NOT NULL,
+                "change_sequence" bigint NOT NULL,
+                "deleted" boolean NOT NULL,
+                "field_versions" jsonb NOT NULL,
+                "created_by_user_id" uuid,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "updated_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_5664386ee352b65350d1f72549e" PRIMARY KEY ("org_id", "id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_c29f8c9ce823c22a616352d99f" ON "calendar_events" ("org_id", "change_sequence", "id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_72c959f51bc3accdb7b2d028a2" ON "calendar_events" ("org_id", "inspection_id")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "conflicts" (
                 "org_id" uuid NOT NULL,
                 "id" uuid NOT NULL,
@@ -103,7 +151,9 @@ export class CreateCoreTables1799623485695 {
                 "contractor_membership_id" uuid,
                 "former_contractor_ids" jsonb NOT NULL,
                 "assigned_by_user_id" uuid,
+                "unemailed_assignment_at" TIMESTAMP WITH TIME ZONE,
                 "due_date" date,
+                "alerted_due_date" date,
                 "status" text NOT NULL,
                 "history" jsonb NOT NULL,
                 "change_sequence" bigint NOT NULL,
@@ -125,6 +175,10 @@ export class CreateCoreTables1799623485695 {
             CREATE INDEX "IDX_44e21f27feb1ae2aa25c3aa3ca" ON "defects" ("org_id", "created_at", "id")
         `);
     await queryRunner.query(`
+            CREATE INDEX "IDX_79371cce55d04ce4485b4c4e3e" ON "defects" ("org_id", "created_at", "id")
+            WHERE status <> 'closed'
+        `);
+    await queryRunner.query(`
             CREATE INDEX "IDX_e60493e2620de5dfcfd307e236" ON "defects" ("org_id", "project_id")
         `);
     await queryRunner.query(`
@@ -135,6 +189,89 @@ export class CreateCoreTables1799623485695 {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_899f77d540944b302a151743b5" ON "defects" ("org_id", "contractor_membership_id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_cf72e80f7f5b0bf48558ca71a3" ON "defects" ("due_date")
+            WHERE status IN ('open', 'in_progress')
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "documents" (
+                "org_id" uuid NOT NULL,
+                "id" uuid NOT NULL,
+                "project_id" uuid NOT NULL,
+                "title" text NOT NULL,
+                "kind" text NOT NULL,
+                "versions" jsonb NOT NULL,
+                "change_sequence" bigint NOT NULL,
+                "deleted" boolean NOT NULL,
+                "field_versions" jsonb NOT NULL,
+                "created_by_user_id" uuid,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "updated_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_c9a0903b1b39b3564d1c323ab76" PRIMARY KEY ("org_id", "id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_5dfff8468c3b0ce275712d2540" ON "documents" ("org_id", "change_sequence", "id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_f50ebe18b0eb50eb5b0049fb31" ON "documents" ("org_id", "project_id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_778c51cd29b67ecdef94c69f5c" ON "documents" ("org_id", "created_at", "id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "document_links" (
+                "org_id" uuid NOT NULL,
+                "id" uuid NOT NULL,
+                "document_id" uuid NOT NULL,
+                "template_id" uuid NOT NULL,
+                "item_id" text NOT NULL,
+                "change_sequence" bigint NOT NULL,
+                "deleted" boolean NOT NULL,
+                "field_versions" jsonb NOT NULL,
+                "created_by_user_id" uuid,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "updated_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_5594ef8d1eeee8eacb286a458e7" PRIMARY KEY ("org_id", "id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_416e043189751006f960ef6aa7" ON "document_links" ("org_id", "change_sequence", "id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_b86ceedc2bf941e2680251f720" ON "document_links" ("org_id", "document_id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_352d3e6bfbf86af91d4a41a02c" ON "document_links" ("org_id", "template_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "inductions" (
+                "org_id" uuid NOT NULL,
+                "id" uuid NOT NULL,
+                "project_id" uuid NOT NULL,
+                "site_id" uuid NOT NULL,
+                "held_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "inductor_name" text NOT NULL,
+                "topics" jsonb NOT NULL,
+                "attendees" jsonb NOT NULL,
+                "change_sequence" bigint NOT NULL,
+                "deleted" boolean NOT NULL,
+                "field_versions" jsonb NOT NULL,
+                "created_by_user_id" uuid,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "updated_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_3273765cb3e45a08518f38d0057" PRIMARY KEY ("org_id", "id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_c878f8f8fff54833adcfb795cd" ON "inductions" ("org_id", "change_sequence", "id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_d249024652e2ca70ae13219af2" ON "inductions" ("org_id", "site_id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_dbd3f028c25b376100da7036e9" ON "inductions" ("org_id", "held_at", "id")
         `);
     await queryRunner.query(`
             CREATE TABLE "inspections" (
@@ -152,6 +289,7 @@ export class CreateCoreTables1799623485695 {
                 "scheduled_start" TIMESTAMP WITH TIME ZONE NOT NULL,
                 "duration_min" integer NOT NULL,
                 "recurrence_interval_months" integer,
+                "calendar_event_id" text,
                 "parent_inspection_id" uuid,
                 "included_entry_keys" jsonb,
                 "status" text NOT NULL,
@@ -196,6 +334,36 @@ export class CreateCoreTables1799623485695 {
             WHERE parent_inspection_id IS NOT NULL
         `);
     await queryRunner.query(`
+            CREATE TABLE "invites" (
+                "org_id" uuid NOT NULL,
+                "id" uuid NOT NULL,
+                "email" text NOT NULL,
+                "role" text NOT NULL,
+                "membership_properties" jsonb NOT NULL,
+                "membership_id" uuid,
+                "invited_by_name" text,
+                "token_hash" text NOT NULL,
+                "expires_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "accepted_at" TIMESTAMP WITH TIME ZONE,
+                "change_sequence" bigint NOT NULL,
+                "deleted" boolean NOT NULL,
+                "field_versions" jsonb NOT NULL,
+                "created_by_user_id" uuid,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "updated_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_ed32ded563a6492c89b5b20b565" PRIMARY KEY ("org_id", "id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_a6c4778782ac4b2eac53efc6c7" ON "invites" ("org_id", "change_sequence", "id")
+        `);
+    await queryRunner.query(`
+            CREATE UNIQUE INDEX "IDX_0843131f4ae91435709527a4f1" ON "invites" ("token_hash")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_843f0efb67d82c629b8e42fcf6" ON "invites" ("org_id", "email")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "media" (
                 "org_id" uuid NOT NULL,
                 "id" uuid NOT NULL,
@@ -215,6 +383,10 @@ export class CreateCoreTables1799623485695 {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_5b2f7b611c4e13a1c9d6643fd0" ON "media" ("org_id", "change_sequence", "id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_a512b655130373a39923c088f8" ON "media" ("updated_at")
+            WHERE kind = 'photo'
         `);
     await queryRunner.query(`
             CREATE TABLE "memberships" (
@@ -243,7 +415,11 @@ export class CreateCoreTables1799623485695 {
             CREATE INDEX "IDX_a64f26cd0fc7d1d4e9de401608" ON "memberships" ("org_id", "change_sequence", "id")
         `);
     await queryRunner.query(`
-            CREATE UNIQUE INDEX "IDX_8a43e03ebb7e6f6486a1eab939" ON "memberships" ("user_id", "org_id")
+            CREATE UNIQUE INDEX "IDX_b8ec457419a5c2dd6824ee4843" ON "memberships" ("user_id", "org_id")
+            WHERE removed_at IS NULL
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships" ("user_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "notifications" (
@@ -291,6 +467,15 @@ export class CreateCoreTables1799623485695 {
             )
         `);
     await queryRunner.query(`
+            CREATE TABLE "password_resets" (
+                "user_id" uuid NOT NULL,
+                "token_hash" text NOT NULL,
+                "expires_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "UQ_323290a9239ad3d397ad78018ec" UNIQUE ("token_hash"),
+                CONSTRAINT "PK_f7a4c3bc48f24df007936d217be" PRIMARY KEY ("user_id")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TABLE "projects" (
                 "org_id" uuid NOT NULL,
                 "id" uuid NOT NULL,
@@ -323,6 +508,105 @@ export class CreateCoreTables1799623485695 {
                 "expire" bigint,
                 CONSTRAINT "PK_8cb6aa4831e3e775ccf370521db" PRIMARY KEY ("key")
             )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "reminders" (
+                "org_id" uuid NOT NULL,
+                "id" uuid NOT NULL,
+                "inspection_id" uuid NOT NULL,
+                "lead_minutes" integer NOT NULL,
+                "send_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "sent" boolean NOT NULL,
+                "change_sequence" bigint NOT NULL,
+                "deleted" boolean NOT NULL,
+                "field_versions" jsonb NOT NULL,
+                "created_by_user_id" uuid,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "updated_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_cf6d4b7744045379250e564b8bc" PRIMARY KEY ("org_id", "id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_034d9e9900795e2ae9fec88dde" ON "reminders" ("org_id", "change_sequence", "id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_deddb0d332244a713816deb093" ON "reminders" ("org_id", "inspection_id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_c78a9b35d9219cc88d33c16881" ON "reminders" ("send_at")
+            WHERE NOT sent
+                AND NOT deleted
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "reports" (
+                "org_id" uuid NOT NULL,
+                "id" uuid NOT NULL,
+                "sequence_number" integer NOT NULL,
+                "type" text NOT NULL,
+                "scope" jsonb NOT NULL,
+                "project_id" uuid NOT NULL,
+                "site_id" uuid,
+                "inspection_id" uuid,
+                "statutory_reference" text,
+                "state" text NOT NULL,
+                "summary" jsonb NOT NULL,
+                "required_signers" jsonb NOT NULL,
+                "viewer_user_ids" jsonb NOT NULL,
+                "submitted_at" TIMESTAMP WITH TIME ZONE,
+                "snapshot_sha256" text,
+                "signatures" jsonb NOT NULL,
+                "approver_id" uuid,
+                "approval" jsonb,
+                "rejection" jsonb,
+                "issue_requested_at" TIMESTAMP WITH TIME ZONE,
+                "issue_failed_at" TIMESTAMP WITH TIME ZONE,
+                "issued_at" TIMESTAMP WITH TIME ZONE,
+                "pdf_url" text,
+                "pdf_sha256" text,
+                "verification_token" text,
+                "superseded_report_id" uuid,
+                "superseded_by_report_id" uuid,
+                "change_sequence" bigint NOT NULL,
+                "deleted" boolean NOT NULL,
+                "field_versions" jsonb NOT NULL,
+                "created_by_user_id" uuid,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "updated_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_a88d4b640a60ffed7dc36b6873e" PRIMARY KEY ("org_id", "id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_04950142538091780cb07b0eb0" ON "reports" ("org_id", "change_sequence", "id")
+        `);
+    await queryRunner.query(`
+            CREATE UNIQUE INDEX "IDX_0ae15a9cfac102772805a1564a" ON "reports" ("org_id", "sequence_number")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_495ffd4d9cea1e86498340f279" ON "reports" ("org_id", "created_at", "id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_241c86f31619f49fbc8c58fd90" ON "reports" ("org_id", "inspection_id")
+        `);
+    await queryRunner.query(`
+            CREATE UNIQUE INDEX "IDX_a47232aa40d855ba5e2bdeecac" ON "reports" ("verification_token")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "report_snapshots" (
+                "org_id" uuid NOT NULL,
+                "id" uuid NOT NULL,
+                "content_json" text NOT NULL,
+                "defect_ids" jsonb NOT NULL,
+                "change_sequence" bigint NOT NULL,
+                "deleted" boolean NOT NULL,
+                "field_versions" jsonb NOT NULL,
+                "created_by_user_id" uuid,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "updated_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_2cf61051fa85b8f457e130856ea" PRIMARY KEY ("org_id", "id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_fd76a60291f24012a2ad44001f" ON "report_snapshots" ("org_id", "change_sequence", "id")
         `);
     await queryRunner.query(`
             CREATE TABLE "sessions" (
@@ -368,6 +652,15 @@ export class CreateCoreTables1799623485695 {
             CREATE INDEX "IDX_e457beaad990d0046de77dda65" ON "sites" ("org_id", "created_at", "id")
         `);
     await queryRunner.query(`
+            CREATE TABLE "subscriptions" (
+                "org_id" uuid NOT NULL,
+                "subscription_id" text NOT NULL,
+                "purchase_token" text NOT NULL,
+                CONSTRAINT "UQ_33b940ef52faaafc3d05f95719f" UNIQUE ("subscription_id"),
+                CONSTRAINT "PK_363623aab86786a0b99e10b03fc" PRIMARY KEY ("org_id")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TABLE "sync_counters" (
                 "org_id" uuid NOT NULL,
                 "change_sequence" bigint NOT NULL,
@@ -389,6 +682,9 @@ export class CreateCoreTables1799623485695 {
                 "ncc_edition" text,
                 "setup_fields" jsonb NOT NULL,
                 "sections" jsonb NOT NULL,
+                "save_op_id" uuid,
+                "saved_at" TIMESTAMP WITH TIME ZONE,
+                "saved_by_user_id" uuid,
                 "archived" boolean NOT NULL,
                 "change_sequence" bigint NOT NULL,
                 "deleted" boolean NOT NULL,
@@ -416,6 +712,9 @@ export class CreateCoreTables1799623485695 {
                 "ncc_edition" text,
                 "setup_fields" jsonb NOT NULL,
                 "sections" jsonb NOT NULL,
+                "save_op_id" uuid,
+                "saved_at" TIMESTAMP WITH TIME ZONE,
+                "saved_by_user_id" uuid,
                 "change_sequence" bigint NOT NULL,
                 "deleted" boolean NOT NULL,
                 "field_versions" jsonb NOT NULL,
@@ -447,6 +746,22 @@ export class CreateCoreTables1799623485695 {
             ADD CONSTRAINT "FK_65a6ef3c764b1e40fd61cfd9713" FOREIGN KEY ("org_id") REFERENCES "organisations"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "calendar_authorisations"
+            ADD CONSTRAINT "FK_6745de9febd7f7916a0bf5731bd" FOREIGN KEY ("session_token_hash") REFERENCES "sessions"("token_hash") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "calendar_connections"
+            ADD CONSTRAINT "FK_f50ba81b8bc18cd53c456c1b30f" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "calendar_events"
+            ADD CONSTRAINT "FK_3a320216151f8132a53f7e38e5b" FOREIGN KEY ("org_id") REFERENCES "organisations"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "calendar_events"
+            ADD CONSTRAINT "FK_72c959f51bc3accdb7b2d028a2f" FOREIGN KEY ("org_id", "inspection_id") REFERENCES "inspections"("org_id", "id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED
+        `);
+    await queryRunner.query(`
             ALTER TABLE "conflicts"
             ADD CONSTRAINT "FK_1554c989cde784181d57d61fb8d" FOREIGN KEY ("org_id") REFERENCES "organisations"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
@@ -471,6 +786,34 @@ export class CreateCoreTables1799623485695 {
             ADD CONSTRAINT "FK_899f77d540944b302a151743b5b" FOREIGN KEY ("org_id", "contractor_membership_id") REFERENCES "memberships"("org_id", "id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED
         `);
     await queryRunner.query(`
+            ALTER TABLE "documents"
+            ADD CONSTRAINT "FK_5905843a9aa23f27a76a1230aac" FOREIGN KEY ("org_id") REFERENCES "organisations"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "documents"
+            ADD CONSTRAINT "FK_f50ebe18b0eb50eb5b0049fb31b" FOREIGN KEY ("org_id", "project_id") REFERENCES "projects"("org_id", "id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "document_links"
+            ADD CONSTRAINT "FK_e39e32b8125a72e0e5cc17415f2" FOREIGN KEY ("org_id") REFERENCES "organisations"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "document_links"
+            ADD CONSTRAINT "FK_b86ceedc2bf941e2680251f7203" FOREIGN KEY ("org_id", "document_id") REFERENCES "documents"("org_id", "id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "inductions"
+            ADD CONSTRAINT "FK_4c6523874128071c72bd463ae82" FOREIGN KEY ("org_id") REFERENCES "organisations"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "inductions"
+            ADD CONSTRAINT "FK_5e3229cc681caf388d6c02b7b9b" FOREIGN KEY ("org_id", "project_id") REFERENCES "projects"("org_id", "id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "inductions"
+            ADD CONSTRAINT "FK_d249024652e2ca70ae13219af20" FOREIGN KEY ("org_id", "site_id") REFERENCES "sites"("org_id", "id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED
+        `);
+    await queryRunner.query(`
             ALTER TABLE "inspections"
             ADD CONSTRAINT "FK_8c03682ba0bfa27745010736bc2" FOREIGN KEY ("org_id") REFERENCES "organisations"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
@@ -485,6 +828,14 @@ export class CreateCoreTables1799623485695 {
     await queryRunner.query(`
             ALTER TABLE "inspections"
             ADD CONSTRAINT "FK_21a1c9bb61ec4a9337561d306b8" FOREIGN KEY ("org_id", "parent_inspection_id") REFERENCES "inspections"("org_id", "id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites"
+            ADD CONSTRAINT "FK_b41b0d83a220ef17786967f4d61" FOREIGN KEY ("org_id") REFERENCES "organisations"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites"
+            ADD CONSTRAINT "FK_4f0dd017e870a5c122486b993d4" FOREIGN KEY ("org_id", "membership_id") REFERENCES "memberships"("org_id", "id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED
         `);
     await queryRunner.query(`
             ALTER TABLE "media"
@@ -503,8 +854,44 @@ export class CreateCoreTables1799623485695 {
             ADD CONSTRAINT "FK_2f1fb0ace1253e095a52b7de45a" FOREIGN KEY ("org_id", "membership_id") REFERENCES "memberships"("org_id", "id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED
         `);
     await queryRunner.query(`
+            ALTER TABLE "password_resets"
+            ADD CONSTRAINT "FK_f7a4c3bc48f24df007936d217be" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "projects"
             ADD CONSTRAINT "FK_9f78c168a06314a987cf3bd401c" FOREIGN KEY ("org_id") REFERENCES "organisations"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reminders"
+            ADD CONSTRAINT "FK_3d20bb8b7266af0eb08c2c3b20b" FOREIGN KEY ("org_id") REFERENCES "organisations"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reminders"
+            ADD CONSTRAINT "FK_deddb0d332244a713816deb0938" FOREIGN KEY ("org_id", "inspection_id") REFERENCES "inspections"("org_id", "id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reports"
+            ADD CONSTRAINT "FK_cea2f786748fa6f2e329e91206b" FOREIGN KEY ("org_id") REFERENCES "organisations"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reports"
+            ADD CONSTRAINT "FK_eb6bff8912921e4578fa46cbbdc" FOREIGN KEY ("org_id", "project_id") REFERENCES "projects"("org_id", "id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reports"
+            ADD CONSTRAINT "FK_c773d88ce6214dd7a2363167c2c" FOREIGN KEY ("org_id", "site_id") REFERENCES "sites"("org_id", "id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reports"
+            ADD CONSTRAINT "FK_241c86f31619f49fbc8c58fd90d" FOREIGN KEY ("org_id", "inspection_id") REFERENCES "inspections"("org_id", "id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reports"
+            ADD CONSTRAINT "FK_1029f398f78418b1d72ce42bb36" FOREIGN KEY ("org_id", "superseded_report_id") REFERENCES "reports"("org_id", "id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "report_snapshots"
+            ADD CONSTRAINT "FK_1c50314ffa5d535afc1a19dca6d" FOREIGN KEY ("org_id") REFERENCES "organisations"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "sessions"
@@ -517,6 +904,10 @@ export class CreateCoreTables1799623485695 {
     await queryRunner.query(`
             ALTER TABLE "sites"
             ADD CONSTRAINT "FK_c5568715154733850d81549900a" FOREIGN KEY ("org_id", "project_id") REFERENCES "projects"("org_id", "id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "subscriptions"
+            ADD CONSTRAINT "FK_363623aab86786a0b99e10b03fc" FOREIGN KEY ("org_id") REFERENCES "organisations"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "sync_counters"
@@ -553,6 +944,9 @@ export class CreateCoreTables1799623485695 {
             ALTER TABLE "sync_counters" DROP CONSTRAINT "FK_af059a5f32ec6ff3521a89f1913"
         `);
     await queryRunner.query(`
+            ALTER TABLE "subscriptions" DROP CONSTRAINT "FK_363623aab86786a0b99e10b03fc"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "sites" DROP CONSTRAINT "FK_c5568715154733850d81549900a"
         `);
     await queryRunner.query(`
@@ -562,7 +956,34 @@ export class CreateCoreTables1799623485695 {
             ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         `);
     await queryRunner.query(`
+            ALTER TABLE "report_snapshots" DROP CONSTRAINT "FK_1c50314ffa5d535afc1a19dca6d"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reports" DROP CONSTRAINT "FK_1029f398f78418b1d72ce42bb36"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reports" DROP CONSTRAINT "FK_241c86f31619f49fbc8c58fd90d"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reports" DROP CONSTRAINT "FK_c773d88ce6214dd7a2363167c2c"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reports" DROP CONSTRAINT "FK_eb6bff8912921e4578fa46cbbdc"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reports" DROP CONSTRAINT "FK_cea2f786748fa6f2e329e91206b"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reminders" DROP CONSTRAINT "FK_deddb0d332244a713816deb0938"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "reminders" DROP CONSTRAINT "FK_3d20bb8b7266af0eb08c2c3b20b"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "projects" DROP CONSTRAINT "FK_9f78c168a06314a987cf3bd401c"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "password_resets" DROP CONSTRAINT "FK_f7a4c3bc48f24df007936d217be"
         `);
     await queryRunner.query(`
             ALTER TABLE "notifications" DROP CONSTRAINT "FK_2f1fb0ace1253e095a52b7de45a"
@@ -577,6 +998,12 @@ export class CreateCoreTables1799623485695 {
             ALTER TABLE "media" DROP CONSTRAINT "FK_c65e6552a1691f1b1b7f1928ffa"
         `);
     await queryRunner.query(`
+            ALTER TABLE "invites" DROP CONSTRAINT "FK_4f0dd017e870a5c122486b993d4"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "invites" DROP CONSTRAINT "FK_b41b0d83a220ef17786967f4d61"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "inspections" DROP CONSTRAINT "FK_21a1c9bb61ec4a9337561d306b8"
         `);
     await queryRunner.query(`
@@ -587,6 +1014,27 @@ export class CreateCoreTables1799623485695 {
         `);
     await queryRunner.query(`
             ALTER TABLE "inspections" DROP CONSTRAINT "FK_8c03682ba0bfa27745010736bc2"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "inductions" DROP CONSTRAINT "FK_d249024652e2ca70ae13219af20"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "inductions" DROP CONSTRAINT "FK_5e3229cc681caf388d6c02b7b9b"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "inductions" DROP CONSTRAINT "FK_4c6523874128071c72bd463ae82"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "document_links" DROP CONSTRAINT "FK_b86ceedc2bf941e2680251f7203"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "document_links" DROP CONSTRAINT "FK_e39e32b8125a72e0e5cc17415f2"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "documents" DROP CONSTRAINT "FK_f50ebe18b0eb50eb5b0049fb31b"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "documents" DROP CONSTRAINT "FK_5905843a9aa23f27a76a1230aac"
         `);
     await queryRunner.query(`
             ALTER TABLE "defects" DROP CONSTRAINT "FK_899f77d540944b302a151743b5b"
@@ -605,6 +1053,18 @@ export class CreateCoreTables1799623485695 {
         `);
     await queryRunner.query(`
             ALTER TABLE "conflicts" DROP CONSTRAINT "FK_1554c989cde784181d57d61fb8d"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "calendar_events" DROP CONSTRAINT "FK_72c959f51bc3accdb7b2d028a2f"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "calendar_events" DROP CONSTRAINT "FK_3a320216151f8132a53f7e38e5b"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "calendar_connections" DROP CONSTRAINT "FK_f50ba81b8bc18cd53c456c1b30f"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "calendar_authorisations" DROP CONSTRAINT "FK_6745de9febd7f7916a0bf5731bd"
         `);
     await queryRunner.query(`
             ALTER TABLE "attachments" DROP CONSTRAINT "FK_65a6ef3c764b1e40fd61cfd9713"
@@ -631,6 +1091,9 @@ export class CreateCoreTables1799623485695 {
             DROP TABLE "sync_counters"
         `);
     await queryRunner.query(`
+            DROP TABLE "subscriptions"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_e457beaad990d0046de77dda65"
         `);
     await queryRunner.query(`
@@ -649,6 +1112,42 @@ export class CreateCoreTables1799623485695 {
             DROP TABLE "sessions"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_fd76a60291f24012a2ad44001f"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "report_snapshots"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_a47232aa40d855ba5e2bdeecac"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_241c86f31619f49fbc8c58fd90"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_495ffd4d9cea1e86498340f279"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_0ae15a9cfac102772805a1564a"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_04950142538091780cb07b0eb0"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "reports"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_c78a9b35d9219cc88d33c16881"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_deddb0d332244a713816deb093"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_034d9e9900795e2ae9fec88dde"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "reminders"
+        `);
+    await queryRunner.query(`
             DROP TABLE "rate_limits"
         `);
     await queryRunner.query(`
@@ -659,6 +1158,9 @@ export class CreateCoreTables1799623485695 {
         `);
     await queryRunner.query(`
             DROP TABLE "projects"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "password_resets"
         `);
     await queryRunner.query(`
             DROP TABLE "organisations"
@@ -673,7 +1175,10 @@ export class CreateCoreTables1799623485695 {
             DROP TABLE "notifications"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_8a43e03ebb7e6f6486a1eab939"
+            DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_b8ec457419a5c2dd6824ee4843"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_a64f26cd0fc7d1d4e9de401608"
@@ -682,10 +1187,25 @@ export class CreateCoreTables1799623485695 {
             DROP TABLE "memberships"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_a512b655130373a39923c088f8"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_5b2f7b611c4e13a1c9d6643fd0"
         `);
     await queryRunner.query(`
             DROP TABLE "media"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_843f0efb67d82c629b8e42fcf6"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_0843131f4ae91435709527a4f1"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_a6c4778782ac4b2eac53efc6c7"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "invites"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_352d1d0af1b26f7d699581f983"
@@ -709,6 +1229,45 @@ export class CreateCoreTables1799623485695 {
             DROP TABLE "inspections"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_dbd3f028c25b376100da7036e9"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_d249024652e2ca70ae13219af2"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_c878f8f8fff54833adcfb795cd"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "inductions"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_352d3e6bfbf86af91d4a41a02c"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_b86ceedc2bf941e2680251f720"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_416e043189751006f960ef6aa7"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "document_links"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_778c51cd29b67ecdef94c69f5c"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_f50ebe18b0eb50eb5b0049fb31"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_5dfff8468c3b0ce275712d2540"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "documents"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_cf72e80f7f5b0bf48558ca71a3"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_899f77d540944b302a151743b5"
         `);
     await queryRunner.query(`
@@ -719,6 +1278,9 @@ export class CreateCoreTables1799623485695 {
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_e60493e2620de5dfcfd307e236"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_79371cce55d04ce4485b4c4e3e"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_44e21f27feb1ae2aa25c3aa3ca"
@@ -737,6 +1299,21 @@ export class CreateCoreTables1799623485695 {
         `);
     await queryRunner.query(`
             DROP TABLE "conflicts"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_72c959f51bc3accdb7b2d028a2"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_c29f8c9ce823c22a616352d99f"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "calendar_events"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "calendar_connections"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "calendar_authorisations"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_7dea0cb4cdbf38360e74b9f41f"
