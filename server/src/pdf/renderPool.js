@@ -7,7 +7,7 @@ import pLimit from "p-limit";
 // and compiling pdfmake costs more than a typical render.
 
 const ENTRY_PATH = join(import.meta.dirname, "renderProcess.js");
-const NODE_OPTIONS = ["--max-old-space-size=1536", "--max-semi-space-size=16", "--expose-gc"];
+const NODE_OPTIONS = ["--max-old-space-size=1536", "--max-semi-space-size=16"];
 const MAX_CONCURRENT_RENDERS = 2;
 const RENDER_TIMEOUT_MS = 10 * MINUTE_MS;
 const IDLE_TIMEOUT_MS = 30 * MINUTE_MS;

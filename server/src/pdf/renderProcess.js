@@ -29,6 +29,4 @@ process.on("message", async (request) => {
     (error) => ({ errorStack: error.stack ?? String(error) }),
   );
   if (process.connected) process.send({ ...outcome, residentBytes: process.memoryUsage.rss() });
-  // Frees the document's photo buffers now; an idle process would otherwise hold them.
-  globalThis.gc();
 });
