@@ -1,6 +1,6 @@
-import { useCachedRecord } from "./useRecords";
+import { useWorkspaceValue } from "../context/WorkspaceContext";
 
 /** A contractor receives no site records, so their defects carry the site instead. */
 export function useDefectSite(defect) {
-  return useCachedRecord("site", defect.siteId) ?? defect.site;
+  return useWorkspaceValue(({ view }) => view.getRecord("site", defect.siteId)) ?? defect.site;
 }

@@ -1,8 +1,8 @@
-import { indexBy } from "@stringline/domain/collections";
 import { useMemo } from "react";
 import { useGateways } from "../context/GatewayContext";
 import {
   ALL_STATUSES,
+  createDefectLookups,
   DEFECT_COMPARATORS,
   selectDefects,
   createDefectQuery,
@@ -37,10 +37,7 @@ export function useDefects(filters, sortKey) {
     () => [...defects].sort(DEFECT_COMPARATORS[sortKey]),
     [defects, sortKey],
   );
-  const lookups = useMemo(
-    () => ({ sitesById: indexBy(sites), membershipsById: indexBy(memberships) }),
-    [sites, memberships],
-  );
+  const lookups = useMemo(() => createDefectLookups(sites, memberships), [sites, memberships]);
   const { matches, counts } = selectDefects(sortedDefects, filters, {
     ...lookups,
     now: clock.now(),

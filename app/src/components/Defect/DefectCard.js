@@ -3,8 +3,8 @@ import { findReworkRequest, getContractorName } from "@stringline/domain/defectR
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useGateways } from "../../context/GatewayContext";
+import { useWorkspaceValue } from "../../context/WorkspaceContext";
 import { useDefectSite } from "../../hooks/useDefectSite";
-import { useCachedRecord } from "../../hooks/useRecords";
 import { DISCIPLINE_ICONS } from "../../styles/icons";
 import { listFoundPhotos } from "../../utils/Defects/defectPhotos";
 import { describeDueDate, formatDefectReference } from "../../utils/Defects/defectText";
@@ -26,7 +26,9 @@ function DefectCard({ defect, isSelected, onToggle }) {
   const navigation = useNavigation();
   const { clock } = useGateways();
   const site = useDefectSite(defect);
-  const contractor = useCachedRecord("membership", defect.contractorMembershipId);
+  const contractor = useWorkspaceValue(({ view }) =>
+    view.getRecord("membership", defect.contractorMembershipId),
+  );
   const [photo] = listFoundPhotos(defect);
   const due = describeDueDate(defect, clock.now(), site?.timeZone);
   const handleToggle = onToggle && (() => onToggle(defect.id));

@@ -16,6 +16,8 @@ import RaiseDefectButtons from "./RaiseDefectButtons";
 import RegisterEmptyState from "./RegisterEmptyState";
 import RegisterHeader from "./RegisterHeader";
 
+/** Each search keystroke replaces every drawn card, so only about one is drawn beyond the screen. */
+const DRAW_DISTANCE = 130;
 const DEFAULT_FILTERS = { status: NOT_CLOSED, overdue: false, search: "" };
 
 /**
@@ -113,6 +115,7 @@ export default function DefectRegister({
       <RecordList
         ref={listRef}
         data={matches}
+        drawDistance={DRAW_DISTANCE}
         extraData={selectedIds}
         isLoading={isLoading}
         error={error}

@@ -1,4 +1,4 @@
-import { compareValues } from "@stringline/domain/collections";
+import { compareValues, indexBy } from "@stringline/domain/collections";
 import { isDefectOverdue } from "@stringline/domain/defectDates";
 import { SEVERITIES } from "@stringline/domain/enums";
 import { createSearchMatcher } from "../Search/matchesSearch";
@@ -39,25 +39,38 @@ export const DEFECT_COMPARATORS = {
     compareNewest(left, right),
 };
 
-function createScopeMatcher(filters, { sitesById, membershipsById }) {
+/** Returns what selectDefects looks up. The search text of each defect is built once. */
+export function createDefectLookups(sites, memberships) {
+  const sitesById = indexBy(sites);
+  const membershipsById = indexBy(memberships);
+  const textsByDefect = new WeakMap();
+
+  function getSearchText(defect) {
+    if (!textsByDefect.has(defect)) {
+      const site = sitesById.get(defect.siteId);
+      const contractor = membershipsById.get(defect.contractorMembershipId);
+      const texts = [
+        formatDefectReference(defect),
+        defect.title,
+        defect.description,
+        defect.locationDescription,
+        defect.trade,
+        defect.codeRef,
+        site?.name,
+        site?.address,
+        contractor?.name,
+        contractor?.company,
+      ];
+      textsByDefect.set(defect, texts.join(" ").toLowerCase());
+    }
+    return textsByDefect.get(defect);
+  }
+  return { sitesById, getSearchText };
+}
+
+function createScopeMatcher(filters, { getSearchText }) {
   const { severity, projectId, siteId, contractorMembershipId, disciplines, search = "" } = filters;
   const matchesSearch = createSearchMatcher(search);
-  function matchesText(defect) {
-    const site = sitesById.get(defect.siteId);
-    const contractor = membershipsById.get(defect.contractorMembershipId);
-    return matchesSearch(
-      formatDefectReference(defect),
-      defect.title,
-      defect.description,
-      defect.locationDescription,
-      defect.trade,
-      defect.codeRef,
-      site?.name,
-      site?.address,
-      contractor?.name,
-      contractor?.company,
-    );
-  }
   return (defect) =>
     (!severity || defect.severity === severity) &&
     (!projectId || defect.projectId === projectId) &&
@@ -65,7 +78,7 @@ function createScopeMatcher(filters, { sitesById, membershipsById }) {
     (!contractorMembershipId ||
       (defect.contractorMembershipId ?? NO_CONTRACTOR) === contractorMembershipId) &&
     (!disciplines || disciplines.includes(defect.discipline)) &&
-    (!search || matchesText(defect));
+    (!search || matchesSearch(getSearchText(defect)));
 }
 
 function matchesStatus(defect, status) {
@@ -75,7 +88,7 @@ function matchesStatus(defect, status) {
 
 /**
  * Returns `{ matches, counts }`, keeping the order of `defects`. The counts honour every filter but
- * status and overdue, which they stand for. `context` is `{ sitesById, membershipsById, now }`.
+ * status and overdue, which they stand for. `context` is the lookups and `now`.
  */
 export function selectDefects(defects, filters, context) {
   const matches = [];
