@@ -33,7 +33,7 @@ function createCornerMask(width, height) {
   };
 }
 
-function createPhoto(image, maxWidth) {
+function createPhoto(image, maxWidth, hasBorder) {
   if (!image) {
     const height = maxWidth * 0.75;
     return [
@@ -59,14 +59,28 @@ function createPhoto(image, maxWidth) {
     ];
   }
   const { width, height } = fitImage(image, maxWidth, maxWidth * MAX_PHOTO_ASPECT);
-  return [{ image: image.path, width, height }, createCornerMask(width, height)];
+  const border = {
+    type: "rect",
+    x: 0,
+    y: 0,
+    w: width,
+    h: height,
+    r: CORNER_RADIUS,
+    lineColor: COLOURS.rule,
+    lineWidth: 0.6,
+  };
+  return [
+    { image: image.path, width, height },
+    createCornerMask(width, height),
+    hasBorder && { canvas: [border], margin: [0, -height, 0, 0] },
+  ];
 }
 
-/** One row of `columnCount` equal columns. A picture is `{ image, label?, detail?, caption? }`, or null for a gap. */
+/** One row of `columnCount` equal columns. A picture is `{ image, label?, detail?, caption?, hasBorder? }`, or null for a gap. */
 export function createPhotoRow(pictures, rowWidth, columnCount) {
   const width = (rowWidth - PHOTO_GAP * (columnCount - 1)) / columnCount;
-  const createCell = ({ image, label, detail, caption }) => [
-    ...createPhoto(image, width),
+  const createCell = ({ image, label, detail, caption, hasBorder }) => [
+    ...createPhoto(image, width, hasBorder),
     {
       text: [
         label && { text: label, bold: true, color: COLOURS.text },

@@ -8,7 +8,7 @@ import { drawSitePhoto } from "../../dev/sitePhotos.js";
 import preparePrintImagesJob from "../../src/jobs/preparePrintImagesJob.js";
 import { orderBidirectionalRuns, splitIntoRuns } from "../../src/pdf/textRuns.js";
 import { BASE_TEXT_STYLE, PAGE_MARGIN, PAGE_WIDTH } from "../../src/pdf/theme.js";
-import { attachPhoto, createDefect, createOwner } from "../support/factories.js";
+import { attachPhoto, createDefect, createOwner, FRAME_ITEM_IDS } from "../support/factories.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
 import {
   closeDefect,
@@ -160,10 +160,25 @@ test("certificate is one page with its scope, monitored items and rectifications
   for (const expected of [
     "Inspected, with no failure outstanding",
     "Plates damp",
-    "D-0001 closed",
+    "(D-0001)",
     STATUTORY_DISCLAIMER,
   ])
     expect(text).toContain(expected);
+});
+
+test("certificate keeps its sign-off on the first page, and attaches a schedule that does not fit", async () => {
+  const results = Object.fromEntries(
+    FRAME_ITEM_IDS.map((itemId) => [itemId, { result: "monitor" }]),
+  );
+  const { inspectionId } = await runFrameInspection(owner, owner, { results });
+
+  const { pages } = await readPreview(
+    owner,
+    await createReport(owner, "certificate", { inspectionId }),
+  );
+
+  expect(pages[0].text).toContain("Sign-off");
+  expect(pages[1].text).toContain("Schedule to the certificate");
 });
 
 test("compliance report lists results by code reference and what is outstanding", async () => {

@@ -68,7 +68,7 @@ function createEntryRows(entry, images, timeZone) {
 }
 
 /** Every item, in a table per section whose header names the section. */
-export function createChecklist({ content, images }, { sections, site, selfCheck }) {
+export function createChecklist({ content, images }, { sections, site }) {
   if (sections.length === 0)
     return keepTogether(createHeading("Checklist", content.branding), "No items were recorded.");
   return sections.map((section, index) => ({
@@ -82,8 +82,7 @@ export function createChecklist({ content, images }, { sections, site, selfCheck
       ],
       rows: section.entries.flatMap((entry) => createEntryRows(entry, images, site.timeZone)),
     }),
-    // A self-check's summary runs past the first page, so its checklist simply follows.
-    pageBreak: index === 0 && !selfCheck ? "before" : undefined,
+
     margin: [0, index === 0 ? 0 : 12, 0, 0],
   }));
 }

@@ -157,7 +157,8 @@ export function layOutComplianceReport(report) {
         createHeadlineCard(describePosition(content, failures, openDefects)),
         entries.length > 0 && createResultTiles(countByResult(entries)),
       ),
-      createInspectionTable(content, "Inspections"),
+      createSignOff(report),
+      createInspectionTable(content),
       createFindingTable(content, "Outstanding failed items", failures),
       createDefectTable(content, openDefects),
       createFindingTable(
@@ -167,7 +168,6 @@ export function layOutComplianceReport(report) {
       ),
       createUpcomingTable(content),
       createCodeTable(content, entries),
-      createSignOff(report),
     ],
   };
 }

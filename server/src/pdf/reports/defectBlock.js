@@ -96,7 +96,12 @@ function listPictures(defect, images) {
   ]);
   return [
     ...pairs.flat(),
-    planCrop && { image: planCrop, label: "On the plan", detail: defect.planPosition.planTitle },
+    planCrop && {
+      image: planCrop,
+      label: "On the plan",
+      detail: defect.planPosition.planTitle,
+      hasBorder: true,
+    },
     ...earlier,
   ].filter(Boolean);
 }

@@ -1,10 +1,10 @@
-import { DISCIPLINE_LABELS, formatDefectNumber } from "@stringline/domain/labels";
+import { DISCIPLINE_LABELS } from "@stringline/domain/labels";
 import { createHeading, createTable } from "../blocks.js";
 import { createStatusChip } from "../chips.js";
 import { TEXT } from "../theme.js";
 import {
-  EMPTY_CELL,
   formatDate,
+  formatEntryDefects,
   formatEntryText,
   formatInspectionName,
   formatLicences,
@@ -20,10 +20,10 @@ export function listFindings({ inspections }, isIncluded) {
   );
 }
 
-export function createInspectionTable(content, title) {
+export function createInspectionTable(content) {
   if (content.inspections.length === 0) return null;
   return createTable({
-    heading: createHeading(title, content.branding),
+    heading: createHeading("Inspections", content.branding),
     columns: [
       { label: "Inspection" },
       { label: "Date", width: 60 },
@@ -49,31 +49,12 @@ export function createInspectionTable(content, title) {
   });
 }
 
-function describeResolution({ rectification, defects, inspection }) {
-  const defectNumbers = defects
-    .map(({ sequenceNumber }) => formatDefectNumber(sequenceNumber))
-    .join(", ");
-  if (!rectification) return defectNumbers || EMPTY_CELL;
-  return [
-    { text: `Rectified ${formatDate(rectification.at, inspection.site.timeZone)}`, ...TEXT.value },
-    {
-      text:
-        rectification.method === "defect" ? `${defectNumbers} closed` : "Passed a re-inspection",
-      ...TEXT.caption,
-    },
-  ];
-}
-
 /** `findings` come from listFindings. */
 export function createFindingTable(content, title, findings) {
   if (findings.length === 0) return null;
   return createTable({
     heading: createHeading(title, content.branding),
-    columns: [
-      { label: "Item" },
-      { label: "Result", width: 60 },
-      { label: "Follow-up", width: 104 },
-    ],
+    columns: [{ label: "Item" }, { label: "Result", width: 60 }, { label: "Defect", width: 104 }],
     rows: findings.map((finding) => [
       [
         { text: formatEntryText(finding), ...TEXT.value },
@@ -87,10 +68,10 @@ export function createFindingTable(content, title, findings) {
             .join(" · "),
           ...TEXT.caption,
         },
-        !finding.rectification && finding.note && { text: finding.note, ...TEXT.secondary },
+        finding.note && { text: finding.note, ...TEXT.secondary },
       ],
       createStatusChip(finding.result),
-      describeResolution(finding),
+      formatEntryDefects(finding),
     ]),
     paddingY: 4,
   });

@@ -1,4 +1,8 @@
-import { CONTACT_ROLE_LABELS, STATUTORY_DISCLAIMER } from "@stringline/domain/reportRules";
+import {
+  CONTACT_ROLE_LABELS,
+  listMissingSigners,
+  STATUTORY_DISCLAIMER,
+} from "@stringline/domain/reportRules";
 import { formatDateTime } from "../../dates.js";
 import { chunkItems, createHeading, createRule, keepTogether } from "../blocks.js";
 import { fitImage } from "../pictures.js";
@@ -29,10 +33,7 @@ export function createSignatureBlock({ image, markText = " ", name, role, detail
 }
 
 function listBlocks({ content, signOff, images }) {
-  const { requiredSigners, signatures, approval } = signOff;
-  const unsigned = requiredSigners.filter(
-    (signer) => !signatures.some(({ userId }) => userId === signer.userId),
-  );
+  const { signatures, approval } = signOff;
   return [
     ...signatures.map(({ name, role, imageUrl, at }) => ({
       image: images.get(imageUrl),
@@ -41,7 +42,11 @@ function listBlocks({ content, signOff, images }) {
       role: CONTACT_ROLE_LABELS[role]?.toLowerCase() ?? role,
       detail: `Signed ${formatDateTime(at, content.timeZone)}`,
     })),
-    ...unsigned.map(({ name, role }) => ({ name, role, detail: "Not signed yet" })),
+    ...listMissingSigners(signOff).map(({ name, role }) => ({
+      name,
+      role,
+      detail: "Not signed yet",
+    })),
     approval
       ? {
           markText: "Report approved for issue by",
