@@ -59,6 +59,7 @@ test("flagged work", async ({ openPhone, server }) => {
   await phone.tapText("Offline. Saved on this phone.");
   await phone.setOffline(false);
   await phone.expectText("1 change couldn't be sent");
+  await phone.expectNoText("Project saved");
   await phone.capture("sync-flagged");
   await phone.tap("Discard");
   await phone.capture("sync-discard");

@@ -4,7 +4,7 @@ import { UNSENT_STATE } from "./opStates";
 const mediaUrlsByOp = new WeakMap();
 
 /** Returns each media URL in `value`, at any depth. */
-export function findMediaUrls(value) {
+function findMediaUrls(value) {
   return JSON.stringify(value).match(/\/media\/[0-9a-f-]{36}/g) ?? [];
 }
 

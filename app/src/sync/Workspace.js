@@ -83,11 +83,6 @@ export class Workspace {
     this.notify();
   }
 
-  /** Resolves when no edit is still being written. */
-  waitForWrites() {
-    return this.pendingWrites.runWhenIdle(() => undefined);
-  }
-
   /** Listeners hear of all the edits at once. */
   #stageEdits(edits, uploads) {
     this.#isStaging = true;

@@ -6,6 +6,7 @@ import { createDefectOwnerRef, createItemOwnerRef } from "@stringline/domain/own
 import { beforeAll, expect, test, vi } from "vitest";
 import { drawSitePhoto } from "../../dev/sitePhotos.js";
 import { createSystemContext, runWriteBatch } from "../../src/services/records/runWriteBatch.js";
+import { readPreview } from "../reports/reportFixtures.js";
 import { createUsers, createWorld, ITEM_IDS } from "../simulation/createWorld.js";
 import { Device } from "../simulation/Device.js";
 import { createPhotoBytes } from "../simulation/photoBytes.js";
@@ -181,7 +182,7 @@ test("failure case 14: ops are flagged after 30 minutes of 503, and send at the 
   expect((await readInspection()).status).toBe("in_progress");
 });
 
-test("failure case 16: version 1 completes unchanged after version 2 deletes an item", async () => {
+test("failure case 16: version 1 completes and prints unchanged after version 2 deletes an item", async () => {
   const { device, owner, inspectionId, readInspection, finishInspection } = await startFieldWork();
   const { templateId } = device.getRecord("inspection", inspectionId);
   const { sections } = await owner.read(`/templates/${templateId}`);
@@ -204,6 +205,9 @@ test("failure case 16: version 1 completes unchanged after version 2 deletes an 
   ]);
   const cachedVersion = device.listRecords("templateVersion").find(({ version }) => version === 1);
   expect(cachedVersion.sections[0].items.map(({ id }) => id)).toEqual(ITEM_IDS);
+  const report = { id: crypto.randomUUID(), type: "inspection", scope: { inspectionId } };
+  await owner.post("/reports", report).expect(201);
+  expect((await readPreview(owner, report.id)).text).toMatch(/bracing.*tie-down/);
 });
 
 test("failure case 18: work from day 30 of the trial waits on day 31, and sends once a plan is active", async () => {
