@@ -59,9 +59,16 @@ export function listCompletionBlockers({ template, inspection, defects, photos }
   return [...entryBlockers, ...sectionBlockers];
 }
 
+/** Returns the follow-ups of one inspection at any depth, each before its own follow-ups. */
+export function listReinspections(inspectionId, inspections) {
+  return inspections
+    .filter(({ parentInspectionId }) => parentInspectionId === inspectionId)
+    .flatMap((child) => [child, ...listReinspections(child.id, inspections)]);
+}
+
 /**
  * Returns the failed results that are not resolved. `defects` are those of the inspection;
- * `reinspections` are its follow-ups.
+ * `reinspections` come from listReinspections.
  */
 export function listUnresolvedFailures({ inspection, defects, reinspections = [] }) {
   const defectsByKey = groupBy(defects, getEntryKey);

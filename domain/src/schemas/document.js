@@ -9,7 +9,8 @@ export function createDocumentVersionSchema(z) {
   return z.object({
     id,
     fileUrl: mediaUrl,
-    fileName: createRequiredText("Choose a file."),
+    /** Defaults to the document's title. */
+    fileName: createRequiredText("Choose a file.").optional(),
     mimeType: shortText.nullish(),
     sizeBytes: positiveInteger.max(MAX_DOCUMENT_BYTES),
   });

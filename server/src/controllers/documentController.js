@@ -14,7 +14,9 @@ const linkSchema = createDocumentLinkSchema(z);
 
 const renderingSchema = z.object({
   status: z.enum(["pending", "ready", "failed"]),
-  errorCode: z.enum(["unsupported", "password_protected", "damaged", "too_complex", "internal_error"]).optional(),
+  errorCode: z
+    .enum(["unsupported", "password_protected", "damaged", "too_complex", "internal_error"])
+    .optional(),
   pageCount: z.int().optional(),
   pages: z
     .array(z.object({ url: mediaUrl, thumbnailUrl: mediaUrl, width: z.int(), height: z.int() }))
@@ -23,6 +25,7 @@ const renderingSchema = z.object({
 const versionSchema = createDocumentVersionSchema(z)
   .extend({
     n: z.int(),
+    fileName: z.string(),
     uploadedBy: id,
     at: instant,
     uploaded: z.boolean(),

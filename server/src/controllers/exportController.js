@@ -1,13 +1,8 @@
-import { pipeline } from "node:stream/promises";
+import { sendStream, setAttachment } from "../http/downloads.js";
 import { createOrganisationExport, createPersonalExport } from "../services/exports/dataExports.js";
 
-async function sendArchive(response, archive, fileName) {
-  try {
-    await pipeline(archive, response.attachment(fileName));
-  } catch (error) {
-    // The client cancelled the download.
-    if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
-  }
+function sendArchive(response, archive, name) {
+  return sendStream(setAttachment(response, name, "zip"), archive);
 }
 
 export default [
@@ -17,7 +12,7 @@ export default [
     summary: "Download the organisation's records and files; owner only, on any plan",
     contentType: "application/zip",
     handle: async ({ context, response }) =>
-      sendArchive(response, await createOrganisationExport(context), "stringline-organisation.zip"),
+      sendArchive(response, await createOrganisationExport(context), "stringline-organisation"),
   },
   {
     method: "get",
@@ -26,6 +21,6 @@ export default [
     access: "user",
     contentType: "application/zip",
     handle: async ({ context, response }) =>
-      sendArchive(response, await createPersonalExport(context), "stringline-personal-data.zip"),
+      sendArchive(response, await createPersonalExport(context), "stringline-personal-data"),
   },
 ];

@@ -1,7 +1,7 @@
 import { createAttendeeSchema, createInductionSchema } from "@stringline/domain/schemas/induction";
 import { z } from "zod";
 import { createRecordSchema, createResourceRoutes } from "../http/resourceRoutes.js";
-import { sendPdf } from "../http/sendPdf.js";
+import { sendPdf } from "../http/downloads.js";
 import { renderInductionRegister } from "../services/inductions/inductionRegister.js";
 import { fieldSchemas } from "../validation.js";
 
@@ -12,7 +12,7 @@ export default [
   ...createResourceRoutes({
     entity: "induction",
     path: "/inductions",
-    payloadSchema,
+    payloadSchema: payloadSchema.partial({ topics: true }),
     recordSchema: createRecordSchema("Induction", payloadSchema, {
       projectId: id,
       inductorName: z.string(),
@@ -30,7 +30,7 @@ export default [
       await sendPdf(
         response,
         await renderInductionRegister(context, params.id),
-        "Induction register.pdf",
+        "Induction register",
       );
     },
   },

@@ -18,7 +18,7 @@ export const attachmentListsShape = {
 };
 
 const itemResultSchema = createItemResultSchema(z)
-  .extend({ id, version: z.int(), userId: id, photoIds: z.array(id) })
+  .extend({ id, inspectionId: id, version: z.int(), userId: id, photoIds: z.array(id) })
   .meta({ id: "ItemResult" });
 
 export default createResourceRoutes({

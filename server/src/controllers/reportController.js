@@ -8,7 +8,7 @@ import {
 } from "@stringline/domain/schemas/report";
 import { z } from "zod";
 import { createRecordSchema, createResourceRoutes } from "../http/resourceRoutes.js";
-import { sendPdf } from "../http/sendPdf.js";
+import { sendPdf } from "../http/downloads.js";
 import {
   createReport,
   deleteDraft,
@@ -150,7 +150,7 @@ export default [
     contentType: "application/pdf",
     async handle({ context, params, response }) {
       const { report, file } = await renderPreview(context, params.id);
-      await sendPdf(response, file, `${formatReportNumber(report.sequenceNumber)} DRAFT.pdf`);
+      await sendPdf(response, file, `${formatReportNumber(report.sequenceNumber)} DRAFT`);
     },
   },
   createStepRoute("submit", "Freeze a draft's content and send it for signing", submitReport),

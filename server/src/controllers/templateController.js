@@ -3,6 +3,7 @@ import { hasPermission } from "@stringline/domain/permissions";
 import { createTemplateSchema } from "@stringline/domain/schemas/template";
 import { z } from "zod";
 import { assertAllowed } from "../errors.js";
+import { setAttachment } from "../http/downloads.js";
 import { createListSchema } from "../http/resourceRoutes.js";
 import { SPREADSHEET_FORMATS } from "../services/spreadsheets/writeSpreadsheet.js";
 import { applySingleOp } from "../services/sync/applyOps.js";
@@ -89,7 +90,7 @@ export default [
       const { format } = call.query;
       const template = await readRequestedVersion(call);
       const content = await exportTemplate(template, format);
-      call.response.attachment(`${template.name.replace(/[/\\]/g, "-")}.${format}`).send(content);
+      setAttachment(call.response, template.name, format).send(content);
     },
   },
   {

@@ -79,3 +79,21 @@ test("sends results and uploaded photos to another member through the feed", asy
   expect(data.results[0]).toMatchObject({ itemId: "plans", result: "pass", photoIds: [photoId] });
   expect(data.photos).toMatchObject([{ id: photoId, uploaded: true }]);
 });
+
+test("accepts outcome satisfactory once the failure passed the re-inspection of a re-inspection", async () => {
+  const failure = { result: "fail", note: "Missing" };
+  await answerFrameItems(inspector, inspectionId, { bracing: failure });
+  await completeInspection(inspector, inspectionId);
+  const { projectId, siteId } = await readInspection();
+  let parentInspectionId = inspectionId;
+  for (const answer of [failure, { result: "pass" }]) {
+    const id = await scheduleInspection(inspector, { projectId, siteId, parentInspectionId });
+    await startInspection(inspector, id);
+    await inspector.sendOp("itemResult", id, { itemId: "bracing", ...answer });
+    await completeInspection(inspector, id);
+    parentInspectionId = id;
+  }
+  await owner.sendOp("inspection", inspectionId, { status: "in_progress" });
+
+  expect((await sendCompletion({ outcome: "satisfactory" })).status).toBe("applied");
+});

@@ -168,17 +168,18 @@ describe("inductions", () => {
     await owner.delete((await holdInduction(["Dan Ruiz"])).path).expect(409);
   });
 
-  test("restores a deleted induction when a signature arrives", async () => {
+  test("preserves a signature that arrives after deletion in a conflict notice", async () => {
     const { path, inductionId } = await holdInduction();
     await staff.delete(path).expect(204);
 
-    await inspector.applyOps([
-      inspector.createOp("induction", inductionId, {
-        attendees: [await createAttendee(inspector, "Dan Ruiz")],
-      }),
-    ]);
+    await inspector.sendOp("induction", inductionId, {
+      attendees: [await createAttendee(inspector, "Dan Ruiz")],
+    });
 
-    expect((await staff.read(path)).attendees).toHaveLength(1);
+    await staff.get(path).expect(404);
+    expect(await inspector.pullRecords("conflict")).toMatchObject([
+      { kind: "deleted", replaced: { values: { attendees: [{ name: "Dan Ruiz" }] } } },
+    ]);
   });
 
   test("forbids reusing a signature that another member collected", async () => {

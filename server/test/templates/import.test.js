@@ -6,6 +6,7 @@ import writeExcelFile from "write-excel-file/node";
 import { parseChecklist } from "../../src/services/templates/import/parseChecklist.js";
 import { readCsv } from "../../src/services/templates/import/readCsv.js";
 import { readXlsx } from "../../src/services/templates/import/readXlsx.js";
+import { MAX_CELL_COUNT, MAX_ROW_COUNT } from "../../src/services/templates/import/sheetSize.js";
 import { createMember, createOwner, FRAME_TEMPLATE } from "../support/factories.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
 
@@ -85,11 +86,25 @@ describe("parser", () => {
     ["invalid_encoding", Buffer.from(CSV, "latin1")],
     ["cell_too_long", `Item\n${"x".repeat(301)}`],
     ["too_much_text", `Item,Guidance\n${`Studs,${"x".repeat(10_000)}\n`.repeat(200)}`],
+    ["resource_limit", `Item\nStuds${"\n".repeat(MAX_ROW_COUNT)}`],
+    ["resource_limit", `Item${",".repeat(MAX_CELL_COUNT + 1)}`],
     ["too_many_items", `Item\n${"Studs\n".repeat(2001)}`],
   ])("rejects with reason %s", (reason, content) => {
     expect(() => parseCsv(content)).toThrow(
       expect.objectContaining({ details: expect.objectContaining({ reason }) }),
     );
+  });
+
+  test.each([
+    ["a distant row", '<row r="1048576"><c r="A1048576"><v>1</v></c></row>'],
+    ["a distant column", '<row r="5000"><c r="XFD5000"><v>1</v></c></row>'],
+    ["over MAX_ROW_COUNT blank rows", "<row/>".repeat(MAX_ROW_COUNT + 1)],
+  ])("rejects a worksheet with %s before parsing it", async (title, rowsXml) => {
+    const workbook = await createZip(`<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`);
+
+    await expect(readXlsx(workbook)).rejects.toMatchObject({
+      details: { reason: "resource_limit" },
+    });
   });
 
   test("reads the first sheet with an item column and names the others", async () => {

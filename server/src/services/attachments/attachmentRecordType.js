@@ -48,7 +48,9 @@ export default {
           SELECT FROM defects WHERE defects.org_id = record.orgId AND defects.id = record.parentId
             AND NOT defects.deleted AND defects.contractor_membership_id = :viewerId
         )`
-      : "true",
+      : `NOT EXISTS (
+          SELECT FROM defects WHERE defects.org_id = record.orgId AND defects.id = record.parentId AND defects.deleted
+        )`,
     parameters: { viewerId: membership.id },
   }),
 };

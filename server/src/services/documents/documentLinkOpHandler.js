@@ -38,7 +38,8 @@ export default {
   applyUpsert(batch, op) {
     assertAllowed(canMaintainProjects(batch.membership), "link documents");
     const link = batch.get("documentLink", op.recordId);
-    if (link) assertFieldsUnchanged(link, op.payload, Object.keys(op.payload));
+    if (link?.deleted) addConflict(batch, op, { kind: "deleted" });
+    else if (link) assertFieldsUnchanged(link, op.payload, Object.keys(op.payload));
     else createLink(batch, op);
   },
   applyDelete(batch, op) {

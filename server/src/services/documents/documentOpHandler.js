@@ -12,8 +12,9 @@ import { mergeFields } from "../sync/mergeFields.js";
 const documentSchema = createDocumentSchema(z);
 
 function addVersions(batch, op, newVersions) {
-  const { id, versions: existingVersions } = batch.get("document", op.recordId);
-  const versions = appendVersions(existingVersions, newVersions, {
+  const { id, title, versions: existingVersions } = batch.get("document", op.recordId);
+  const namedVersions = newVersions.map((version) => ({ fileName: title, ...version }));
+  const versions = appendVersions(existingVersions, namedVersions, {
     uploadedBy: batch.userId,
     at: op.updatedAt,
   });
@@ -49,7 +50,9 @@ export default {
     const { versions, ...values } = op.payload;
     const document = batch.get("document", op.recordId);
     if (document?.deleted) {
-      addConflict(batch, op, { kind: "deleted" });
+      const { id } = addConflict(batch, op, { kind: "deleted" });
+      for (const { fileUrl } of versions ?? [])
+        referenceMedia(batch, fileUrl, { entity: "conflict", id });
       return;
     }
     if (document) {

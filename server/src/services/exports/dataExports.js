@@ -11,7 +11,7 @@ import {
   serializeRecords,
 } from "../records/readRecords.js";
 import { RecordSet } from "../records/RecordSet.js";
-import { listFeedRecordTypes } from "../records/registry.js";
+import { getRecordType, listFeedRecordTypes } from "../records/registry.js";
 import { createSystemContext } from "../records/runWriteBatch.js";
 import { listBuiltInFeedEntries } from "../templates/builtInTemplates.js";
 
@@ -41,18 +41,19 @@ A value such as "/media/<id>" in a record refers to the file files/<id>.<extensi
 
 /** Yields a JSON array in pieces, holding one page of records in memory. */
 async function* generateRecordsJson(context, entity, condition) {
+  const { feedPageSize: pageSize = PAGE_SIZE } = getRecordType(entity);
   let separator = "";
   yield "[";
   for (let lastId = null, hasMore = true; hasMore;) {
     const recordSet = new RecordSet(context);
     const query = addCondition(createVisibleQuery(recordSet, entity), condition);
     if (lastId) query.andWhere("record.id > :lastId", { lastId });
-    const records = await query.orderBy("record.id").limit(PAGE_SIZE).getMany();
+    const records = await query.orderBy("record.id").limit(pageSize).getMany();
     for (const data of await serializeRecords(recordSet, entity, records)) {
       yield `${separator}\n${JSON.stringify(data)}`;
       separator = ",";
     }
-    hasMore = records.length === PAGE_SIZE;
+    hasMore = records.length === pageSize;
     lastId = records.at(-1)?.id;
   }
   yield "\n]\n";

@@ -11,10 +11,10 @@ import { addConflict } from "../sync/conflicts.js";
 import { assertFieldsUnchanged } from "../sync/immutableFields.js";
 import { listChangedFields, mergeFields } from "../sync/mergeFields.js";
 
-const inductionSchema = createInductionSchema(z);
+const inductionSchema = createInductionSchema(z).partial({ topics: true });
 
 function createInduction(batch, op) {
-  const { siteId, heldAt, topics } = parseInput(inductionSchema, op.payload);
+  const { siteId, heldAt, topics = [] } = parseInput(inductionSchema, op.payload);
   batch.create("induction", {
     id: op.recordId,
     projectId: batch.require("site", siteId).projectId,
@@ -66,8 +66,7 @@ function addAttendee(batch, op, attendee) {
     at: op.correctInstant(attendee.at),
     collectedByUserId: batch.userId,
   };
-  // A signature outweighs the deletion of an induction that looked empty to whoever deleted it.
-  batch.update("induction", id, { attendees: [...attendees, entry], deleted: false });
+  batch.update("induction", id, { attendees: [...attendees, entry] });
 }
 
 export default {
@@ -90,10 +89,14 @@ export default {
   applyUpsert(batch, op) {
     const { attendees = [] } = op.payload;
     const induction = batch.get("induction", op.recordId);
-    if (!induction) createInduction(batch, op);
-    else if (induction.deleted && attendees.length === 0)
-      addConflict(batch, op, { kind: "deleted" });
-    else updateInduction(batch, op, induction);
+    if (induction?.deleted) {
+      const { id } = addConflict(batch, op, { kind: "deleted" });
+      for (const { signatureUrl } of attendees)
+        referenceOwnMedia(batch, signatureUrl, { entity: "conflict", id });
+      return;
+    }
+    if (induction) updateInduction(batch, op, induction);
+    else createInduction(batch, op);
     for (const attendee of attendees) addAttendee(batch, op, attendee);
   },
   applyDelete(batch, op) {

@@ -9,6 +9,17 @@ import { recordSiteFields } from "./siteFields.js";
 
 const inspectionSchema = createInspectionSchema(z);
 
+/** Loads one generation of follow-ups per query. */
+async function loadReinspections(batch, parentIds) {
+  if (parentIds.length === 0) return;
+  await batch.loadBy("inspection", "parentInspectionId", parentIds);
+  const children = parentIds.flatMap((id) => batch.listBy("inspection", "parentInspectionId", id));
+  await loadReinspections(
+    batch,
+    children.map(({ id }) => id),
+  );
+}
+
 async function loadCompletionInputs(batch, ops, allOps) {
   const ids = ops.filter((op) => op.payload.status === "completed").map((op) => op.recordId);
   await batch.loadBy("attachment", "parentId", ids);
@@ -22,7 +33,7 @@ async function loadCompletionInputs(batch, ops, allOps) {
       batch.get("inspection", id)?.results.some(({ result }) => result === "fail"),
   );
   await batch.loadBy("defect", "inspectionId", idsWithFailure);
-  await batch.loadBy("inspection", "parentInspectionId", idsWithFailure);
+  await loadReinspections(batch, idsWithFailure);
 }
 
 export default {

@@ -9,7 +9,11 @@ function serializeInspection(inspection, { photos, voiceNotes }) {
       photos.length > 0
         ? photosByOwner.get(createItemOwnerRef(inspection.id, itemResult))
         : undefined;
-    return { ...itemResult, photoIds: itemPhotos?.map((photo) => photo.id) ?? [] };
+    return {
+      ...itemResult,
+      inspectionId: inspection.id,
+      photoIds: itemPhotos?.map((photo) => photo.id) ?? [],
+    };
   });
   return { ...inspection, results, photos, voiceNotes };
 }

@@ -1,5 +1,9 @@
 import { isStartPayload } from "@stringline/domain/checklist";
-import { getSatisfactoryBlocker, listCompletionBlockers } from "@stringline/domain/completion";
+import {
+  getSatisfactoryBlocker,
+  listCompletionBlockers,
+  listReinspections,
+} from "@stringline/domain/completion";
 import { canChangeBooking, isManager } from "@stringline/domain/permissions";
 import { ApiError, assertAllowed } from "../../errors.js";
 import { addConflict } from "../sync/conflicts.js";
@@ -54,7 +58,7 @@ function reopenInspection(batch, inspection) {
 }
 
 function decideOutcome(batch, inspection, defects, requestedOutcome) {
-  const reinspections = batch.listBy("inspection", "parentInspectionId", inspection.id);
+  const reinspections = listReinspections(inspection.id, batch.listAll("inspection"));
   const blocker = getSatisfactoryBlocker({ inspection, defects, reinspections });
   if (blocker && requestedOutcome === "satisfactory")
     throw new ApiError("outcome_blocked", `outcome satisfactory is refused: ${blocker}`, {

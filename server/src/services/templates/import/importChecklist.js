@@ -31,7 +31,7 @@ async function runWorker(path) {
 
 /**
  * Returns `{ sections, warnings }` from the CSV or XLSX file at `path`. Parsing runs in a worker
- * thread, because a small workbook with one distant cell expands to millions of cells.
+ * thread, which keeps it off the event loop and bounds its memory and time.
  */
 export async function importChecklist(path) {
   const { checklist, error } = await limitConcurrency(runWorker, path);

@@ -35,7 +35,7 @@ const EXPLANATIONS = {
   unzipped_too_large: () =>
     `This workbook holds more than ${MAX_SPREADSHEET_UNZIPPED_BYTES / MEGABYTE} MB of data. Copy the checklist into a new workbook.`,
   resource_limit: () =>
-    "This file has too many rows or columns to read. Copy the checklist into a new file.",
+    "This file has too many rows or columns to read, counting blank ones. Copy the checklist into a new file.",
 };
 
 export function createImportError(reason, message, parameters = {}) {

@@ -3,35 +3,42 @@ import readExcelFile from "read-excel-file/node";
 import { Parse } from "unzipper-esm";
 import { ApiError } from "../../../errors.js";
 import { createImportError } from "./importErrors.js";
+import { createSheetSizeCheck } from "./sheetSize.js";
+
+function assertUnzippedSize(sizeBytes) {
+  if (sizeBytes > MAX_SPREADSHEET_UNZIPPED_BYTES)
+    throw createImportError(
+      "unzipped_too_large",
+      `unzipped size exceeds MAX_SPREADSHEET_UNZIPPED_BYTES ${MAX_SPREADSHEET_UNZIPPED_BYTES}`,
+    );
+}
 
 /** Counts the inflated bytes too, because an entry's declared size may be absent or wrong. */
-function assertUnzippedSize(bytes) {
+function assertWorkbookSize(bytes) {
   const { promise, resolve, reject } = Promise.withResolvers();
   const parser = Parse().on("error", reject).on("close", resolve);
   let declaredBytes = 0;
   let inflatedBytes = 0;
 
-  function checkSize(entry) {
-    if (Math.max(declaredBytes, inflatedBytes) <= MAX_SPREADSHEET_UNZIPPED_BYTES) return;
-    entry.pause();
-    reject(
-      createImportError(
-        "unzipped_too_large",
-        `unzipped size exceeds MAX_SPREADSHEET_UNZIPPED_BYTES ${MAX_SPREADSHEET_UNZIPPED_BYTES}`,
-      ),
-    );
+  async function checkEntry(entry) {
+    declaredBytes += entry.vars.uncompressedSize;
+    assertUnzippedSize(declaredBytes);
+    const checkSheetSize = entry.path.includes("worksheets/") ? createSheetSizeCheck() : null;
+    for await (const chunk of entry.iterator({ destroyOnReturn: false })) {
+      inflatedBytes += chunk.length;
+      assertUnzippedSize(inflatedBytes);
+      checkSheetSize?.(chunk);
+    }
   }
 
+  const entryChecks = [];
   parser.on("entry", (entry) => {
-    declaredBytes += entry.vars.uncompressedSize;
-    entry.on("error", reject).on("data", (chunk) => {
-      inflatedBytes += chunk.length;
-      checkSize(entry);
-    });
-    checkSize(entry);
+    const entryCheck = checkEntry(entry.on("error", reject));
+    entryChecks.push(entryCheck);
+    entryCheck.catch(reject);
   });
   parser.end(bytes);
-  return promise;
+  return promise.then(() => Promise.all(entryChecks));
 }
 
 function formatCell(value) {
@@ -41,7 +48,7 @@ function formatCell(value) {
 /** Returns `{ name, rows }` for each sheet; a row is an array of strings. */
 export async function readXlsx(bytes) {
   try {
-    await assertUnzippedSize(bytes);
+    await assertWorkbookSize(bytes);
     const sheets = await readExcelFile(bytes);
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
