@@ -83,11 +83,16 @@ function listTiles(zoom) {
   const localitiesByTile = Map.groupBy(localities, ({ x, y }) => `${getIndex(x)}/${getIndex(y)}`);
   const countLocalities = (x, y) => localitiesByTile.get(`${x}/${y}`)?.length ?? 0;
   const adjoinsCity = (x, y) =>
-    [x - 1, x, x + 1].some((otherX) => [y - 1, y, y + 1].some((otherY) => countLocalities(otherX, otherY) >= MIN_CITY_LOCALITY_COUNT));
+    [x - 1, x, x + 1].some((otherX) =>
+      [y - 1, y, y + 1].some(
+        (otherY) => countLocalities(otherX, otherY) >= MIN_CITY_LOCALITY_COUNT,
+      ),
+    );
   const tiles = [];
   for (let x = getIndex(NORTH_WEST.x); x <= getIndex(SOUTH_EAST.x); x += 1)
     for (let y = getIndex(NORTH_WEST.y); y <= getIndex(SOUTH_EAST.y); y += 1)
-      if (countLocalities(x, y) >= (MIN_LOCALITY_COUNT_BY_ZOOM[zoom] ?? 0) || adjoinsCity(x, y)) tiles.push({ zoom, x, y });
+      if (countLocalities(x, y) >= (MIN_LOCALITY_COUNT_BY_ZOOM[zoom] ?? 0) || adjoinsCity(x, y))
+        tiles.push({ zoom, x, y });
   return tiles;
 }
 
