@@ -27,6 +27,7 @@ test("reports as the owner", async ({ openPhone, demo }) => {
   await captureReport(phone, "Inspection report R-0001", "Saved on this phone", "report-issued");
   await phone.fill("Search reports", "zzz");
   await phone.capture("reports-no-matches");
+  await phone.tap("Clear filters");
   await phone.tap("Create a report");
   await phone.tap("Open defects", "radio");
   await phone.choose("Project", "Wattle Rise");

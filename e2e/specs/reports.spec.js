@@ -69,6 +69,22 @@ test("acceptance 10: Issue is disabled until signed and approved, then the PDF h
   expect(pdf.text).not.toContain("DRAFT");
 });
 
+test("one tap on a completed inspection opens its draft PDF and lists the report", async ({
+  server,
+  openPhone,
+}) => {
+  const owner = await createOwner(server);
+  const { inspectionId } = await runFrameInspection(owner, owner);
+  const phone = await openPhone(owner);
+  await phone.waitUntilSynced();
+  await phone.page.goto(`${APP_ORIGIN}/open/${owner.orgId}/inspection/${inspectionId}`);
+
+  expect((await receivePdf(phone, "Open PDF")).text).toContain("DRAFT");
+  await phone.tap("Back");
+  await phone.openTab("Reports");
+  await phone.expectText("Inspection report R-0001");
+});
+
 test("an issued PDF opens offline after a restart", async ({ server, openPhone }) => {
   const owner = await createOwner(server);
   const { inspectionId } = await runFrameInspection(owner, owner);

@@ -28,5 +28,9 @@ process.on("message", async (request) => {
     (file) => ({ file }),
     (error) => ({ errorStack: error.stack ?? String(error) }),
   );
-  if (process.connected) process.send({ ...outcome, residentBytes: process.memoryUsage.rss() });
+  // The send fails only if the server has ended.
+  process.send(
+    { ...outcome, residentBytes: process.memoryUsage.rss() },
+    (error) => error && process.exit(),
+  );
 });

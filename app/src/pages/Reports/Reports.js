@@ -67,6 +67,7 @@ export default function Reports({ navigation }) {
     { state: "issued", type: filters.type ?? undefined },
     { enabled: useIsOnline() },
   );
+  const matches = selectReports(records, filters, membership);
   const handleCreate = () => navigation.navigate("ReportForm", { type: filters.type });
 
   const emptyState =
@@ -142,7 +143,7 @@ export default function Reports({ navigation }) {
         </PillBar>
       )}
       <RecordList
-        data={selectReports(records, filters, membership)}
+        data={matches}
         isLoading={isLoading}
         error={error}
         emptyState={emptyState}
@@ -150,7 +151,7 @@ export default function Reports({ navigation }) {
         ListFooterComponent={older.isFetchingNextPage ? <ActivityIndicator /> : null}
         onEndReached={older.loadMore}
       />
-      {canCreate && records.length > 0 && <Fab label="Create a report" onPress={handleCreate} />}
+      {canCreate && matches.length > 0 && <Fab label="Create a report" onPress={handleCreate} />}
     </Screen>
   );
 }
