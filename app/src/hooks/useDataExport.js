@@ -1,4 +1,4 @@
-import { downloadFile } from "../api/transfers";
+import { withTemporaryDownload } from "../api/withTemporaryDownload";
 import { useGateways } from "../context/GatewayContext";
 import { useSession } from "../context/SessionContext";
 import { useAction } from "./useAction";
@@ -9,9 +9,8 @@ export function useDataExport({ route, orgId, fileName }) {
   const { files, sharing } = useGateways();
   return useAction(async () => {
     const path = `exports/${orgId ?? "account"}.zip`;
-    await downloadFile(session.createClient(orgId), files, { route, path });
-    await sharing
-      .shareFile(path, { fileName, mimeType: "application/zip" })
-      .finally(() => files.deleteFile(path));
+    await withTemporaryDownload(session.createClient(orgId), files, { route, path }, () =>
+      sharing.shareFile(path, { fileName, mimeType: "application/zip" }),
+    );
   });
 }

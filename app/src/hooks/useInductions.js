@@ -1,6 +1,7 @@
 import { compareValues } from "@stringline/domain/collections";
 import { useMemo } from "react";
-import { downloadInductionRegister } from "../api/inductions";
+import { getInductionRegisterRoute } from "../api/inductions";
+import { withTemporaryDownload } from "../api/withTemporaryDownload";
 import { useGateways } from "../context/GatewayContext";
 import { useWorkspace } from "../context/WorkspaceContext";
 import { useAction } from "./useAction";
@@ -28,12 +29,13 @@ export function useRegisterExport(site) {
       const path = `${media.directory}/induction-register`;
       // The server builds the file, so it needs this phone's entries and signatures first.
       await engine.sync();
-      await downloadInductionRegister(client, files, path, site.id);
-      await sharing.shareFile(path, {
-        fileName: `Induction register ${site.name}.pdf`,
-        mimeType: "application/pdf",
-      });
-      await files.deleteFile(path);
+      const route = getInductionRegisterRoute(site.id);
+      await withTemporaryDownload(client, files, { route, path }, () =>
+        sharing.shareFile(path, {
+          fileName: `Induction register ${site.name}.pdf`,
+          mimeType: "application/pdf",
+        }),
+      );
     },
     { offline: "The PDF needs a connection. Every signature is safe on this phone." },
   );

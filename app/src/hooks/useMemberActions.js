@@ -1,4 +1,5 @@
 import { isContractor } from "@stringline/domain/permissions";
+import { isUnfinished } from "@stringline/domain/scheduling";
 import { patchMembership } from "../api/team";
 import { useWorkspace } from "../context/WorkspaceContext";
 import { useRecords } from "./useRecords";
@@ -29,8 +30,7 @@ export function useOpenWork(member) {
   return {
     entity,
     records: records.filter(
-      ({ inspectorId, status }) =>
-        inspectorId === member.userId && ["scheduled", "in_progress"].includes(status),
+      (inspection) => inspection.inspectorId === member.userId && isUnfinished(inspection),
     ),
     createPayload: (successor) => ({ inspectorId: successor.userId }),
   };

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { formatCount } from "@stringline/domain/labels";
 import { MAX_TEMPLATE_ITEMS } from "@stringline/domain/limits";
 import { countTemplateItems } from "@stringline/domain/templates";
-import { useDialogs } from "../components/Modal/DialogProvider";
 import { showError, showErrorMessage, showToast } from "../components/ui/toasts";
 import { useWorkspace } from "../context/WorkspaceContext";
 import {
@@ -13,12 +12,13 @@ import {
   placeItem,
   removeItem,
 } from "../utils/Templates/outline";
+import { useOptionSheets } from "./useOptionSheets";
 
 /** The editor's actions on the sections and items of `draft`. */
 export function useOutlineActions({ templateId, draft, updateDraft }) {
   const navigation = useNavigation();
   const { createId } = useWorkspace();
-  const { chooseOption } = useDialogs();
+  const { openMenu } = useOptionSheets();
   const { sections } = draft;
 
   const changeSections = (change) =>
@@ -29,8 +29,6 @@ export function useOutlineActions({ templateId, draft, updateDraft }) {
     navigation.navigate("TemplateItemForm", { templateId, itemId: item.id });
   const editSection = (section) =>
     navigation.navigate("TemplateSectionForm", { templateId, sectionId: section?.id });
-  const openMenu = async (title, options) =>
-    (await chooseOption({ title, options: options.filter(Boolean) }))?.onPress();
 
   function runWithinItemLimit(addItem) {
     if (countTemplateItems(draft) < MAX_TEMPLATE_ITEMS) addItem();

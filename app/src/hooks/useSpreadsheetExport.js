@@ -1,4 +1,4 @@
-import { downloadFile } from "../api/transfers";
+import { withTemporaryDownload } from "../api/withTemporaryDownload";
 import { useDialogs } from "../components/Modal/DialogProvider";
 import { useGateways } from "../context/GatewayContext";
 import { useWorkspace } from "../context/WorkspaceContext";
@@ -34,9 +34,9 @@ export function useSpreadsheetExport({ title, fileName, getRoute }) {
       const path = `${media.directory}/spreadsheet-export`;
       // The server builds the file, so it needs this phone's edits first.
       await engine.syncRecords();
-      await downloadFile(client, files, { route: getRoute(format), path });
-      await sharing.shareFile(path, { fileName: `${fileName}.${format}`, mimeType });
-      await files.deleteFile(path);
+      await withTemporaryDownload(client, files, { route: getRoute(format), path }, () =>
+        sharing.shareFile(path, { fileName: `${fileName}.${format}`, mimeType }),
+      );
     },
     { offline: "Exporting needs a connection. Try again when you have signal." },
   );

@@ -12,7 +12,7 @@ import { saveTemplate, useCanEditTemplates } from "./useTemplates";
 export function useTemplateActions(current, template) {
   const navigation = useNavigation();
   const workspace = useWorkspace();
-  const { chooseOption, confirm, promptText } = useDialogs();
+  const { confirm, promptText } = useDialogs();
   const canEdit = useCanEditTemplates();
   const templateId = current.id;
 
@@ -57,39 +57,36 @@ export function useTemplateActions(current, template) {
     getRoute: (format) => getTemplateExportRoute({ templateId, version: template.version, format }),
   });
 
-  async function openMenu() {
-    const options = [
-      canEdit && {
-        value: "duplicate",
-        icon: "copy-outline",
-        label: "Duplicate",
-        onPress: duplicateTemplate,
+  const menuOptions = [
+    canEdit && {
+      value: "duplicate",
+      icon: "copy-outline",
+      label: "Duplicate",
+      onPress: duplicateTemplate,
+    },
+    {
+      value: "history",
+      icon: "time-outline",
+      label: "Version history",
+      onPress: () => navigation.navigate("TemplateHistory", { templateId }),
+    },
+    {
+      value: "export",
+      icon: "share-outline",
+      label: "Export",
+      description: "As an Excel or CSV file",
+      onPress: exportTemplate,
+    },
+    canEdit &&
+      !current.builtIn &&
+      !current.archived && {
+        value: "archive",
+        icon: "archive-outline",
+        label: "Archive",
+        description: "Existing inspections keep it. New ones can't choose it.",
+        onPress: () => setArchived(true),
       },
-      {
-        value: "history",
-        icon: "time-outline",
-        label: "Version history",
-        onPress: () => navigation.navigate("TemplateHistory", { templateId }),
-      },
-      {
-        value: "export",
-        icon: "share-outline",
-        label: "Export",
-        description: "As an Excel or CSV file",
-        onPress: exportTemplate,
-      },
-      canEdit &&
-        !current.builtIn &&
-        !current.archived && {
-          value: "archive",
-          icon: "archive-outline",
-          label: "Archive",
-          description: "Existing inspections keep it. New ones can't choose it.",
-          onPress: () => setArchived(true),
-        },
-    ];
-    (await chooseOption({ title: template.name, options: options.filter(Boolean) }))?.onPress();
-  }
+  ];
 
-  return { duplicateTemplate, restoreVersion, setArchived, openMenu, isExporting };
+  return { duplicateTemplate, restoreVersion, setArchived, menuOptions, isExporting };
 }

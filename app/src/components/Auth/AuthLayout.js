@@ -1,5 +1,5 @@
 import { FormProvider } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "../../styles/tokens";
 import Screen from "../Screen/Screen";
@@ -15,13 +15,9 @@ export default function AuthLayout({ form, tagline, children }) {
   const formError = form.formState.errors.root?.message;
   return (
     <FormProvider {...form}>
-      <Screen>
+      <Screen header={<View style={{ height: insets.top }} />}>
         <ScrollBody gap="edge">
-          <Column
-            align="center"
-            gap="xs"
-            style={[styles.brand, { marginTop: insets.top + 2 * spacing.xl }]}
-          >
+          <Column align="center" gap="xs" style={styles.brand}>
             <HouseIllustration width={150} />
             <AppText role="heading" variant="display">
               Stringline
@@ -39,5 +35,5 @@ export default function AuthLayout({ form, tagline, children }) {
 }
 
 const styles = StyleSheet.create({
-  brand: { marginBottom: spacing.lg },
+  brand: { marginTop: 2 * spacing.xl, marginBottom: spacing.lg },
 });

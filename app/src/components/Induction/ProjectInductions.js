@@ -3,9 +3,10 @@ import { formatCount } from "@stringline/domain/labels";
 import { StyleSheet } from "react-native";
 import { useInductions } from "../../hooks/useInductions";
 import { useIsReadOnly } from "../../hooks/useMembership";
+import { useOptionSheets } from "../../hooks/useOptionSheets";
 import { spacing } from "../../styles/tokens";
 import { formatDate } from "../../utils/Date/dates";
-import { useDialogs } from "../Modal/DialogProvider";
+import { createSiteOptions } from "../../utils/Sites/createSiteOptions";
 import ProjectRecordList from "../Project/ProjectRecordList";
 import RowCard from "../Project/RowCard";
 import Button from "../ui/Button";
@@ -13,20 +14,15 @@ import Chip from "../ui/Chip";
 
 export default function ProjectInductions({ project, sites }) {
   const navigation = useNavigation();
-  const { chooseOption } = useDialogs();
+  const { resolveOption } = useOptionSheets();
   const isReadOnly = useIsReadOnly();
   const { inductions, isLoading, error } = useInductions("projectId", project.id);
   const hasCurrentSite = sites.some(({ archived }) => !archived);
   const canAdd = !isReadOnly && !project.archived && hasCurrentSite;
 
   async function handleOpenRegister() {
-    const options = sites
-      .filter(({ id }) => inductions.some(({ siteId }) => siteId === id))
-      .map(({ id, name, address }) => ({ value: id, label: name, description: address }));
-    const choice =
-      options.length === 1
-        ? options[0]
-        : await chooseOption({ title: "Which site's register?", options });
+    const inductedSites = sites.filter(({ id }) => inductions.some(({ siteId }) => siteId === id));
+    const choice = await resolveOption("Which site's register?", createSiteOptions(inductedSites));
     if (choice) navigation.navigate("InductionRegister", { siteId: choice.value });
   }
 

@@ -1,4 +1,5 @@
-import { Image, StyleSheet, View } from "react-native";
+import { Image } from "expo-image";
+import { StyleSheet, View } from "react-native";
 import {
   GestureDetector,
   usePanGesture,
@@ -13,7 +14,10 @@ import Touchable from "../ui/Touchable";
 /** Hides the seam between tiles at fractional positions. */
 const TILE_OVERLAP = 0.5;
 
-/** The app's own pan-and-zoom view of the bundled tiles. See SiteMap for the props. */
+/**
+ * The app's own pan-and-zoom view of the bundled tiles. See SiteMap for the props. It uses expo-image,
+ * because on iOS React Native's Image appends ".png" to a local path without an extension.
+ */
 export default function TileMap({ camera, size, tiles, markers, markerHeight, onCameraChange }) {
   const gesture = useSimultaneousGestures(
     usePanGesture({
@@ -44,7 +48,9 @@ export default function TileMap({ camera, size, tiles, markers, markerHeight, on
               <Image
                 key={name}
                 source={{ uri }}
-                fadeDuration={0}
+                allowDownscaling={false}
+                cachePolicy="memory"
+                contentFit="fill"
                 style={[
                   styles.tile,
                   { left, top, width: edge + TILE_OVERLAP, height: edge + TILE_OVERLAP },

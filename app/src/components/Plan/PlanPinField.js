@@ -3,10 +3,10 @@ import { getLatestVersion } from "@stringline/domain/documents";
 import { useEffect } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { usePinnablePlans } from "../../hooks/useDocuments";
+import { useOptionSheets } from "../../hooks/useOptionSheets";
 import { usePinnedPlan } from "../../hooks/usePinnedPlan";
 import { useCachedRecord } from "../../hooks/useRecords";
 import FieldFrame from "../Form/FieldFrame";
-import { useDialogs } from "../Modal/DialogProvider";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Row from "../ui/Row";
@@ -19,7 +19,7 @@ const SET_OPTIONS = { shouldDirty: true };
 export default function PlanPinField({ projectId }) {
   const navigation = useNavigation();
   const route = useRoute();
-  const { chooseOption } = useDialogs();
+  const { resolveOption } = useOptionSheets();
   const { setValue } = useFormContext();
   const planPosition = useWatch({ name: "planPosition" });
   const plans = usePinnablePlans(projectId);
@@ -44,8 +44,7 @@ export default function PlanPinField({ projectId }) {
       icon: "map-outline",
       version: getLatestVersion(plan),
     }));
-    const choice =
-      options.length === 1 ? options[0] : await chooseOption({ title: "Which plan?", options });
+    const choice = await resolveOption("Which plan?", options);
     if (choice)
       navigation.push("PlanPinPicker", {
         documentId: choice.value,

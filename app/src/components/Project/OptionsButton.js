@@ -1,13 +1,10 @@
-import { useDialogs } from "../Modal/DialogProvider";
+import { useOptionSheets } from "../../hooks/useOptionSheets";
 import IconButton from "../ui/IconButton";
 
 /** A header button that opens `options`, each with its own `onPress`. Falsy elements are skipped. */
-export default function OptionsButton({ title, label, options }) {
-  const { chooseOption } = useDialogs();
-
-  async function handlePress() {
-    (await chooseOption({ title, options: options.filter(Boolean) }))?.onPress();
-  }
-
-  return <IconButton icon="ellipsis-horizontal" label={label} onPress={handlePress} />;
+export default function OptionsButton({ title, options, ...props }) {
+  const { openMenu } = useOptionSheets();
+  return (
+    <IconButton icon="ellipsis-horizontal" onPress={() => openMenu(title, options)} {...props} />
+  );
 }

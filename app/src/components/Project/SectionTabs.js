@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { colours, MIN_TOUCH_SIZE, spacing } from "../../styles/tokens";
 import AppText from "../ui/AppText";
@@ -5,15 +6,22 @@ import Touchable from "../ui/Touchable";
 
 /** Underlined tabs at the foot of a StackHeader. They scroll where they do not fit. */
 export default function SectionTabs({ labels, selectedLabel, onSelect }) {
-  return (
-    <ScrollView
+const scrollRef = useRef(null);
+
+function handleSelect(label, index) {
+if (index < labels.length / 2) scrollRef.current.scrollTo({ x: 0 });
+else scrollRef.current.scrollToEnd();
+onSelect(label);
+}
+
+return ( <ScrollView ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
       contentContainerStyle={styles.content}
     >
-      {labels.map((label) => {
+      {labels.map((label, index) => {
         const isSelected = label === selectedLabel;
         return (
           <Touchable
@@ -21,7 +29,7 @@ export default function SectionTabs({ labels, selectedLabel, onSelect }) {
             role="tab"
             aria-selected={isSelected}
             style={[styles.tab, isSelected && styles.selected]}
-            onPress={() => onSelect(label)}
+            onPress={() => handleSelect(label, index)}
           >
             <AppText variant="label" weight="medium" colour={isSelected ? "blue" : "secondaryText"}>
               {label}

@@ -12,7 +12,11 @@ import Row from "../ui/Row";
 export default function DisciplinesField() {
   const { field } = useController({ name: "disciplines" });
   return (
-    <FieldFrame label="Disciplines" isOptional hint="Sets where Schedule and Defects open.">
+    <FieldFrame
+      label="Disciplines"
+      isOptional
+      hint="Schedule, Defects and Templates show these first."
+    >
       <Row wrap gap={null} style={styles.pills}>
         {DISCIPLINES.map((discipline) => {
           const isSelected = field.value.includes(discipline);

@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { createTextOptions } from "../../utils/Options/createOptions";
 import SelectField from "../Form/SelectField";
 import SwitchField from "../Form/SwitchField";
@@ -22,6 +23,9 @@ const UNIT_OPTIONS = createTextOptions([
   "A",
 ]);
 
+/** Limits can be negative or fractional. Each platform has one keypad with both characters. */
+const LIMIT_KEYBOARD_TYPE = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
+
 export default function MeasurementFields() {
   return (
     <>
@@ -33,7 +37,7 @@ export default function MeasurementFields() {
             name="measurement.min"
             label="Minimum"
             placeholder="None"
-            keyboardType="numbers-and-punctuation"
+            keyboardType={LIMIT_KEYBOARD_TYPE}
             nextName="measurement.max"
           />
         </Column>
@@ -42,7 +46,7 @@ export default function MeasurementFields() {
             name="measurement.max"
             label="Maximum"
             placeholder="None"
-            keyboardType="numbers-and-punctuation"
+            keyboardType={LIMIT_KEYBOARD_TYPE}
             nextName="measurement.label"
           />
         </Column>

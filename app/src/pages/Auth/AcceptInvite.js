@@ -11,7 +11,7 @@ import { useSession, useSessionState } from "../../context/SessionContext";
 import { useSignOut } from "../../hooks/useSignOut";
 
 /** Returns the props of the EmptyState that says why the invite cannot be accepted, or null. */
-function findObstacle({ invite, error, user }) {
+function describeRefusal({ invite, error, user }) {
   if (error?.code === "not_found") {
     return {
       icon: "close-circle-outline",
@@ -59,9 +59,9 @@ export default function AcceptInvite({ navigation, route }) {
     gcTime: 0,
     refetchOnWindowFocus: false,
   });
-  const obstacle = findObstacle({ invite, error, user });
+  const refusal = describeRefusal({ invite, error, user });
 
-  if (invite && !obstacle) {
+  if (invite && !refusal) {
     const signedOutMode = invite.hasAccount ? "signIn" : "signUp";
     return (
       <InviteAcceptanceForm
@@ -74,9 +74,9 @@ export default function AcceptInvite({ navigation, route }) {
   }
   return (
     <Screen header={<StackHeader title="Your invite" />}>
-      {obstacle ? (
-        <EmptyState {...obstacle}>
-          {obstacle.offersSignOut && <Button label="Sign out" onPress={signOut} />}
+      {refusal ? (
+        <EmptyState {...refusal}>
+          {refusal.offersSignOut && <Button label="Sign out" onPress={signOut} />}
           <Button label="Close" variant="secondary" onPress={() => navigation.popToTop()} />
         </EmptyState>
       ) : error ? (

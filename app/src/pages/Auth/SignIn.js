@@ -31,7 +31,7 @@ export default function SignIn({ navigation }) {
       {hasExpired && (
         <Notice message="You were signed out. Any unsent work is safe, and sends when you sign in again." />
       )}
-      <EmailField nextName="password" />
+      <EmailField textContentType="username" nextName="password" />
       <PasswordField
         name="password"
         label="Password"

@@ -43,7 +43,7 @@ export default function SignUp({ navigation }) {
         autoCapitalize="words"
         nextName="email"
       />
-      <EmailField nextName="password" />
+      <EmailField textContentType="username" nextName="password" />
       <NewPasswordField onSubmitEditing={() => form.submit()} />
     </FormScreen>
   );

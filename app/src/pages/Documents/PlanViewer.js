@@ -4,7 +4,6 @@ import { formatCount, formatDefectNumber, STATUS_LABELS } from "@stringline/doma
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import PinLegend from "../../components/Map/PinLegend";
-import { useDialogs } from "../../components/Modal/DialogProvider";
 import PageStepper from "../../components/Plan/PageStepper";
 import PlanSheet from "../../components/Plan/PlanSheet";
 import Footer from "../../components/Screen/Footer";
@@ -17,9 +16,11 @@ import Notice from "../../components/ui/Notice";
 import { useGateways } from "../../context/GatewayContext";
 import { useOpenDocument, useVersionFile } from "../../hooks/useDocumentFiles";
 import { useIsReadOnly } from "../../hooks/useMembership";
+import { useOptionSheets } from "../../hooks/useOptionSheets";
 import { useAllOlderRecords, useProjects } from "../../hooks/useProjects";
 import { useRecord, useRecords } from "../../hooks/useRecords";
 import { TONE_BY_VALUE } from "../../styles/tokens";
+import { createSiteOptions } from "../../utils/Sites/createSiteOptions";
 
 const LEGEND_ENTRIES = DEFECT_STATUSES.map((status) => ({
   tone: TONE_BY_VALUE[status],
@@ -39,7 +40,7 @@ function createPin({ id, planPosition: { x, y }, sequenceNumber, title, status }
 
 function PlanContent({ navigation, document, version, initialPageNumber }) {
   const { haptics } = useGateways();
-  const { chooseOption } = useDialogs();
+  const { resolveOption } = useOptionSheets();
   const isReadOnly = useIsReadOnly();
   const [shareFile, isSharing] = useVersionFile("shareFile");
   const [openDocument] = useOpenDocument();
@@ -61,20 +62,14 @@ function PlanContent({ navigation, document, version, initialPageNumber }) {
   async function raiseDefect({ x, y }) {
     haptics.playSelection();
     setIsPlacing(false);
-    const options = sites.map(({ id, name, address }) => ({
-      value: id,
-      label: name,
-      description: address,
-    }));
-    const choice =
-      options.length === 1 ? options[0] : await chooseOption({ title: "Which site?", options });
+    const choice = await resolveOption("Which site?", createSiteOptions(sites));
     const planPosition = { documentId: document.id, versionId: version.id, page: pageNumber, x, y };
     if (choice) navigation.push("DefectForm", { defaults: { siteId: choice.value, planPosition } });
   }
 
   const raiseHint = isPlacing
     ? "Tap the spot on the plan."
-    : "Or press and hold the spot on the plan.";
+    : "Press and hold a spot to pin a defect.";
   return (
     <Screen
       header={

@@ -8,6 +8,7 @@ import { useAppForm } from "../../hooks/useAppForm";
 import { useInductions } from "../../hooks/useInductions";
 import { useProjects } from "../../hooks/useProjects";
 import { useCachedRecord } from "../../hooks/useRecords";
+import { createSiteOptions } from "../../utils/Sites/createSiteOptions";
 
 const schema = createInductionSchema(z).pick({ siteId: true, topics: true });
 
@@ -53,11 +54,7 @@ export default function InductionForm({ navigation, route }) {
         name="siteId"
         label="Site"
         disabled={Boolean(induction)}
-        options={sites.map(({ id, name, address }) => ({
-          value: id,
-          label: name,
-          description: address,
-        }))}
+        options={createSiteOptions(sites)}
       />
       <TopicsField />
     </FormScreen>

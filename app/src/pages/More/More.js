@@ -22,7 +22,12 @@ import { useUnsentCount } from "../../hooks/useSyncStatus";
 function LinkRow({ routeName, ...props }) {
   const navigation = useNavigation();
   return (
-    <ListRow aria-label={props.title} onPress={() => navigation.navigate(routeName)} {...props} />
+    <ListRow
+      aria-label={props.title}
+      accessibilityHint={props.subtitle}
+      onPress={() => navigation.navigate(routeName)}
+      {...props}
+    />
   );
 }
 
@@ -91,6 +96,7 @@ export default function More({ navigation }) {
         <MemberSummary
           member={membership}
           aria-label="Profile"
+          accessibilityHint={membership.name}
           onPress={() => navigation.navigate("Profile")}
         />
         {formerWithUnsentWork && (

@@ -16,15 +16,8 @@ import { useInvites } from "../../hooks/useInvites";
 import { useIsReadOnly, useMembership, useTeam } from "../../hooks/useMembership";
 import { useRecords } from "../../hooks/useRecords";
 import { spacing } from "../../styles/tokens";
+import { createSectionRows } from "../../utils/Lists/createSectionRows";
 import { createSearchMatcher } from "../../utils/Search/matchesSearch";
-
-function createSectionRows(title, type, records) {
-  if (records.length === 0) return [];
-  return [
-    { id: title, type: "header", title, count: records.length },
-    ...records.map((record) => ({ id: record.id, type, record })),
-  ];
-}
 
 export default function Team({ navigation }) {
   const membership = useMembership();
@@ -51,7 +44,7 @@ export default function Team({ navigation }) {
   const isAlone = memberEmails.size === 1 && invites.length === 0;
 
   function renderRow({ item: { type, title, count, record } }) {
-    if (type === "header") return <SectionHeader title={title} detail={String(count)} />;
+    if (type === "heading") return <SectionHeader title={title} detail={String(count)} />;
     return type === "invite" ? (
       <InviteCard invite={record} />
     ) : (

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import ItemDocumentsButton from "../../components/Document/ItemDocumentsButton";
+import OptionsButton from "../../components/Project/OptionsButton";
 import Footer from "../../components/Screen/Footer";
 import RecordPlaceholder from "../../components/Screen/RecordPlaceholder";
 import Screen from "../../components/Screen/Screen";
@@ -7,7 +8,6 @@ import StackHeader from "../../components/Screen/StackHeader";
 import ChecklistPreview from "../../components/Template/ChecklistPreview";
 import TemplateSummary from "../../components/Template/TemplateSummary";
 import Button from "../../components/ui/Button";
-import IconButton from "../../components/ui/IconButton";
 import Notice from "../../components/ui/Notice";
 import { useRecord } from "../../hooks/useRecords";
 import { useTemplateActions } from "../../hooks/useTemplateActions";
@@ -53,11 +53,11 @@ function VersionPage({ navigation, current, template }) {
       title={template.name}
       subtitle={`${current.builtIn ? "Ready-made · " : ""}Version ${template.version}`}
       actions={
-        <IconButton
-          icon="ellipsis-horizontal"
+        <OptionsButton
+          title={template.name}
           label="Template options"
           disabled={actions.isExporting}
-          onPress={actions.openMenu}
+          options={actions.menuOptions}
         />
       }
     />

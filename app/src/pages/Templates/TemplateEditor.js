@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
+import { Gesture } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
 import { useDialogs } from "../../components/Modal/DialogProvider";
 import Footer from "../../components/Screen/Footer";
@@ -21,12 +22,15 @@ import { getSaveBlocker, listOutlineRows } from "../../utils/Templates/outline";
 
 /** In viewport heights. Each mounted row runs several animated reactions. */
 const LIST_WINDOW_SIZE = 5;
+/** The drag gesture ignores horizontal movement, which would block the iOS back swipe. */
+const DRAG_ACTIVATION_OFFSET_Y = [-4, 4];
 
 function Editor({ navigation, templateId, template, draft, hasEdits, updateDraft, discardDraft }) {
   const workspace = useWorkspace();
   const { confirm } = useDialogs();
   const actions = useOutlineActions({ templateId, draft, updateDraft });
   const rows = useMemo(() => listOutlineRows(draft.sections), [draft.sections]);
+  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY(DRAG_ACTIVATION_OFFSET_Y), []);
   const saveBlocker = hasEdits
     ? getSaveBlocker(draft.sections)
     : "Tap an item to change it, or hold to drag it.";
@@ -91,6 +95,7 @@ function Editor({ navigation, templateId, template, draft, hasEdits, updateDraft
         data={rows}
         keyExtractor={(row) => row.id}
         renderItem={({ item: row }) => <OutlineRow row={row} actions={actions} />}
+        panGesture={panGesture}
         windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={styles.content}
         ListHeaderComponent={<EditorHeader template={template} draft={draft} />}

@@ -13,21 +13,12 @@ import PillButton from "../../components/ui/PillButton";
 import RecordList from "../../components/ui/RecordList";
 import SearchField from "../../components/ui/SearchField";
 import SectionHeader from "../../components/ui/SectionHeader";
+import { useDisciplineFilter } from "../../hooks/useDisciplineFilter";
 import { useRecords } from "../../hooks/useRecords";
 import { useStoredDraft } from "../../hooks/useTemplateDraft";
 import { useCanEditTemplates } from "../../hooks/useTemplates";
-import { createOptions } from "../../utils/Options/createOptions";
+import { createSectionRows } from "../../utils/Lists/createSectionRows";
 import { createSearchMatcher } from "../../utils/Search/matchesSearch";
-
-const DISCIPLINE_OPTIONS = createOptions(DISCIPLINE_LABELS);
-
-function listGroupRows(title, templates) {
-  if (templates.length === 0) return [];
-  return [
-    { id: title, type: "heading", title, count: templates.length },
-    ...templates.map((template) => ({ id: template.id ?? "new", type: "template", template })),
-  ];
-}
 
 function LibraryCard({ template, canEdit, navigation }) {
   const [storedDraft] = useStoredDraft(template.id);
@@ -49,18 +40,23 @@ export default function Templates({ navigation }) {
   const { chooseOption } = useDialogs();
   const { records, isLoading, error } = useRecords("template");
   const [newDraft] = useStoredDraft();
-  const [shownDiscipline, setShownDiscipline] = useState(null);
+  const { disciplines, pillProps } = useDisciplineFilter("templates");
   const [searchText, setSearchText] = useState("");
   const [showsSelfChecks, setShowsSelfChecks] = useState(false);
   const [showsArchived, setShowsArchived] = useState(false);
 
   const matchesSearch = createSearchMatcher(searchText);
+  // A search covers every discipline, because the filter is on by default.
+  const isSearching = searchText.trim() !== "";
   const matches = (canEdit && newDraft ? [newDraft, ...records] : records)
     .filter(
       (template) =>
         Boolean(template.archived) === showsArchived && (template.selfCheck || !showsSelfChecks),
     )
-    .filter(({ discipline }) => !shownDiscipline || discipline === shownDiscipline)
+    .filter(
+      ({ id, discipline }) =>
+        !id || isSearching || !disciplines || disciplines.includes(discipline),
+    )
     .filter(({ name, inspectionType, discipline, sections }) =>
       matchesSearch(
         name,
@@ -71,12 +67,14 @@ export default function Templates({ navigation }) {
     )
     .sort((left, right) => left.name.localeCompare(right.name));
   const rows = [
-    ...listGroupRows(
+    ...createSectionRows(
       showsArchived ? "Archived" : "Your templates",
+      "template",
       matches.filter(({ builtIn }) => !builtIn),
     ),
-    ...listGroupRows(
+    ...createSectionRows(
       "Ready-made",
+      "template",
       matches.filter(({ builtIn }) => builtIn),
     ),
   ];
@@ -85,7 +83,7 @@ export default function Templates({ navigation }) {
     setSearchText("");
     setShowsSelfChecks(false);
     setShowsArchived(false);
-    setShownDiscipline(null);
+    pillProps.onChange(null);
   }
 
   async function handleAdd() {
@@ -130,13 +128,7 @@ export default function Templates({ navigation }) {
   return (
     <Screen header={header}>
       <PillBar>
-        <FilterPill
-          label="Discipline"
-          allLabel="All disciplines"
-          options={DISCIPLINE_OPTIONS}
-          value={shownDiscipline}
-          onChange={setShownDiscipline}
-        />
+        {!isSearching && <FilterPill {...pillProps} />}
         <PillButton
           label="Self-checks"
           isSelected={showsSelfChecks}
@@ -160,7 +152,7 @@ export default function Templates({ navigation }) {
           row.type === "heading" ? (
             <SectionHeader title={row.title} detail={String(row.count)} />
           ) : (
-            <LibraryCard template={row.template} canEdit={canEdit} navigation={navigation} />
+            <LibraryCard template={row.record} canEdit={canEdit} navigation={navigation} />
           )
         }
       />

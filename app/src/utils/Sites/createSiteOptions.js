@@ -1,0 +1,3 @@
+export function createSiteOptions(sites) {
+  return sites.map(({ id, name, address }) => ({ value: id, label: name, description: address }));
+}
