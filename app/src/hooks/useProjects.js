@@ -1,5 +1,5 @@
 import { groupBy } from "@stringline/domain/collections";
-import { canMaintainProjects } from "@stringline/domain/permissions";
+import { canMaintainProjects, hasPermission } from "@stringline/domain/permissions";
 import { useEffect, useMemo } from "react";
 import { useIsReadOnly, useMembership } from "./useMembership";
 import { useOlderRecords, useRecords } from "./useRecords";
@@ -29,6 +29,13 @@ export function useCanMaintainProjects() {
   const membership = useMembership();
   const isReadOnly = useIsReadOnly();
   return canMaintainProjects(membership) && !isReadOnly;
+}
+
+/** Whether the member can schedule an inspection in `project` now. */
+export function useCanScheduleInspection(project) {
+  const membership = useMembership();
+  const isReadOnly = useIsReadOnly();
+  return hasPermission(membership, "schedule") && !isReadOnly && !project.archived;
 }
 
 /** Every defect that is not closed. The first pull holds all of them. */

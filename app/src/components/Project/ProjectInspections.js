@@ -1,8 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { hasPermission } from "@stringline/domain/permissions";
 import { StyleSheet } from "react-native";
-import { useIsReadOnly, useMembership } from "../../hooks/useMembership";
-import { useProjectInspections } from "../../hooks/useProjects";
+import { useCanScheduleInspection, useProjectInspections } from "../../hooks/useProjects";
 import { spacing } from "../../styles/tokens";
 import { createProjectInspectionRows } from "../../utils/Sites/projectInspectionRows";
 import InspectionRow from "./InspectionRow";
@@ -11,10 +9,8 @@ import ProjectRecordList from "./ProjectRecordList";
 
 export default function ProjectInspections({ project }) {
   const navigation = useNavigation();
-  const membership = useMembership();
-  const isReadOnly = useIsReadOnly();
   const query = useProjectInspections(project.id);
-  const canAdd = hasPermission(membership, "schedule") && !isReadOnly && !project.archived;
+  const canAdd = useCanScheduleInspection(project);
   return (
     <ProjectRecordList
       data={createProjectInspectionRows(query.inspections)}
@@ -30,8 +26,8 @@ export default function ProjectInspections({ project }) {
       onAdd={canAdd && (() => navigation.navigate("InspectionForm", { projectId: project.id }))}
       ListHeaderComponent={<OlderInspectionsNotice query={query} style={styles.notice} />}
       getItemType={(row) => row.type}
-renderItem={({ item }) => <InspectionRow row={item} />}
-/>
+      renderItem={({ item }) => <InspectionRow row={item} />}
+    />
   );
 }
 

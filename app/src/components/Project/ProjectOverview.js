@@ -3,6 +3,7 @@ import { isDefectOverdue } from "@stringline/domain/defectDates";
 import { useGateways } from "../../context/GatewayContext";
 import {
   useCanMaintainProjects,
+  useCanScheduleInspection,
   useOpenDefects,
   useProjectInspections,
 } from "../../hooks/useProjects";
@@ -19,6 +20,8 @@ export default function ProjectOverview({ project, sites }) {
   const navigation = useNavigation();
   const { clock } = useGateways();
   const canMaintain = useCanMaintainProjects();
+  const canSchedule = useCanScheduleInspection(project);
+  const hasCurrentSite = sites.some(({ archived }) => !archived);
   const query = useProjectInspections(project.id);
   const openDefects = useOpenDefects().filter((defect) => defect.projectId === project.id);
   const timeZonesBySiteId = new Map(sites.map((site) => [site.id, site.timeZone]));
@@ -50,6 +53,17 @@ export default function ProjectOverview({ project, sites }) {
               onPress: () => navigation.navigate("SiteForm", { projectId: project.id }),
             }
           }
+        />
+      )}
+      {hasCurrentSite && canSchedule && query.isComplete && query.inspections.length === 0 && (
+        <Notice
+          title="No inspections yet"
+          message="Visits and their outcomes are counted here."
+          action={{
+            icon: "add",
+            label: "Schedule an inspection",
+            onPress: () => navigation.navigate("InspectionForm", { projectId: project.id }),
+          }}
         />
       )}
       <OlderInspectionsNotice query={query} />

@@ -6,15 +6,17 @@ import Touchable from "../ui/Touchable";
 
 /** Underlined tabs at the foot of a StackHeader. They scroll where they do not fit. */
 export default function SectionTabs({ labels, selectedLabel, onSelect }) {
-const scrollRef = useRef(null);
+  const scrollRef = useRef(null);
 
-function handleSelect(label, index) {
-if (index < labels.length / 2) scrollRef.current.scrollTo({ x: 0 });
-else scrollRef.current.scrollToEnd();
-onSelect(label);
-}
+  function handleSelect(label, index) {
+    if (index < labels.length / 2) scrollRef.current.scrollTo({ x: 0 });
+    else scrollRef.current.scrollToEnd();
+    onSelect(label);
+  }
 
-return ( <ScrollView ref={scrollRef}
+  return (
+    <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}

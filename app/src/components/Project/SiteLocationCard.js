@@ -20,8 +20,12 @@ export default function SiteLocationCard({ site }) {
         details={[
           { label: "Address", value: site.address, isWide: true },
           { label: "Access notes", value: site.accessNotes, isWide: true },
-          { label: "Coordinates", value: coordinatesText || "Set at the first inspection" },
-          { label: "Time zone", value: zoneLabel ?? site.timeZone },
+          {
+            label: "Coordinates",
+            value: coordinatesText || "Set at the first inspection",
+            isWide: true,
+          },
+          { label: "Time zone", value: zoneLabel ?? site.timeZone, isWide: true },
         ]}
       />
       <Button

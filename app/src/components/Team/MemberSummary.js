@@ -6,7 +6,7 @@ import Icon from "../ui/Icon";
 import Row from "../ui/Row";
 import RoleChip from "./RoleChip";
 
-/** A member's name, email and role. `children` are further chips. */
+/** A member's name, email and role. `children` are further chips. Without `onPress`, the email has its own row. */
 export default function MemberSummary({ member, onPress, children, ...props }) {
   return (
     <Card onPress={onPress} {...props}>
@@ -15,14 +15,11 @@ export default function MemberSummary({ member, onPress, children, ...props }) {
         <Column fill gap="xs">
           <Column>
             <AppText variant="title">{member.name}</AppText>
-            <AppText
-              variant="label"
-              colour="secondaryText"
-              numberOfLines={onPress ? 1 : undefined}
-              selectable={!onPress}
-            >
-              {member.email}
-            </AppText>
+            {onPress && (
+              <AppText variant="label" colour="secondaryText" numberOfLines={1}>
+                {member.email}
+              </AppText>
+            )}
           </Column>
           <Row wrap gap="xs">
             <RoleChip role={member.role} />
@@ -31,6 +28,11 @@ export default function MemberSummary({ member, onPress, children, ...props }) {
         </Column>
         {onPress && <Icon name="chevron-forward" size={18} colour="inputBorder" />}
       </Row>
+      {!onPress && (
+        <AppText colour="secondaryText" selectable>
+          {member.email}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -1,5 +1,4 @@
 import { formatCount } from "@stringline/domain/labels";
-import { hasPermission } from "@stringline/domain/permissions";
 import { isUnfinished } from "@stringline/domain/scheduling";
 import { canChangeSite } from "@stringline/domain/siteRules";
 import InspectionCard from "../../components/Inspection/InspectionCard";
@@ -18,7 +17,7 @@ import SectionHeader from "../../components/ui/SectionHeader";
 import { useArchiveOption } from "../../hooks/useArchiveOption";
 import { useInductions } from "../../hooks/useInductions";
 import { useIsReadOnly, useMembership } from "../../hooks/useMembership";
-import { useOpenDefects } from "../../hooks/useProjects";
+import { useCanScheduleInspection, useOpenDefects } from "../../hooks/useProjects";
 import { useCachedRecord, useRecord, useRecords } from "../../hooks/useRecords";
 import { listEntries } from "../../utils/Inductions/attendees";
 import { sortByStart } from "../../utils/Schedule/scheduleRows";
@@ -33,10 +32,14 @@ function SiteContent({ navigation, site, project }) {
   const archiveOption = useArchiveOption("site", site);
   const openDefects = useOpenDefects().filter((defect) => defect.siteId === siteId);
   const { inductions } = useInductions("siteId", siteId);
-  const dueInspections = sortByStart(useRecords("inspection").records.filter((inspection) => inspection.siteId === siteId && isUnfinished(inspection)));
+  const dueInspections = sortByStart(
+    useRecords("inspection").records.filter(
+      (inspection) => inspection.siteId === siteId && isUnfinished(inspection),
+    ),
+  );
   const isArchived = site.archived || project.archived;
   const canEdit = !isReadOnly && canChangeSite(membership, site, project);
-  const canSchedule = !isReadOnly && !isArchived && hasPermission(membership, "schedule");
+  const canSchedule = useCanScheduleInspection(project) && !site.archived;
   const editOption = {
     value: "edit",
     icon: "create-outline",

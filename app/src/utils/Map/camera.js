@@ -12,7 +12,7 @@ import {
 export const MIN_ZOOM = MIN_TILE_ZOOM + 0.5;
 /** react-native-maps enlarges a tile by three zoom levels at most. */
 export const MAX_ZOOM = MAX_TILE_ZOOM + 3;
-export const AUSTRALIA_CAMERA = { lat: -28, lng: 133.5, zoom: 3.3 };
+const AUSTRALIA_CAMERA = { lat: -28, lng: 133.5, zoom: 3.3 };
 /** Clears the zoom buttons and the height of a pin. */
 const FIT_PADDING = 88;
 

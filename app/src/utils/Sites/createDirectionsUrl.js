@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 
-/** Returns the link that opens directions to `site` in the phone's maps app. A new lot's coordinates beat its address. */
+/** Returns the link that opens directions to `site` in the phone's maps app. Coordinates take precedence over the address. */
 export function createDirectionsUrl({ address, lat, lng }) {
   const destination = encodeURIComponent(typeof lat === "number" ? `${lat},${lng}` : address);
   return Platform.select({

@@ -76,5 +76,8 @@ export function getSaveBlocker(sections) {
   if (sections.length === 0) return "Add a section and its items first.";
   if (exceedsSizeLimit(sections)) return TOO_MUCH_TEXT_MESSAGE;
   const emptySection = sections.find(({ items }) => items.length === 0);
-  return emptySection ? `Add an item to “${emptySection.title}”, or delete that section.` : null;
+  if (!emptySection) return null;
+  return sections.length === 1
+    ? "Add an item first."
+    : `Add an item to “${emptySection.title}”, or delete that section.`;
 }
