@@ -5,6 +5,8 @@ const OVERLAY_STYLE =
 export const browser = {
   openUrl: async (url) => void window.open(url, "_blank", "noopener"),
 
+  openAppSettings: async () => window.alert("A phone opens its settings here."),
+
   createReturnUrl: (path) =>
     `${globalThis.stringlineApiUrl ?? process.env.EXPO_PUBLIC_API_URL}/dev/browser-return/${path}`,
 

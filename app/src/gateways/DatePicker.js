@@ -18,7 +18,7 @@ export default function DatePicker({ title, mode, value, onSelect, onClose }) {
     );
   }
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} hasOwnGestures onClose={onClose}>
       <DateTimePicker
         mode={mode}
         display={mode === "date" ? "inline" : "spinner"}

@@ -15,11 +15,9 @@ async function requestPermission() {
     // eslint-disable-next-line import/namespace -- the rule misses this enum behind `export *`
     importance: Notifications.AndroidImportance.HIGH,
   });
-  const { granted, status } = await Notifications.getPermissionsAsync();
-  return (
-    granted ||
-    (status === "undetermined" && (await Notifications.requestPermissionsAsync()).granted)
-  );
+  // Android 13 reports the status "denied" before the first request, so only canAskAgain tells.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  return granted || (canAskAgain && (await Notifications.requestPermissionsAsync()).granted);
 }
 
 export const localNotifications = {

@@ -20,21 +20,32 @@ const REMINDER = { id: "reminder-1", sendAt: "2027-01-10T22:15:00.000Z", ...CONT
 
 beforeEach(() => jest.resetAllMocks());
 
-test("asks for permission, then schedules a date trigger", async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, status: "undetermined" });
-  Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
+test.each(["undetermined", "denied"])(
+  "asks for permission at status %s when canAskAgain is true, then schedules a date trigger",
+  async (status) => {
+    Notifications.getPermissionsAsync.mockResolvedValue({
+      granted: false,
+      status,
+      canAskAgain: true,
+    });
+    Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
 
-  await localNotifications.replaceScheduled([REMINDER]);
+    await localNotifications.replaceScheduled([REMINDER]);
 
-  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
-    identifier: REMINDER.id,
-    content: { ...CONTENT, sound: true },
-    trigger: { type: "date", date: new Date(REMINDER.sendAt), channelId: "reminders" },
-  });
-});
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: REMINDER.id,
+      content: { ...CONTENT, sound: true },
+      trigger: { type: "date", date: new Date(REMINDER.sendAt), channelId: "reminders" },
+    });
+  },
+);
 
 test("neither asks again nor schedules after a denial", async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, status: "denied" });
+  Notifications.getPermissionsAsync.mockResolvedValue({
+    granted: false,
+    status: "denied",
+    canAskAgain: false,
+  });
 
   await localNotifications.replaceScheduled([REMINDER]);
 

@@ -1,9 +1,11 @@
 import { pickProperties } from "@stringline/domain/collections";
 import { useDialogs } from "../components/Modal/DialogProvider";
-import { showError, showToast } from "../components/ui/toasts";
+import { showError, showErrorMessage, showToast } from "../components/ui/toasts";
 import { useGateways } from "../context/GatewayContext";
 import { useWorkspace } from "../context/WorkspaceContext";
+import { describeError } from "../utils/Errors/describeError";
 import { readCaptureTime, readCoordinates } from "../utils/Photos/readExif";
+import { useSettingsAction } from "./useSettingsAction";
 
 // A draft is a photo whose file is on the phone but whose record is not saved yet:
 // the fields of a photo, and the `uploads` of its files.
@@ -34,6 +36,7 @@ export function usePhotos() {
   const workspace = useWorkspace();
   const { camera, clock, location } = useGateways();
   const { chooseOption } = useDialogs();
+  const settingsAction = useSettingsAction();
 
   async function createDrafts(images, source) {
     const currentReading =
@@ -96,7 +99,8 @@ export function usePhotos() {
         });
       return drafts;
     } catch (error) {
-      showError(error);
+      if (error.code === "camera_denied") showErrorMessage(describeError(error), settingsAction);
+      else showError(error);
       return [];
     }
   }

@@ -26,6 +26,7 @@ export default function HomeTabs() {
     headerShown: false,
     tabBarActiveTintColor: colours.primary,
     tabBarInactiveTintColor: colours.secondaryText,
+    tabBarAllowFontScaling: false,
     tabBarLabelStyle: styles.label,
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, borderTopColor: colours.divider },
   };

@@ -31,6 +31,9 @@ const THEME = {
   },
 };
 
+// From iOS 26 a rightward drag anywhere pops the page by default, also on a signature pad or a plan.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** Each value is a page. The first is the root. */
 const WORKSPACE_SCREENS = {
   Home,
@@ -59,7 +62,7 @@ export default function RootNavigator() {
     <WorkspaceContext key={`${status}/${currentOrgId}`} value={workspace}>
       <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
         <DialogProvider>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
             {Object.entries(selectScreens(status, workspace)).map(([name, component]) => (
               <Stack.Screen key={name} name={name} component={component} />
             ))}

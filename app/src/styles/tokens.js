@@ -17,7 +17,6 @@ export const colours = {
   illustrationLine: "#93B4F8",
   mapWater: "#CFE3F5",
   viewerBackground: "#0B1118",
-  scrim: "rgba(11, 17, 24, 0.55)",
   transparent: "transparent",
 };
 
@@ -80,4 +79,6 @@ export const shadows = {
 };
 
 export const MIN_TOUCH_SIZE = 48;
+/** The largest font scale of a label that has a fixed share of a row, so that no word is split. */
+export const MAX_FITTED_FONT_SCALE = 1.4;
 export const PRESSED_OPACITY = 0.6;

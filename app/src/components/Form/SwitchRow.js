@@ -5,7 +5,8 @@ import ListRow from "../ui/ListRow";
 export default function SwitchRow({ title, subtitle, value, disabled, onValueChange }) {
   const toggle = (
     <Switch
-      aria-label={title}
+      // Switch does not translate aria-label for the native view.
+      accessibilityLabel={title}
       value={value}
       disabled={disabled}
       trackColor={{ false: colours.inputBorder, true: colours.primary }}

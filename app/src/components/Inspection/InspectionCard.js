@@ -3,6 +3,7 @@ import { countResults, listChecklistEntries } from "@stringline/domain/checklist
 import { DISCIPLINE_LABELS, formatDuration } from "@stringline/domain/labels";
 import { StyleSheet } from "react-native";
 import { useWorkspace } from "../../context/WorkspaceContext";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useMembershipOfUser } from "../../hooks/useMembership";
 import { useCachedRecord } from "../../hooks/useRecords";
 import { useTemplateVersion } from "../../hooks/useTemplateVersion";
@@ -37,6 +38,7 @@ function InspectionProgress({ inspection }) {
 export default function InspectionCard({ inspection, showsDate = false }) {
   const navigation = useNavigation();
   const { user } = useWorkspace();
+  const isLargeText = useIsLargeText();
   const site = useCachedRecord("site", inspection.siteId);
   const inspector = useMembershipOfUser(inspection.inspectorId);
   const { id: inspectionId, status, scheduledStart, discipline } = inspection;
@@ -45,12 +47,12 @@ export default function InspectionCard({ inspection, showsDate = false }) {
 
   return (
     <Card
-      style={styles.card}
+      style={!isLargeText && styles.card}
       onPress={() =>
         navigation.navigate(isOwnRun ? "InspectionRun" : "InspectionDetail", { inspectionId })
       }
     >
-      <Column style={styles.time}>
+      <Column style={!isLargeText && styles.time}>
         <AppText weight="bold" style={styles.startTime}>
           {showsDate ? formatInZone(scheduledStart, site?.timeZone, "d MMM") : time}
         </AppText>
@@ -58,7 +60,7 @@ export default function InspectionCard({ inspection, showsDate = false }) {
           {showsDate ? time : formatDuration(inspection.durationMin)}
         </AppText>
       </Column>
-      <Column fill gap="xs">
+      <Column fill={!isLargeText} gap="xs">
         <Row wrap gap="xs" justify="space-between">
           <AppText variant="heading" style={styles.shrinking}>
             {inspection.templateName}

@@ -1,5 +1,11 @@
 import { StyleSheet } from "react-native";
-import { colours, MIN_TOUCH_SIZE, radii, spacing } from "../../styles/tokens";
+import {
+  colours,
+  MAX_FITTED_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from "../../styles/tokens";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
@@ -9,7 +15,12 @@ export default function ToolButton({ icon, label, isSelected = false, ...props }
   return (
     <Touchable aria-label={label} style={[styles.button, isSelected && styles.selected]} {...props}>
       <Icon name={icon} size={24} colour="inverseText" />
-      <AppText variant="caption" weight="medium" colour="inverseText">
+      <AppText
+        variant="caption"
+        weight="medium"
+        maxFontSizeMultiplier={MAX_FITTED_FONT_SCALE}
+        colour="inverseText"
+      >
         {label}
       </AppText>
     </Touchable>

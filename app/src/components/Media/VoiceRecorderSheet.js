@@ -1,7 +1,9 @@
 import { MAX_VOICE_NOTE_SECONDS } from "@stringline/domain/limits";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { AppState } from "react-native";
 import { useGateways } from "../../context/GatewayContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
+import { useSettingsAction } from "../../hooks/useSettingsAction";
 import { formatSeconds } from "../../utils/Date/formatSeconds";
 import { describeError } from "../../utils/Errors/describeError";
 import Sheet from "../Modal/Sheet";
@@ -18,6 +20,7 @@ const TICK_MS = 250;
 export default function VoiceRecorderSheet({ ownerRef, onClose }) {
   const { audio, clock } = useGateways();
   const workspace = useWorkspace();
+  const settingsAction = useSettingsAction();
   const recorderRef = useRef(null);
   const isFinishingRef = useRef(false);
   const [startedAt, setStartedAt] = useState(null);
@@ -54,6 +57,11 @@ export default function VoiceRecorderSheet({ ownerRef, onClose }) {
     if (elapsedSeconds === MAX_VOICE_NOTE_SECONDS) finish(true);
   });
 
+  // The microphone stops in the background, where the system may also end the app.
+  const handleAppStateChange = useEffectEvent(
+    (appState) => appState === "background" && finish(true),
+  );
+
   useEffect(() => {
     recorderRef.current.start().then(() => setStartedAt(clock.now()), setStartError);
   }, [clock]);
@@ -61,7 +69,13 @@ export default function VoiceRecorderSheet({ ownerRef, onClose }) {
   useEffect(() => {
     if (!startedAt) return undefined;
     const timer = setInterval(() => handleTick(), TICK_MS);
-    return () => clearInterval(timer);
+    const subscription = AppState.addEventListener("change", (appState) =>
+      handleAppStateChange(appState),
+    );
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
   }, [startedAt]);
 
   return (
@@ -69,7 +83,11 @@ export default function VoiceRecorderSheet({ ownerRef, onClose }) {
       <audio.Recorder ref={recorderRef} />
       <Sheet title="Voice note" onClose={() => finish(true)}>
         {startError ? (
-          <Notice tone="red" message={describeError(startError)} />
+          <Notice
+            tone="red"
+            message={describeError(startError)}
+            action={startError.code === "microphone_denied" && settingsAction}
+          />
         ) : (
           <>
             <Column align="center" gap="xs">

@@ -1,5 +1,6 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { createContext, useContext, useMemo, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useGateways } from "../../context/GatewayContext";
 import ConfirmSheet from "./ConfirmSheet";
 import OptionSheet from "./OptionSheet";
@@ -24,6 +25,7 @@ export default function DialogProvider({ children }) {
   const { DatePicker } = useGateways();
   const [dialogs, setDialogs] = useState([]);
   const nextKeyRef = useRef(0);
+  const hasDialog = dialogs.length > 0;
 
   const actions = useMemo(() => {
     function openDialog(Component, props) {
@@ -51,7 +53,15 @@ export default function DialogProvider({ children }) {
   return (
     <DialogContext value={actions}>
       <BottomSheetModalProvider>
-        {children}
+        {/* Only Pressable translates aria-modal, so the page is hidden from screen readers instead. */}
+        <View
+          collapsable={false}
+          accessibilityElementsHidden={hasDialog}
+          importantForAccessibility={hasDialog ? "no-hide-descendants" : "auto"}
+          style={styles.pages}
+        >
+          {children}
+        </View>
         {dialogs.map(({ key, Component, props }) => (
           <Component key={key} {...props} />
         ))}
@@ -59,3 +69,7 @@ export default function DialogProvider({ children }) {
     </DialogContext>
   );
 }
+
+const styles = StyleSheet.create({
+  pages: { flex: 1 },
+});

@@ -30,7 +30,7 @@ export default function PromptSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} isLocked={text !== initialValue} onClose={onClose}>
       {message ? <AppText colour="secondaryText">{message}</AppText> : null}
       <TextBox
         Input={SheetTextInput}

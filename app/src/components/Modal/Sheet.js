@@ -14,11 +14,23 @@ function Backdrop(props) {
   );
 }
 
+function InertBackdrop(props) {
+  return <Backdrop {...props} pressBehavior="none" />;
+}
+
 /**
  * A bottom sheet that is open while mounted. `onClose` asks the parent to unmount it. Its content is
  * rendered at the app's root, so it cannot use a screen's own context, such as useRoute or a form.
+ * With `isLocked`, a drag or a tap on the backdrop does not close it. `hasOwnGestures` leaves drags
+ * on the content to the content.
  */
-export default function Sheet({ title, onClose, children }) {
+export default function Sheet({
+  title,
+  isLocked = false,
+  hasOwnGestures = false,
+  onClose,
+  children,
+}) {
   const sheetRef = useRef(null);
   const isMountedRef = useRef(false);
   const insets = useSafeAreaInsets();
@@ -43,7 +55,9 @@ export default function Sheet({ title, onClose, children }) {
       accessible={false}
       topInset={insets.top + spacing.xl}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
+      enableContentPanningGesture={!hasOwnGestures}
+      enablePanDownToClose={!isLocked}
+      backdropComponent={isLocked ? InertBackdrop : Backdrop}
       handleIndicatorStyle={styles.handle}
       onDismiss={() => isMountedRef.current && onClose()}
     >

@@ -21,6 +21,7 @@ export default function ChoiceField({ name, label, options, children }) {
               key={option.value}
               role="radio"
               aria-label={option.label}
+              accessibilityHint={option.description}
               aria-checked={isSelected}
               disabled={option.disabled}
               icon={option.icon}

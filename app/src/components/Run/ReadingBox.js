@@ -1,6 +1,5 @@
 import {
   evaluateMeasurement,
-  formatLimit,
   formatReading,
   toggleComparator,
 } from "@stringline/domain/measurement";
@@ -14,6 +13,7 @@ import {
   tones,
   typography,
 } from "../../styles/tokens";
+import { formatLimitLabel } from "../../utils/Run/formatLimitLabel";
 import TextBox from "../Form/TextBox";
 import AppText from "../ui/AppText";
 import Touchable from "../ui/Touchable";
@@ -23,9 +23,9 @@ const COMPARATOR_LABELS = { ">": "More than", "<": "Less than" };
 const LIMIT_PHRASES = { min: "Below the minimum", max: "Above the maximum" };
 
 function describeLimit(measurement) {
-  const limit = formatLimit(measurement);
-  const limitText = limit && `${measurement.guidanceOnly ? "Guide" : "Limit"}: ${limit}`;
-  return [limitText, measurement.optional && "Reading optional"].filter(Boolean).join(" · ");
+  return [formatLimitLabel(measurement), measurement.optional && "Reading optional"]
+    .filter(Boolean)
+    .join(" · ");
 }
 
 /** Returns the `error` or `hint` that `readingText` earns against `measurement`. */

@@ -2,7 +2,7 @@ import { needsFollowUp } from "@stringline/domain/checklist";
 import { RESULTS } from "@stringline/domain/enums";
 import { formatCount, RESULT_LABELS } from "@stringline/domain/labels";
 import { StyleSheet } from "react-native";
-import { radii, spacing, TONE_BY_VALUE, tones } from "../../styles/tokens";
+import { MAX_FITTED_FONT_SCALE, radii, spacing, TONE_BY_VALUE, tones } from "../../styles/tokens";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Column from "../ui/Column";
@@ -36,7 +36,12 @@ export function ResultTotals({ runState, entries }) {
             <AppText variant="title" colour={TONE_BY_VALUE[result]}>
               {counts[result]}
             </AppText>
-            <AppText variant="caption" weight="medium" colour={TONE_BY_VALUE[result]}>
+            <AppText
+              variant="caption"
+              weight="medium"
+              maxFontSizeMultiplier={MAX_FITTED_FONT_SCALE}
+              colour={TONE_BY_VALUE[result]}
+            >
               {RESULT_LABELS[result]}
             </AppText>
           </Column>

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { useRun } from "../../context/RunContext";
-import { useMembershipOfUser } from "../../hooks/useMembership";
+import { useIsReadOnly, useMembershipOfUser } from "../../hooks/useMembership";
 import { useCachedRecord } from "../../hooks/useRecords";
 import { spacing } from "../../styles/tokens";
 import NccEditionNotice from "../Template/NccEditionNotice";
@@ -15,9 +15,10 @@ import CompletedOverview from "./CompletedOverview";
 import LocationStatus from "./LocationStatus";
 import SetupDetails from "./SetupDetails";
 
-function describeReadOnlyReason({ status, cancellationReason }, inspectorName) {
+function describeReadOnlyReason({ status, cancellationReason }, inspectorName, isPlanLapsed) {
   if (status === "cancelled")
     return `This inspection was cancelled.${cancellationReason ? ` ${cancellationReason}` : ""}`;
+  if (isPlanLapsed) return "Results can be changed again once the plan is renewed.";
   if (status === "scheduled") return `${inspectorName} hasn't started this inspection yet.`;
   return `${inspectorName} is carrying out this inspection. You can view it but not change it.`;
 }
@@ -57,6 +58,7 @@ function SetupCard({ inspection, template }) {
 /** The top of the run: its outcome or why it is read-only, its location and its set-up. */
 export default function RunOverview({ inspection, template, location }) {
   const { isEditable } = useRun();
+  const isPlanLapsed = useIsReadOnly();
   const project = useCachedRecord("project", inspection.projectId);
   const inspectorName = useMembershipOfUser(inspection.inspectorId)?.name ?? "The inspector";
   const isCompleted = inspection.status === "completed";
@@ -67,7 +69,7 @@ export default function RunOverview({ inspection, template, location }) {
         <Notice
           tone="grey"
           icon="lock-closed"
-          message={describeReadOnlyReason(inspection, inspectorName)}
+          message={describeReadOnlyReason(inspection, inspectorName, isPlanLapsed)}
         />
       )}
       {inspection.startedAt ? (

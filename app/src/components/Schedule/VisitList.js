@@ -8,7 +8,6 @@ import InspectionCard from "../Inspection/InspectionCard";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Column from "../ui/Column";
-import { FAB_CLEARANCE } from "../ui/Fab";
 import IconTile from "../ui/IconTile";
 import Notice from "../ui/Notice";
 import RecordList from "../ui/RecordList";
@@ -99,7 +98,7 @@ export default function VisitList({ visits, dates, today, onClearFilters, onStar
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.edge, paddingBottom: FAB_CLEARANCE },
+  content: { paddingTop: 0 },
   empty: { alignItems: "center", paddingVertical: spacing.xl },
   footer: { paddingTop: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { MIN_TOUCH_SIZE, spacing } from "../../styles/tokens";
+import { MAX_FITTED_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from "../../styles/tokens";
 import NotificationBell from "../Notifications/NotificationBell";
 import SyncChip from "../Sync/SyncChip";
 import AppText from "../ui/AppText";
@@ -19,7 +19,12 @@ export default function TabHeader({ title, actions, children }) {
         </Row>
       </Row>
       <Row style={styles.titleRow}>
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="display"
+          maxFontSizeMultiplier={MAX_FITTED_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {actions}

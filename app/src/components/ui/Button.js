@@ -1,5 +1,11 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { colours, MIN_TOUCH_SIZE, radii, spacing } from "../../styles/tokens";
+import {
+  colours,
+  MAX_FITTED_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from "../../styles/tokens";
 import AppText, { resolveColour } from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
@@ -32,7 +38,13 @@ export default function Button({
       ) : (
         icon && <Icon name={icon} colour={colour} />
       )}
-      <AppText weight="bold" colour={colour} align="center" style={styles.label}>
+      <AppText
+        weight="bold"
+        colour={colour}
+        align="center"
+        maxFontSizeMultiplier={fill ? MAX_FITTED_FONT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -1,3 +1,4 @@
+import { createContext, useContext } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { colours, radii, spacing } from "../../styles/tokens";
 import AppText from "./AppText";
@@ -5,10 +6,18 @@ import Column from "./Column";
 import HouseIllustration from "./HouseIllustration";
 import Icon from "./Icon";
 
+/** The RefreshControl of the list that an EmptyState replaces. */
+export const RefreshControlContext = createContext(undefined);
+
 /** Without `icon` it shows the house illustration. `children` are the next actions. */
 export default function EmptyState({ icon, title, message, children }) {
+  const refreshControl = useContext(RefreshControlContext);
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+    >
       {icon ? (
         <View style={styles.iconBackdrop}>
           <Icon name={icon} size={48} colour="primary" />

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { useBottomInset } from "../../hooks/useBottomInset";
 import { colours, radii, shadows, spacing } from "../../styles/tokens";
 import IconButton from "./IconButton";
 
@@ -8,7 +9,16 @@ const FAB_SIZE = 56;
 export const FAB_CLEARANCE = FAB_SIZE + 2 * spacing.edge;
 
 export default function Fab({ icon = "add", ...props }) {
-  return <IconButton icon={icon} size={30} colour="inverseText" style={styles.fab} {...props} />;
+  const marginBottom = useBottomInset();
+  return (
+    <IconButton
+      icon={icon}
+      size={30}
+      colour="inverseText"
+      style={[styles.fab, { marginBottom }]}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

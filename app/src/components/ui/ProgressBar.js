@@ -3,9 +3,11 @@ import { colours, radii, tones } from "../../styles/tokens";
 
 /** `segments` are `{ tone, value }`, drawn in order as parts of `total`. */
 export default function ProgressBar({ label, segments, total, style }) {
-  const value = segments.reduce((sum, segment) => sum + segment.value, 0);
+  // The native accessibility value is an integer, and converting a fraction can throw.
+  const value = Math.floor(segments.reduce((sum, segment) => sum + segment.value, 0));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,8 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { RefreshControl, StyleSheet, View } from "react-native";
 import { useWorkspace } from "../../context/WorkspaceContext";
+import { useBottomInset } from "../../hooks/useBottomInset";
 import { spacing } from "../../styles/tokens";
+import { RefreshControlContext } from "./EmptyState";
 import ErrorState from "./ErrorState";
 import { FAB_CLEARANCE } from "./Fab";
 import Skeleton from "./Skeleton";
@@ -12,7 +14,15 @@ function Separator() {
 }
 
 /** A virtualised list with its loading, error and empty states. Pulling it down syncs. */
-export default function RecordList({ data, isLoading, error, emptyState, ...props }) {
+export default function RecordList({
+  data,
+  isLoading,
+  error,
+  emptyState,
+  contentContainerStyle,
+  ...props
+}) {
+  const bottomInset = useBottomInset();
   const { engine } = useWorkspace();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -23,14 +33,25 @@ export default function RecordList({ data, isLoading, error, emptyState, ...prop
   }
 
   if (isLoading) return <Skeleton />;
-  if (data.length === 0)
-    return error ? <ErrorState error={error} onRetry={handleRefresh} /> : emptyState;
+  if (data.length === 0) {
+    return (
+      <RefreshControlContext
+        value={<RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} />}
+      >
+        {error ? <ErrorState error={error} onRetry={handleRefresh} /> : emptyState}
+      </RefreshControlContext>
+    );
+  }
   return (
     <FlashList
       data={data}
       keyExtractor={(item) => item.id}
       ItemSeparatorComponent={Separator}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{
+        ...styles.content,
+        paddingBottom: FAB_CLEARANCE + bottomInset,
+        ...contentContainerStyle,
+      }}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -45,7 +66,6 @@ const styles = StyleSheet.create({
   content: {
     paddingHorizontal: spacing.edge,
     paddingTop: spacing.lg,
-    paddingBottom: FAB_CLEARANCE,
   },
   separator: { height: spacing.md },
 });

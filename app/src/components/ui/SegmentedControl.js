@@ -1,5 +1,14 @@
 import { StyleSheet, View } from "react-native";
-import { colours, MIN_TOUCH_SIZE, radii, shadows, spacing, tones } from "../../styles/tokens";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
+import {
+  colours,
+  MAX_FITTED_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  shadows,
+  spacing,
+  tones,
+} from "../../styles/tokens";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
@@ -8,10 +17,15 @@ const PADDING = 3;
 
 /** `options` are `{ value, label }`. `isCompact` suits a header; hitSlop keeps the touch target. */
 export default function SegmentedControl({ label, options, value, onChange, isCompact = false }) {
+  const isLargeText = useIsLargeText();
   const height = isCompact ? COMPACT_HEIGHT : MIN_TOUCH_SIZE - 2 * PADDING;
   const verticalSlop = (MIN_TOUCH_SIZE - height) / 2;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isLargeText && !isCompact && styles.wrapping]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -28,6 +42,7 @@ export default function SegmentedControl({ label, options, value, onChange, isCo
               weight={isSelected ? "bold" : "medium"}
               colour={isSelected ? "text" : "grey"}
               align="center"
+              maxFontSizeMultiplier={isCompact ? MAX_FITTED_FONT_SCALE : undefined}
             >
               {option.label}
             </AppText>
@@ -45,6 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: tones.grey.tint,
   },
+  wrapping: { flexWrap: "wrap" },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

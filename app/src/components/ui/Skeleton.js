@@ -7,7 +7,7 @@ const LINE_WIDTHS = ["55%", "85%", "35%"];
 
 export default function Skeleton() {
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.list}>
+    <View accessible role="progressbar" aria-label="Loading" style={styles.list}>
       {Array.from({ length: CARD_COUNT }, (value, index) => (
         <Card key={index} gap="lg">
           {LINE_WIDTHS.map((width) => (

@@ -1,4 +1,5 @@
-import { StyleSheet } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { colours, MIN_TOUCH_SIZE, radii, spacing, tones } from "../../styles/tokens";
@@ -11,6 +12,10 @@ import TextButton from "./TextButton";
 const BOTTOM_OFFSET = 84;
 
 function ToastContent({ text1: message, props: { action, isError }, isVisible }) {
+  useEffect(() => {
+    if (isVisible) AccessibilityInfo.announceForAccessibility(message);
+  }, [isVisible, message]);
+
   if (!isVisible) return null;
 
   function handleAction() {
@@ -19,12 +24,18 @@ function ToastContent({ text1: message, props: { action, isError }, isVisible })
   }
 
   return (
-    <Row role="alert" aria-live="polite" style={[styles.toast, isError && styles.error]}>
+    <Row role="alert" style={[styles.toast, isError && styles.error]}>
       <Icon name={isError ? "alert-circle" : "checkmark-circle"} colour="inverseText" />
       <AppText variant="label" weight="medium" colour="inverseText" style={styles.message}>
         {message}
       </AppText>
-      {action && <TextButton label={action.label} colour="bannerAction" onPress={handleAction} />}
+      {action && (
+        <TextButton
+          label={action.label}
+          colour={isError ? "inverseText" : "bannerAction"}
+          onPress={handleAction}
+        />
+      )}
     </Row>
   );
 }

@@ -14,11 +14,11 @@ export function showToast(message, action) {
   });
 }
 
-export function showErrorMessage(message) {
+export function showErrorMessage(message, action) {
   Toast.show({
     type: "notice",
     text1: message,
-    props: { isError: true },
+    props: { action, isError: true },
     visibilityTime: LONG_DURATION_MS,
   });
 }

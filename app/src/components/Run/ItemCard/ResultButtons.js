@@ -1,6 +1,7 @@
 import { RESULTS } from "@stringline/domain/enums";
 import { RESULT_LABELS } from "@stringline/domain/labels";
 import { StyleSheet, useWindowDimensions } from "react-native";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { RESULT_ICONS } from "../../../styles/icons";
 import { colours, MIN_TOUCH_SIZE, radii, TONE_BY_VALUE, tones } from "../../../styles/tokens";
 import AppText from "../../ui/AppText";
@@ -10,13 +11,11 @@ import Touchable from "../../ui/Touchable";
 
 /** "Monitor" is the longest label, and needs a larger share of a narrower row. */
 const NARROW_WIDTH = 360;
-/** Above this font scale the four buttons form two rows. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.25;
 
 /** `suggestedResult` is outlined until a result is chosen. */
 export default function ResultButtons({ result, suggestedResult, onSelect }) {
-  const { fontScale, width } = useWindowDimensions();
-  const isStacked = fontScale > MAX_SINGLE_ROW_FONT_SCALE;
+  const { width } = useWindowDimensions();
+  const isStacked = useIsLargeText();
   return (
     <Row
       role="radiogroup"
