@@ -30,7 +30,8 @@ execFileSync(
 
 for (const platform of ["ios", "android"]) {
   const [mapPath] = globSync(join(APP_DIRECTORY, `dist/_expo/static/js/${platform}/*.map`));
-  const { sources } = JSON.parse(readFileSync(mapPath, "utf8"));
+  const { sections } = JSON.parse(readFileSync(mapPath, "utf8"));
+  const sources = sections.flatMap(({ map }) => map.sources);
   const ownSources = sources.filter(
     (source) => !source.includes("node_modules/") || source.includes("@stringline/"),
   );

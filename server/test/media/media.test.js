@@ -80,6 +80,10 @@ test("answers 415 to a photo that is not an image", async () => {
   await owner.requestUpload(Buffer.from("<script>alert(1)</script>")).expect(415);
 });
 
+test("answers 415 to a document that is a program", async () => {
+  await owner.requestUpload(Buffer.from("MZ".padEnd(200)), { kind: "document" }).expect(415);
+});
+
 test("answers 413 to a photo over MAX_PHOTO_BYTES", async () => {
   await owner.requestUpload(Buffer.concat([jpeg], MAX_PHOTO_BYTES + 1)).expect(413);
 });

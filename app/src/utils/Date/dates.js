@@ -3,11 +3,21 @@ import { DAY_MS, MINUTE_MS } from "@stringline/domain/limits";
 import { getZoneAbbreviation } from "@stringline/domain/timeZones";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
+import { getDeviceTimeZone } from "./nativeIntl";
 
 // An instant is an ISO string or a Date. A calendar date is "2027-03-15", the same in every zone.
 // Without `timeZone`, an instant is shown in the device's zone.
 
+const SEASON_DATES = [Date.UTC(2027, 0), Date.UTC(2027, 6)];
 const offsetsByDay = new Map();
+let deviceZone = null;
+
+/** The zone's name is slow to read, so it is read again only when the device's offsets change. */
+function isDeviceZone(timeZone) {
+  const offsets = SEASON_DATES.map((instantMs) => new Date(instantMs).getTimezoneOffset()).join();
+  if (deviceZone?.offsets !== offsets) deviceZone = { offsets, name: getDeviceTimeZone() };
+  return timeZone === deviceZone.name;
+}
 
 function getOffsetAtDayStart(timeZone, dayIndex) {
   const key = `${timeZone}:${dayIndex}`;
@@ -18,6 +28,7 @@ function getOffsetAtDayStart(timeZone, dayIndex) {
 
 /** Memoised per UTC day, because each lookup runs the Intl polyfill; exact on a day of transition. */
 function getOffsetMinutes(date, timeZone) {
+  if (isDeviceZone(timeZone)) return -date.getTimezoneOffset();
   const dayIndex = Math.floor(date.getTime() / DAY_MS);
   const startOffset = getOffsetAtDayStart(timeZone, dayIndex);
   return startOffset === getOffsetAtDayStart(timeZone, dayIndex + 1)

@@ -5,7 +5,7 @@ import { fileTypeFromFile } from "file-type";
 import sharp from "sharp";
 import { ApiError, assertAllowed, createNotFoundError } from "../../errors.js";
 import { RecordSet } from "../records/RecordSet.js";
-import { runWriteBatch } from "../records/runWriteBatch.js";
+import { assertPlanActive, runWriteBatch } from "../records/runWriteBatch.js";
 import { canReadMedia } from "./mediaReferences.js";
 
 const IMAGE_TYPES = ["image/jpeg", "image/png", "image/webp"];
@@ -18,6 +18,13 @@ const AUDIO_TYPES = [
   "audio/wav",
   "video/webm",
   "video/3gpp",
+];
+const PROGRAM_TYPES = [
+  "application/x-msdownload",
+  "application/x-elf",
+  "application/x-mach-binary",
+  "application/vnd.android.package-archive",
+  "application/java-archive",
 ];
 const IMAGE_RULE = { maxBytes: MAX_PHOTO_BYTES, contentTypes: IMAGE_TYPES, inspect: inspectImage };
 
@@ -59,6 +66,8 @@ async function validateFile(kind, { path, sizeBytes }) {
   if (sizeBytes > maxBytes)
     throw new ApiError("too_large", `file size ${sizeBytes} exceeds the ${kind} limit ${maxBytes}`);
   const contentType = await inspect(path);
+  if (PROGRAM_TYPES.includes(contentType))
+    throw new ApiError("unsupported_media_type", `content type ${contentType} is a program`);
   if (contentTypes && !contentTypes.includes(contentType)) {
     throw new ApiError(
       "unsupported_media_type",
@@ -90,6 +99,7 @@ export async function saveUpload(context, { id, kind, sha256 }, file) {
     !isContractor(context.membership) || ["photo", "audio"].includes(kind),
     `upload media of kind ${kind}`,
   );
+  assertPlanActive(context);
   if (file.sha256 !== sha256)
     throw new ApiError(
       "checksum_mismatch",

@@ -83,10 +83,10 @@ export async function applyOps(context, request) {
 /** Applies the write of a resource route as a batch of one op, and throws its rejection. */
 export async function applySingleOp(
   context,
-  { entity, recordId, op = "upsert", payload, baseVersion },
+  { id = randomUUID(), entity, recordId, op = "upsert", payload, baseVersion },
 ) {
   const now = context.clock.now().toISOString();
-  const ops = [{ id: randomUUID(), entity, recordId, op, payload, baseVersion, updatedAt: now }];
+  const ops = [{ id, entity, recordId, op, payload, baseVersion, updatedAt: now }];
   const { results } = await applyOps(context, { deviceId: "api", sentAt: now, ops });
   if (results[0].error) throw results[0].error;
 }

@@ -6,6 +6,7 @@ import { fieldSchemas, parseInput, parseStorableInput } from "../../validation.j
 import { getOpHandler } from "../records/registry.js";
 
 const { id, instant } = fieldSchemas;
+const MAX_DEPENDENCY_COUNT = 50_000;
 const EVENT_TIME_FIELDS = ["startedAt", "completedAt", "takenAt"];
 
 export const opSchema = z.object({
@@ -30,6 +31,11 @@ function createClockCorrection(sentAt, now) {
 }
 
 function parseOp(rawOp, { membership, deviceId, correctInstant }) {
+  if (rawOp?.dependsOn?.length > MAX_DEPENDENCY_COUNT)
+    throw new ApiError(
+      "too_large",
+      `dependsOn length exceeds MAX_DEPENDENCY_COUNT ${MAX_DEPENDENCY_COUNT}`,
+    );
   const op = parseInput(opSchema, rawOp);
   const handler = getOpHandler(op.entity);
   const apply = op.op === "delete" ? handler?.applyDelete : handler?.applyUpsert;
