@@ -4,7 +4,7 @@ import { createTemplateSchema } from "@stringline/domain/schemas/template";
 import { z } from "zod";
 import { assertAllowed } from "../errors.js";
 import { setAttachment } from "../http/downloads.js";
-import { createListSchema } from "../http/resourceRoutes.js";
+import { createListSchema, getCreationOpId } from "../http/resourceRoutes.js";
 import { SPREADSHEET_FORMATS } from "../services/spreadsheets/writeSpreadsheet.js";
 import { applySingleOp } from "../services/sync/applyOps.js";
 import { exportTemplate } from "../services/templates/exportTemplate.js";
@@ -28,8 +28,14 @@ function readRequestedVersion({ context, params, query }) {
   return readTemplate(context, { templateId: params.id, templateVersion: query.version });
 }
 
-async function saveTemplate(context, templateId, { baseVersion, ...payload }) {
-  await applySingleOp(context, { entity: "template", recordId: templateId, payload, baseVersion });
+async function saveTemplate(context, templateId, { baseVersion, ...payload }, opId) {
+  await applySingleOp(context, {
+    id: opId,
+    entity: "template",
+    recordId: templateId,
+    payload,
+    baseVersion,
+  });
   return readTemplate(context, { templateId });
 }
 
@@ -48,8 +54,10 @@ export default [
     status: 201,
     body: payloadSchema.extend({ id }),
     response: templateSchema,
-    handle: ({ context, body: { id: templateId, ...payload } }) =>
-      saveTemplate(context, templateId, payload),
+    handle({ context, body }) {
+      const { id: templateId, ...payload } = body;
+      return saveTemplate(context, templateId, payload, getCreationOpId(context, "template", body));
+    },
   },
   {
     method: "get",

@@ -1,14 +1,20 @@
 import { z } from "zod";
 import { listRecords, readRecord } from "../services/records/readRecords.js";
 import { applySingleOp } from "../services/sync/applyOps.js";
+import { deriveUuid } from "../services/sync/conflicts.js";
 import { fieldSchemas } from "../validation.js";
 
 const { id, instant } = fieldSchemas;
 
-export const pageQuerySchema = z.object({
+const pageQuerySchema = z.object({
   cursor: z.string().max(500).optional(),
   limit: z.coerce.number().int().min(1).max(200).default(50),
 });
+
+/** A retried create request replays its op, so it neither repeats its effect nor undoes a later edit. */
+export function getCreationOpId({ user }, entity, body) {
+  return deriveUuid(user.id, entity, JSON.stringify(body));
+}
 
 export function createListSchema(itemSchema) {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
@@ -42,8 +48,8 @@ export function createResourceRoutes({
   actions = ["list", "read", "create", "update"],
 }) {
   const itemPath = `${path}/{id}`;
-  async function upsertRecord(context, recordId, payload) {
-    await applySingleOp(context, { entity, recordId, payload });
+  async function upsertRecord(context, recordId, payload, opId) {
+    await applySingleOp(context, { id: opId, entity, recordId, payload });
     return readRecord(context, entity, recordId);
   }
   const routesByAction = {
@@ -71,8 +77,10 @@ export function createResourceRoutes({
       status: 201,
       body: payloadSchema?.extend({ id }),
       response: recordSchema,
-      handle: ({ context, body: { id: recordId, ...payload } }) =>
-        upsertRecord(context, recordId, payload),
+      handle({ context, body }) {
+        const { id: recordId, ...payload } = body;
+        return upsertRecord(context, recordId, payload, getCreationOpId(context, entity, body));
+      },
     },
     update: {
       method: "patch",

@@ -1,4 +1,6 @@
 import { createHash, randomUUID } from "node:crypto";
+import { isAssignedContractor } from "@stringline/domain/defectRules";
+import { isContractor } from "@stringline/domain/permissions";
 
 /** Returns the same version 8 UUID for the same `parts`. */
 export function deriveUuid(...parts) {
@@ -6,10 +8,14 @@ export function deriveUuid(...parts) {
   return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
 }
 
-/** A deleted defect leaves every phone, so its notice carries the title. */
+/** A deleted defect leaves every phone, so its notice carries the title, except to a former contractor. */
 function getRecordTitle(batch, recordId) {
   const defect = batch.get("defect", recordId);
-  return defect?.deleted ? { recordTitle: defect.title } : {};
+  if (!defect?.deleted) return {};
+  const { membership } = batch;
+  return isContractor(membership) && !isAssignedContractor(membership, defect)
+    ? {}
+    : { recordTitle: defect.title };
 }
 
 /**
