@@ -1,6 +1,7 @@
 import { DEFECT_STATUSES, DISCIPLINES, SEVERITIES } from "@stringline/domain/enums";
 import { createDefectSchema } from "@stringline/domain/schemas/defect";
 import { z } from "zod";
+import { setAttachment } from "../http/downloads.js";
 import { createRecordSchema, createResourceRoutes } from "../http/resourceRoutes.js";
 import { exportDefectRegister } from "../services/defects/defectRegister.js";
 import { SPREADSHEET_FORMATS } from "../services/spreadsheets/writeSpreadsheet.js";
@@ -74,7 +75,7 @@ export default [
     contentType: "application/octet-stream",
     async handle({ context, query, response }) {
       const content = await exportDefectRegister(context, query);
-      response.attachment(`Defect register.${query.format}`).send(content);
+      setAttachment(response, "Defect register", query.format).send(content);
     },
   },
 ];

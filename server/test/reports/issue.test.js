@@ -16,7 +16,8 @@ import { issueReport } from "../../src/services/reports/reportIssue.js";
 import { completeInspection, createDefect } from "../support/factories.js";
 import { FAILURE, listReasons, postStep, setUpReportTeam } from "./setUpReportTeam.js";
 
-const { server, team, createDraft, createSigned, createApproved, findRow } = setUpReportTeam();
+const { server, team, runInspection, createDraft, createSigned, createApproved, findRow } =
+  setUpReportTeam();
 
 function countStoredPdfs() {
   const directory = join(server.dependencies.mediaStore.rootDirectory, team.owner.orgId);
@@ -26,6 +27,18 @@ function countStoredPdfs() {
 }
 
 describe("issue", () => {
+  test("refuses to issue a site's certificate after a later inspection there has failed", async () => {
+    const site = await runInspection();
+    const reportId = await createReport(team.manager, "certificate", { siteId: site.siteId });
+    await submitAndSign(reportId, team.inspector);
+    await postStep(team.manager, reportId, "approve").expect(200);
+    await runInspection({ site, results: FAILURE });
+
+    const response = await postStep(team.manager, reportId, "issue").expect(409);
+
+    expect(listReasons(response)).toEqual(["failure_unresolved"]);
+  });
+
   test("is refused without approval", async () => {
     expect(
       listReasons(await postStep(team.manager, (await createSigned()).reportId, "issue")),

@@ -19,7 +19,12 @@ function createAttendeeRow(attendee, timeZone, images) {
     { text: attendee.name, ...TEXT.value },
     attendee.company,
     attendee.whiteCardNumber || { text: "Not given", ...TEXT.secondary },
-    { stack: ["d MMM yyyy", "h:mm aaa"].map((pattern) => ({ text: formatInZone(attendee.at, timeZone, pattern) })), ...TEXT.caption },
+    {
+      stack: ["d MMM yyyy", "h:mm aaa"].map((pattern) => ({
+        text: formatInZone(attendee.at, timeZone, pattern),
+      })),
+      ...TEXT.caption,
+    },
     signature
       ? createFittedImage(signature, 96, 26)
       : { text: "Not uploaded yet", ...TEXT.caption },
@@ -40,7 +45,10 @@ function createInductionSection(induction, { branding, site }, images) {
       ),
     }),
     {
-      text: [{ text: "Topics covered: ", bold: true }, induction.topics.join(" · ")],
+      text: [
+        { text: "Topics covered: ", bold: true },
+        induction.topics.join(" · ") || "Not recorded",
+      ],
       ...TEXT.caption,
       margin: [0, 6, 0, 0],
     },

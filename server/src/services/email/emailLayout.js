@@ -28,7 +28,9 @@ function renderHtmlBlock(block, contentIds) {
         <td style="padding:6px 16px 6px 0;color:#566575;vertical-align:top;white-space:nowrap">
           ${label}
         </td>
-        <td style="padding:6px 0;font-weight:600">${value}</td>
+        <td style="padding:6px 0;font-weight:600;word-break:break-word;overflow-wrap:anywhere">
+          ${value}
+        </td>
       </tr>`,
   );
   return html`<table

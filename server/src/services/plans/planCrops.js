@@ -7,9 +7,10 @@ import {
 } from "@stringline/domain/documents";
 import { getMediaId } from "@stringline/domain/ownerRef";
 import sharp from "sharp";
+import { createGeneratedMedia } from "../media/generatedMedia.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { createSystemContext, runWriteBatch } from "../records/runWriteBatch.js";
-import { createImageRecords, storeImage } from "./planImages.js";
+import { storeImage } from "./planImages.js";
 
 export const CROP_PLAN_JOB = "crop-plan";
 
@@ -74,7 +75,7 @@ export async function cropPlanForDefect(dependencies, { orgId, defectId }) {
   async function saveCrop(batch) {
     const [current] = await batch.load("defect", [defectId]);
     if (!isDeepStrictEqual(current.planPosition, planPosition)) return;
-    createImageRecords(batch, [image], { entity: "defect", id: defectId });
+    createGeneratedMedia(batch, image.media, { entity: "defect", id: defectId });
     const planTitle = formatPlanTitle(document, version, planPosition.page);
     batch.update("defect", defectId, {
       planPosition: { ...planPosition, cropUrl: image.url, planTitle },

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { createMediaUrl } from "@stringline/domain/ownerRef";
 
-/** Stores the JPEG that `source` streams. Returns `{ url, media }`; pass it to createImageRecords. */
+/** Stores the JPEG that `source` streams. Returns `{ url, media }`; pass `media` to createGeneratedMedia. */
 export async function storeImage({ mediaStore, organisation }, source) {
   const { path, sha256, sizeBytes } = await mediaStore.writeTemporaryFile(source);
   const id = randomUUID();
@@ -10,9 +10,4 @@ export async function storeImage({ mediaStore, organisation }, source) {
     url: createMediaUrl(id),
     media: { id, sha256, sizeBytes, kind: "photo", contentType: "image/jpeg" },
   };
-}
-
-/** Lets the readers of `reference`, `{ entity, id }`, read `images`. */
-export function createImageRecords(batch, images, reference) {
-  for (const { media } of images) batch.create("media", { ...media, referencedBy: [reference] });
 }

@@ -4,10 +4,11 @@ import { join } from "node:path";
 import { upsertBy } from "@stringline/domain/collections";
 import { getMediaId } from "@stringline/domain/ownerRef";
 import { runPlanRenderer } from "../../integrations/planRenderer/runPlanRenderer.js";
+import { createGeneratedMedia } from "../media/generatedMedia.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { createSystemContext, runWriteBatch } from "../records/runWriteBatch.js";
 import { enqueueMissingCrops } from "./planCrops.js";
-import { createImageRecords, storeImage } from "./planImages.js";
+import { storeImage } from "./planImages.js";
 
 export const RENDER_PLAN_JOB = "render-plan";
 
@@ -49,7 +50,11 @@ async function renderMedia(context, media) {
 }
 
 /** Renders one version of a plan, and records its page images or why it has none. */
-export async function renderPlanVersion(dependencies, { orgId, documentId, versionId }, { isLastAttempt }) {
+export async function renderPlanVersion(
+  dependencies,
+  { orgId, documentId, versionId },
+  { isLastAttempt },
+) {
   const context = await createSystemContext(dependencies, orgId);
   if (!context) return;
   const recordSet = new RecordSet(context);
@@ -58,14 +63,18 @@ export async function renderPlanVersion(dependencies, { orgId, documentId, versi
   const [media] = await recordSet.load("media", [getMediaId(version.fileUrl)]);
   const { rendering, images } = await renderMedia(context, media).catch((error) => {
     if (!isLastAttempt) throw error;
-    context.logger.error({ err: error, mediaId: media.id }, "plan rendering failed on its last attempt");
+    context.logger.error(
+      { err: error, mediaId: media.id },
+      "plan rendering failed on its last attempt",
+    );
     return createFailure("internal_error");
   });
 
   async function saveRendering(batch) {
     if (!(await findPendingVersion(batch, { documentId, versionId }))) return;
     const document = batch.get("document", documentId);
-    createImageRecords(batch, images, { entity: "document", id: documentId });
+    for (const image of images)
+      createGeneratedMedia(batch, image.media, { entity: "document", id: documentId });
     batch.update("document", documentId, {
       versions: upsertBy(document.versions, { id: versionId, rendering }),
     });

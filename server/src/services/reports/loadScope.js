@@ -1,4 +1,5 @@
 import { compareValues, groupBy } from "@stringline/domain/collections";
+import { listReinspections } from "@stringline/domain/completion";
 import { isDefectReport } from "@stringline/domain/reportRules";
 import { ApiError } from "../../errors.js";
 
@@ -69,12 +70,7 @@ export async function loadScope(recordSet, report) {
   );
   const siteDefects = await listAtSites(recordSet, "defect", sites);
   const defectsByInspectionId = groupBy(siteDefects, (defect) => defect.inspectionId);
-  const childrenByParentId = groupBy(siteInspections, (child) => child.parentInspectionId);
-  const listReinspections = (parentId) =>
-    (childrenByParentId.get(parentId) ?? []).flatMap((child) => [
-      child,
-      ...listReinspections(child.id),
-    ]);
+  const allReinspections = siteInspections.filter(({ parentInspectionId }) => parentInspectionId);
 
   return {
     ...records,
@@ -89,7 +85,7 @@ export async function loadScope(recordSet, report) {
     getRuleInput: (target) => ({
       inspection: target,
       defects: defectsByInspectionId.get(target.id) ?? [],
-      reinspections: listReinspections(target.id),
+      reinspections: listReinspections(target.id, allReinspections),
     }),
   };
 }

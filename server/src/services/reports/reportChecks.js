@@ -103,7 +103,10 @@ export async function listIssueBlockers(recordSet, report, scope, content) {
     ...inspections
       .filter(({ id, reopenCount }) => reopenCount !== frozenById.get(id).reopenCount)
       .map(({ id }) => ({ reason: "inspection_reopened", ...identifyInspection(recordSet, id) })),
-    ...listCertificateBlockers(recordSet, report, scope, inspections),
+    // An inspection completed since submission is not printed, but its failures are in scope.
+    ...listCertificateBlockers(recordSet, report, scope, [
+      ...new Set([...inspections, ...scope.inspections]),
+    ]),
     ...(await listSupersessionBlockers(recordSet, report)),
   ];
 }

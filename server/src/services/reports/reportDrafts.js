@@ -1,12 +1,10 @@
 import { createHash } from "node:crypto";
-import { indexBy } from "@stringline/domain/collections";
 import { getMediaId } from "@stringline/domain/ownerRef";
-import { canCreateReport, isDefectReport, isInReview } from "@stringline/domain/reportRules";
+import { canCreateReport, isInReview } from "@stringline/domain/reportRules";
 import { ApiError, assertAllowed } from "../../errors.js";
 import { readRecord } from "../records/readRecords.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { runWriteBatch } from "../records/runWriteBatch.js";
-import { findMembershipOfUser } from "../team/memberships.js";
 import { loadScope, loadScopeRecords } from "./loadScope.js";
 import {
   assertCanManage,
@@ -22,32 +20,17 @@ import {
   listWarnings,
 } from "./reportChecks.js";
 import { buildContent, listContentUrls, summariseContent } from "./reportContent.js";
-
-/** Someone who has left cannot sign, so the acting member signs in their place. */
-function listRequiredSigners(recordSet, report, scope) {
-  const userIds = isDefectReport(report)
-    ? [report.createdByUserId]
-    : scope.inspections.map(({ inspectorId }) => inspectorId);
-  const signers = [...new Set(userIds)].map((userId) => {
-    const membership = findMembershipOfUser(recordSet, userId);
-    const { userId: signerId, name } = membership ?? recordSet.membership;
-    return {
-      userId: signerId,
-      name,
-      role: membership && !isDefectReport(report) ? "inspector" : "author",
-    };
-  });
-  return [...indexBy(signers, ({ userId }) => userId).values()];
-}
+import { addViewers, listRequiredSigners } from "./reportSigners.js";
 
 /** Returns the report's current content, and the properties of the report that derive from it. */
 async function evaluateDraft(recordSet, report) {
   const scope = await loadScope(recordSet, report);
   const content = await buildContent(recordSet, report, scope);
   const requiredSigners = listRequiredSigners(recordSet, report, scope);
-  const viewerUserIds = [
-    ...new Set([...report.viewerUserIds, ...requiredSigners.map(({ userId }) => userId)]),
-  ];
+  const viewerUserIds = addViewers(
+    report,
+    requiredSigners.map(({ userId }) => userId),
+  );
   return {
     scope,
     content,

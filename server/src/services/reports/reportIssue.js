@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 import { rm } from "node:fs/promises";
 import { createMediaUrl } from "@stringline/domain/ownerRef";
 import { getIssueGate, isIssuing } from "@stringline/domain/reportRules";
+import { createGeneratedMedia } from "../media/generatedMedia.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { createSystemContext, runWriteBatch } from "../records/runWriteBatch.js";
 import { deriveUuid } from "../sync/conflicts.js";
@@ -56,14 +57,11 @@ function settleIssueRequest(context, rendered, stageChanges) {
 }
 
 async function recordIssue(batch, report, { id, sha256, sizeBytes }) {
-  batch.create("media", {
-    id,
-    sha256,
-    sizeBytes,
-    kind: "document",
-    contentType: "application/pdf",
-    referencedBy: [{ entity: "report", id: report.id }],
-  });
+  createGeneratedMedia(
+    batch,
+    { id, sha256, sizeBytes, kind: "document", contentType: "application/pdf" },
+    { entity: "report", id: report.id },
+  );
   batch.update("report", report.id, {
     state: "issued",
     issuedAt: report.issueRequestedAt,
