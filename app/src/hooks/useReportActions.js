@@ -76,28 +76,24 @@ export function useReportActions(report) {
       if (text !== null) await saveStatutoryReference(workspace, report, text.trim() || null);
     },
     async correct() {
-      if (
-        !(await confirm({
-          title: "Issue a correction?",
-          message: "This starts a new draft. Once that is issued, this report shows as superseded.",
-          confirmLabel: "Start a correction",
-        }))
-      )
-        return;
+      const isConfirmed = await confirm({
+        title: "Issue a correction?",
+        message: "This starts a new draft. Once that is issued, this report shows as superseded.",
+        confirmLabel: "Start a correction",
+      });
+      if (!isConfirmed) return;
       navigation.replace("ReportDetail", {
         reportId: (await createCorrection(workspace, report)).id,
       });
     },
     async delete() {
-      if (
-        !(await confirm({
-          title: "Delete this report?",
-          message: "Its inspections, defects and photos are kept.",
-          confirmLabel: "Delete report",
-          isDestructive: true,
-        }))
-      )
-        return;
+      const isConfirmed = await confirm({
+        title: "Delete this report?",
+        message: "Its inspections, defects and photos are kept.",
+        confirmLabel: "Delete report",
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
       await deleteReport(workspace.client, report.id);
       navigation.goBack();
       await workspace.engine.syncRecords();

@@ -1,6 +1,6 @@
 import { formatReportNumber, REPORT_TYPE_LABELS } from "@stringline/domain/labels";
 import { getPreviewRoute } from "../api/reports";
-import { downloadFile } from "../api/transfers";
+import { withTemporaryDownload } from "../api/withTemporaryDownload";
 import { useGateways } from "../context/GatewayContext";
 import { useWorkspace } from "../context/WorkspaceContext";
 import { useAction } from "./useAction";
@@ -28,22 +28,23 @@ export function useReportPdf() {
   const { client, media, createId } = useWorkspace();
   const { files, sharing } = useGateways();
 
-  async function handOverPdf(report, receiveFile) {
+  async function exportPdf(report, consumeFile) {
     if (report.pdfUrl) {
       await media.getUri(report.pdfUrl);
-      return receiveFile(media.getPath(report.pdfUrl), describeFile(report));
+      return consumeFile(media.getPath(report.pdfUrl), describeFile(report));
     }
     const path = `${media.directory}/${createId()}`;
-    await downloadFile(client, files, { route: getPreviewRoute(report.id), path });
-    return receiveFile(path, describeFile(report)).finally(() => files.deleteFile(path));
+    return withTemporaryDownload(client, files, { route: getPreviewRoute(report.id), path }, () =>
+      consumeFile(path, describeFile(report)),
+    );
   }
 
   const [openPdf, isOpening] = useAction(
-    async (report) => handOverPdf(await report, sharing.openFile),
+    async (report) => exportPdf(await report, sharing.openFile),
     PDF_ERROR_MESSAGES,
   );
   const [sharePdf, isSharing] = useAction(
-    async (report) => handOverPdf(await report, sharing.shareFile),
+    async (report) => exportPdf(await report, sharing.shareFile),
     PDF_ERROR_MESSAGES,
   );
   return { openPdf, isOpening, sharePdf, isSharing };

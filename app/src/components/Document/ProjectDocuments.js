@@ -12,9 +12,9 @@ import { DOCUMENT_KIND_ICONS, DOCUMENT_KIND_LABELS } from "../../utils/Documents
 import { createSearchMatcher } from "../../utils/Search/matchesSearch";
 import MediaImage from "../Media/MediaImage";
 import ProjectRecordList from "../Project/ProjectRecordList";
-import RowCard from "../Project/RowCard";
 import Column from "../ui/Column";
 import IconTile from "../ui/IconTile";
+import RowCard from "../ui/RowCard";
 import SearchField from "../ui/SearchField";
 import UploadStatus, { hasUploadStatus } from "./UploadStatus";
 

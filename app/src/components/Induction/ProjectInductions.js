@@ -8,9 +8,9 @@ import { spacing } from "../../styles/tokens";
 import { formatDate } from "../../utils/Date/dates";
 import { createSiteOptions } from "../../utils/Sites/createSiteOptions";
 import ProjectRecordList from "../Project/ProjectRecordList";
-import RowCard from "../Project/RowCard";
 import Button from "../ui/Button";
 import Chip from "../ui/Chip";
+import RowCard from "../ui/RowCard";
 
 export default function ProjectInductions({ project, sites }) {
   const navigation = useNavigation();

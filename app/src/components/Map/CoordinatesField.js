@@ -2,8 +2,9 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { formatCoordinates, isInAustralia, parseCoordinates } from "@stringline/domain/coordinates";
 import { useEffect } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
-import { Platform } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { useCurrentLocation } from "../../hooks/useCurrentLocation";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import TextField from "../Form/TextField";
 import Button from "../ui/Button";
 import Column from "../ui/Column";
@@ -16,6 +17,7 @@ const SET_OPTIONS = { shouldDirty: true, shouldValidate: true };
 export default function CoordinatesField() {
   const navigation = useNavigation();
   const route = useRoute();
+  const isLargeText = useIsLargeText();
   const { setValue } = useFormContext();
   const { coordinates } = parseCoordinates(useWatch({ name: "coordinates" }));
   const [locate, isLocating] = useCurrentLocation((reading) =>
@@ -46,9 +48,9 @@ export default function CoordinatesField() {
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Row align="stretch">
+      <Row align="stretch" style={isLargeText && styles.stacked}>
         <Button
-          fill
+          fill={!isLargeText}
           variant="secondary"
           icon="locate"
           label="My location"
@@ -56,7 +58,7 @@ export default function CoordinatesField() {
           onPress={locate}
         />
         <Button
-          fill
+          fill={!isLargeText}
           variant="secondary"
           icon="map-outline"
           label="Pick on map"
@@ -69,3 +71,7 @@ export default function CoordinatesField() {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  stacked: { flexDirection: "column" },
+});

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatCount } from "@stringline/domain/labels";
 import Chip from "../ui/Chip";
+import RowCard from "../ui/RowCard";
 import OpenDefectsChip from "./OpenDefectsChip";
-import RowCard from "./RowCard";
 
 export default function ProjectCard({ project, siteCount, openDefects }) {
   const navigation = useNavigation();

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { groupBy } from "@stringline/domain/collections";
 import { useCanMaintainProjects, useOpenDefects } from "../../hooks/useProjects";
 import Chip from "../ui/Chip";
+import RowCard from "../ui/RowCard";
 import OpenDefectsChip from "./OpenDefectsChip";
 import ProjectRecordList from "./ProjectRecordList";
-import RowCard from "./RowCard";
 
 export default function ProjectSites({ project, sites }) {
   const navigation = useNavigation();

@@ -20,7 +20,7 @@ export default function BrandColourField({ name }) {
   return (
     <>
       <FieldFrame label="Colour">
-        <View role="radiogroup" style={styles.swatches}>
+        <View role="radiogroup" aria-label="Colour" style={styles.swatches}>
           {Object.entries(BRAND_COLOURS).map(([label, colour]) => {
             const isSelected = field.value.toUpperCase() === colour;
             return (

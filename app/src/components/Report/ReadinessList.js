@@ -29,7 +29,7 @@ function IssueRow({ text, tone, onPress }) {
   );
 }
 
-/** What stops or weakens a report, each leading to where it is put right. `readiness` comes from useReportReadiness. */
+/** A report's blockers and warnings, each linked to its record. `readiness` comes from useReportReadiness. */
 export default function ReadinessList({ readiness: { blockers, warnings, unsentCount } }) {
   const navigation = useNavigation();
   const { userId } = useMembership();

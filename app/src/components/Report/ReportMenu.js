@@ -3,8 +3,7 @@ import { canApproveReports, isInReview, isIssuing } from "@stringline/domain/rep
 import { useMembership } from "../../hooks/useMembership";
 import { useReportPdf } from "../../hooks/useReportPdf";
 import { openTarget } from "../../utils/Navigation/openTarget";
-import { useDialogs } from "../Modal/DialogProvider";
-import IconButton from "../ui/IconButton";
+import OptionsButton from "../ui/OptionsButton";
 
 function listChangeOptions(report, membership) {
   const { state } = report;
@@ -42,38 +41,27 @@ function listChangeOptions(report, membership) {
 export default function ReportMenu({ report, actions }) {
   const navigation = useNavigation();
   const membership = useMembership();
-  const { chooseOption } = useDialogs();
   const { sharePdf } = useReportPdf();
-
-  async function handlePress() {
-    const entity = ["inspection", "site", "project"].find((name) => report[`${name}Id`]);
-    const choice = await chooseOption({
-      title: "Report options",
-      options: [
-        {
-          value: "open",
-          label: `Open the ${entity}`,
-          icon: "open-outline",
-          onPress: () => openTarget(navigation, { entity, id: report[`${entity}Id`] }),
-        },
-        ...(report.pdfUrl
-          ? []
-          : [
-              {
-                value: "share",
-                label: "Share a draft copy",
-                icon: "share-outline",
-                onPress: () => sharePdf(report),
-              },
-            ]),
-        ...(actions.canManage && !actions.unavailableReason
-          ? listChangeOptions(report, membership)
-          : []),
-      ],
-    });
-    if (choice?.onPress) choice.onPress();
-    else if (choice) actions.runAction(choice.value);
-  }
-
-  return <IconButton icon="ellipsis-horizontal" label="Report options" onPress={handlePress} />;
+  const entity = ["inspection", "site", "project"].find((name) => report[`${name}Id`]);
+  const changeOptions =
+    actions.canManage && !actions.unavailableReason ? listChangeOptions(report, membership) : [];
+  const options = [
+    {
+      value: "open",
+      label: `Open the ${entity}`,
+      icon: "open-outline",
+      onPress: () => openTarget(navigation, { entity, id: report[`${entity}Id`] }),
+    },
+    !report.pdfUrl && {
+      value: "share",
+      label: "Share a draft copy",
+      icon: "share-outline",
+      onPress: () => sharePdf(report),
+    },
+    ...changeOptions.map((option) => ({
+      ...option,
+      onPress: () => actions.runAction(option.value),
+    })),
+  ];
+  return <OptionsButton title="Report options" label="Report options" options={options} />;
 }

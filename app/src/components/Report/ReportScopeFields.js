@@ -8,6 +8,7 @@ import { useMembership, useTeam } from "../../hooks/useMembership";
 import { useProjectInspections, useProjects } from "../../hooks/useProjects";
 import { formatDate } from "../../utils/Date/dates";
 import { createOptions } from "../../utils/Options/createOptions";
+import { createSiteOptions } from "../../utils/Sites/createSiteOptions";
 import SelectField from "../Form/SelectField";
 
 const DISCIPLINE_OPTIONS = [
@@ -88,6 +89,8 @@ export default function ReportScopeFields() {
       <SelectField
         name="projectId"
         label="Project"
+        hint={projects.length === 0 && "There are no projects yet. Add one under Projects first."}
+        disabled={projects.length === 0}
         options={projects.map(({ id, name, reference }) => ({
           value: id,
           label: name,
@@ -99,14 +102,7 @@ export default function ReportScopeFields() {
         <SelectField
           name="siteId"
           label="Site"
-          options={[
-            { value: null, label: "All sites" },
-            ...sites.map(({ id, name, address }) => ({
-              value: id,
-              label: name,
-              description: address,
-            })),
-          ]}
+          options={[{ value: null, label: "All sites" }, ...createSiteOptions(sites)]}
           onValueChange={() => clearFields("inspectionId")}
         />
       )}

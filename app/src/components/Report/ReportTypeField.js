@@ -8,11 +8,11 @@ import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 
 const DESCRIPTIONS = {
-  inspection: "One visit, with its checklist and photos",
-  open_defects: "What is still to be fixed, and when",
-  resolved_defects: "Found and fixed, side by side",
-  certificate: "One page, once nothing is outstanding",
-  compliance: "Every discipline, by code reference",
+  inspection: "One visit, in full",
+  open_defects: "What is still to fix",
+  resolved_defects: "Found and fixed photos",
+  certificate: "One page, when all clear",
+  compliance: "All disciplines, by code",
 };
 
 export default function ReportTypeField({ name }) {

@@ -24,10 +24,10 @@ export default function InviteContractorSheet({ trade, onSelect, onClose }) {
     defaultValues: { role: "contractor", email: "", name: "", company: "", trade: trade || null },
     onSubmit: async (values) => onSelect(await sendInvite(values)),
   });
-  const { errors, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting } = form.formState;
 
   return (
-    <Sheet title="Invite a contractor" onClose={onClose}>
+    <Sheet title="Invite a contractor" isLocked={isDirty} onClose={onClose}>
       <FormProvider {...form}>
         <AppText variant="label" colour="secondaryText">
           You can assign defects straight away. They see only their own.

@@ -1,8 +1,8 @@
 import { DISCIPLINE_LABELS, formatCount } from "@stringline/domain/labels";
 import { countTemplateItems } from "@stringline/domain/templates";
 import { DISCIPLINE_ICONS } from "../../styles/icons";
-import RowCard from "../Project/RowCard";
 import Chip from "../ui/Chip";
+import RowCard from "../ui/RowCard";
 
 const preventWrapping = (text) => text.replaceAll(" ", "\u00A0");
 

@@ -88,7 +88,7 @@ export default function Branding({ navigation }) {
                 variant="secondary"
                 icon="image-outline"
                 label={values.logoUrl ? "Change" : "Choose a logo"}
-                aria-label="Choose a logo"
+                aria-label={values.logoUrl ? "Change the logo" : "Choose a logo"}
                 isLoading={isChoosingLogo}
                 onPress={chooseLogo}
               />

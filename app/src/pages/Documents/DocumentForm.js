@@ -3,7 +3,7 @@ import { z } from "zod";
 import FormScreen from "../../components/Form/FormScreen";
 import SegmentedField from "../../components/Form/SegmentedField";
 import TextField from "../../components/Form/TextField";
-import RowCard from "../../components/Project/RowCard";
+import RowCard from "../../components/ui/RowCard";
 import { showToast } from "../../components/ui/toasts";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAppForm } from "../../hooks/useAppForm";

@@ -4,7 +4,6 @@ import { StyleSheet } from "react-native";
 import AttendeeCard from "../../components/Induction/AttendeeCard";
 import TopicList from "../../components/Induction/TopicList";
 import { useDialogs } from "../../components/Modal/DialogProvider";
-import OptionsButton from "../../components/Project/OptionsButton";
 import Footer from "../../components/Screen/Footer";
 import RecordPlaceholder from "../../components/Screen/RecordPlaceholder";
 import Screen from "../../components/Screen/Screen";
@@ -15,6 +14,7 @@ import Card from "../../components/ui/Card";
 import Column from "../../components/ui/Column";
 import DetailGrid from "../../components/ui/DetailGrid";
 import Notice from "../../components/ui/Notice";
+import OptionsButton from "../../components/ui/OptionsButton";
 import RecordList from "../../components/ui/RecordList";
 import SectionHeader from "../../components/ui/SectionHeader";
 import { useWorkspace } from "../../context/WorkspaceContext";
@@ -36,15 +36,13 @@ function InductionContent({ navigation, induction }) {
     !isReadOnly && attendees.length === 0 && canChangeInduction(membership, induction);
   const isFull = attendees.length >= MAX_INDUCTION_ATTENDEES;
   const [deleteInduction] = useAction(async () => {
-    if (
-      !(await confirm({
-        title: "Delete this induction?",
-        message: "Nobody has signed it.",
-        confirmLabel: "Delete",
-        isDestructive: true,
-      }))
-    )
-      return;
+    const isConfirmed = await confirm({
+      title: "Delete this induction?",
+      message: "Nobody has signed it.",
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     navigation.goBack();
     await workspace.deleteRecord("induction", inductionId);
   });
@@ -76,8 +74,8 @@ function InductionContent({ navigation, induction }) {
         <DetailGrid
           details={[
             { label: "Date", value: formatDate(heldAt, site?.timeZone) },
-{ label: "Time", value: formatTime(heldAt, site?.timeZone) },
-{ label: "Held by", value: induction.inductorName, isWide: true },
+            { label: "Time", value: formatTime(heldAt, site?.timeZone) },
+            { label: "Held by", value: induction.inductorName, isWide: true },
           ]}
         />
       </Card>

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import ProjectDocuments from "../../components/Document/ProjectDocuments";
 import ProjectInductions from "../../components/Induction/ProjectInductions";
-import OptionsButton from "../../components/Project/OptionsButton";
 import ProjectInspections from "../../components/Project/ProjectInspections";
 import ProjectOverview from "../../components/Project/ProjectOverview";
 import ProjectSites from "../../components/Project/ProjectSites";
@@ -9,6 +8,7 @@ import SectionTabs from "../../components/Project/SectionTabs";
 import RecordPlaceholder from "../../components/Screen/RecordPlaceholder";
 import Screen from "../../components/Screen/Screen";
 import StackHeader from "../../components/Screen/StackHeader";
+import OptionsButton from "../../components/ui/OptionsButton";
 import { useArchiveOption } from "../../hooks/useArchiveOption";
 import { useCanMaintainProjects, useProjects } from "../../hooks/useProjects";
 import { useRecord } from "../../hooks/useRecords";

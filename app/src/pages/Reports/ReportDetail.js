@@ -1,3 +1,4 @@
+import { needsApprovalFrom } from "@stringline/domain/reportRules";
 import ApprovalCard from "../../components/Report/ApprovalCard";
 import ReadinessList from "../../components/Report/ReadinessList";
 import ReportFooter from "../../components/Report/ReportFooter";
@@ -12,6 +13,7 @@ import ScrollBody from "../../components/Screen/ScrollBody";
 import StackHeader from "../../components/Screen/StackHeader";
 import ListCard from "../../components/ui/ListCard";
 import ListRow from "../../components/ui/ListRow";
+import { useMembership } from "../../hooks/useMembership";
 import { useRecord } from "../../hooks/useRecords";
 import { useReportActions } from "../../hooks/useReportActions";
 import { useReportPdf } from "../../hooks/useReportPdf";
@@ -25,6 +27,9 @@ function ReportView({ report }) {
   useIssuePolling(report);
   const canChange = actions.canManage && !actions.unavailableReason;
   const canCite = canChange && report.state === "draft";
+
+  const needsApproval = needsApprovalFrom(report, useMembership());
+  const approvalCard = <ApprovalCard report={report} actions={actions} />;
 
   const header = (
     <StackHeader
@@ -50,6 +55,7 @@ function ReportView({ report }) {
           onOpen={() => openPdf(report)}
         />
         <ReadinessList readiness={readiness} />
+        {needsApproval && approvalCard}
         {(canCite || Boolean(report.statutoryReference)) && (
           <ListCard>
             <ListRow
@@ -64,7 +70,7 @@ function ReportView({ report }) {
           requiredSigners={readiness.requiredSigners}
           canCollect={canChange}
         />
-        {report.state !== "rejected" && <ApprovalCard report={report} actions={actions} />}
+        {!needsApproval && report.state !== "rejected" && approvalCard}
       </ScrollBody>
     </Screen>
   );

@@ -11,21 +11,20 @@ import ReportTypeField from "../../components/Report/ReportTypeField";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAppForm } from "../../hooks/useAppForm";
 import { useIsReadOnly, useMembership } from "../../hooks/useMembership";
+import { useProjects } from "../../hooks/useProjects";
 import { useCachedRecord } from "../../hooks/useRecords";
 import { useIsOnline } from "../../hooks/useSyncStatus";
 import { createDraft } from "../../sync/reportRequests";
 import { REPORT_ERROR_MESSAGES } from "../../utils/Reports/reportText";
 
 const choice = z.string().nullable();
-const fieldsSchema = createReportSchema(z)
-  .pick({ type: true })
-  .extend({
-    projectId: choice,
-    siteId: choice,
-    inspectionId: choice,
-    contractorMembershipId: choice,
-    discipline: choice,
-  });
+const fieldsSchema = createReportSchema(z).pick({ type: true }).extend({
+  projectId: choice,
+  siteId: choice,
+  inspectionId: choice,
+  contractorMembershipId: choice,
+  discipline: choice,
+});
 
 function createSchema(membership) {
   return fieldsSchema
@@ -63,13 +62,15 @@ export default function ReportForm({ navigation, route }) {
   const { type, scope = {} } = route.params ?? {};
   const inspection = useCachedRecord("inspection", scope.inspectionId);
   const site = useCachedRecord("site", scope.siteId ?? inspection?.siteId);
+  const { projects } = useProjects();
+  const onlyProjectId = projects.length === 1 ? projects[0].id : null;
   // One id for every attempt, so that a lost response cannot leave two drafts.
   const [reportId] = useState(() => workspace.createId());
   const form = useAppForm({
     schema: createSchema(membership),
     defaultValues: {
       type: type ?? "inspection",
-      projectId: scope.projectId ?? site?.projectId ?? null,
+      projectId: scope.projectId ?? site?.projectId ?? onlyProjectId,
       siteId: site?.id ?? null,
       inspectionId: scope.inspectionId ?? null,
       contractorMembershipId: scope.contractorMembershipId ?? null,

@@ -5,10 +5,10 @@ import { z } from "zod";
 import FormScreen from "../../components/Form/FormScreen";
 import SegmentedField from "../../components/Form/SegmentedField";
 import TextField from "../../components/Form/TextField";
+import ReportDeclaration from "../../components/Report/ReportDeclaration";
 import RecordPlaceholder from "../../components/Screen/RecordPlaceholder";
 import SignaturePad from "../../components/Signature/SignaturePad";
 import AppText from "../../components/ui/AppText";
-import Card from "../../components/ui/Card";
 import Column from "../../components/ui/Column";
 import { showToast } from "../../components/ui/toasts";
 import { useGateways } from "../../context/GatewayContext";
@@ -68,12 +68,7 @@ function SignatureForm({ navigation, report, isContact }) {
       disabledReason={isOnline ? undefined : "You need a connection to sign."}
       guardsDiscard={false}
     >
-      <Card gap="xs">
-        <AppText variant="label" weight="bold" colour="grey">
-          Declaration
-        </AppText>
-        <AppText>{getDeclarationText(report, isContact)}</AppText>
-      </Card>
+      <ReportDeclaration text={getDeclarationText(report, isContact)} />
       {isContact && (
         <SegmentedField name="contactRole" label="Signing as" options={CONTACT_ROLE_OPTIONS} />
       )}

@@ -36,7 +36,7 @@ const NO_FILTERS = { searchText: "", type: null, state: null, task: null };
 
 function selectReports(reports, { searchText, type, state, task }, membership) {
   const matchesSearch = createSearchMatcher(searchText);
-  const isMine = (report) => TASKS.some(({ isNeeded }) => isNeeded(report, membership));
+  const needsAction = (report) => TASKS.some(({ isNeeded }) => isNeeded(report, membership));
   return reports
     .filter(
       (report) =>
@@ -52,7 +52,8 @@ function selectReports(reports, { searchText, type, state, task }, membership) {
       ),
     )
     .sort(
-      (left, right) => isMine(right) - isMine(left) || right.sequenceNumber - left.sequenceNumber,
+      (left, right) =>
+        needsAction(right) - needsAction(left) || right.sequenceNumber - left.sequenceNumber,
     );
 }
 
@@ -123,7 +124,7 @@ export default function Reports({ navigation }) {
             onChange={(type) => changeFilters({ type })}
           />
           <FilterPill
-            label="State"
+            label="Status"
             options={STATE_OPTIONS}
             value={filters.state}
             onChange={(state) => changeFilters({ state })}

@@ -5,6 +5,7 @@ import { canApproveReports, getDeclarationText, isIssuing } from "@stringline/do
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import TextBox from "../../components/Form/TextBox";
+import ReportDeclaration from "../../components/Report/ReportDeclaration";
 import IssuedFooter from "../../components/Report/IssuedFooter";
 import ReportNotices from "../../components/Report/ReportNotices";
 import ReportSteps from "../../components/Report/ReportSteps";
@@ -72,10 +73,7 @@ function SelfCheckFooter({ navigation, inspection, report, isRunning, onAdvance 
     (!isOnline && "Your self-check is saved. Issue its report once you have a connection.");
   return (
     <Footer
-      hint={
-        disabledReason ||
-        `By continuing you declare: “${getDeclarationText({ type: "inspection" })}”`
-      }
+      hint={disabledReason || (!report?.signatures.length && "This signs the declaration above.")}
     >
       <Button
         fill
@@ -105,6 +103,7 @@ function SelfCheckView({ navigation, inspection }) {
   useIssuePolling(report);
   const { declaration } = inspection;
   const isDraft = !report || report.state === "draft";
+  const isUnsigned = isDraft || report.state === "awaiting_signature";
   const handleOpen = () =>
     openPdf(
       isDraft
@@ -136,6 +135,7 @@ function SelfCheckView({ navigation, inspection }) {
       <ScrollBody>
         {error && <Notice tone="red" message={describeReportError(error)} />}
         {report && <ReportNotices report={report} />}
+        {isUnsigned && <ReportDeclaration text={getDeclarationText({ type: "inspection" })} />}
         <ReportSummaryCard
           type="inspection"
           summary={isDraft ? summariseInspection(inspection) : report.summary}

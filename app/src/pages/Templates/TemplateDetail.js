@@ -1,6 +1,5 @@
-import { StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import ItemDocumentsButton from "../../components/Document/ItemDocumentsButton";
-import OptionsButton from "../../components/Project/OptionsButton";
 import Footer from "../../components/Screen/Footer";
 import RecordPlaceholder from "../../components/Screen/RecordPlaceholder";
 import Screen from "../../components/Screen/Screen";
@@ -9,12 +8,13 @@ import ChecklistPreview from "../../components/Template/ChecklistPreview";
 import TemplateSummary from "../../components/Template/TemplateSummary";
 import Button from "../../components/ui/Button";
 import Notice from "../../components/ui/Notice";
+import OptionsButton from "../../components/ui/OptionsButton";
 import { useRecord } from "../../hooks/useRecords";
 import { useTemplateActions } from "../../hooks/useTemplateActions";
 import { useStoredDraft } from "../../hooks/useTemplateDraft";
 import { useCanEditTemplates } from "../../hooks/useTemplates";
 import { useTemplateVersion } from "../../hooks/useTemplateVersion";
-import { spacing } from "../../styles/tokens";
+import { colours, MIN_TOUCH_SIZE, spacing } from "../../styles/tokens";
 
 function VersionPage({ navigation, current, template }) {
   const canEdit = useCanEditTemplates();
@@ -53,12 +53,19 @@ function VersionPage({ navigation, current, template }) {
       title={template.name}
       subtitle={`${current.builtIn ? "Ready-made · " : ""}Version ${template.version}`}
       actions={
-        <OptionsButton
-          title={template.name}
-          label="Template options"
-          disabled={actions.isExporting}
-          options={actions.menuOptions}
-        />
+        actions.isExporting ? (
+          <ActivityIndicator
+            aria-label="Exporting"
+            color={colours.primary}
+            style={styles.spinner}
+          />
+        ) : (
+          <OptionsButton
+            title={template.name}
+            label="Template options"
+            options={actions.menuOptions}
+          />
+        )
       }
     />
   );
@@ -131,5 +138,6 @@ export default function TemplateDetail({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  spinner: { width: MIN_TOUCH_SIZE },
   documentsButton: { alignSelf: "flex-start", marginVertical: -spacing.md },
 });

@@ -1,11 +1,11 @@
 import { formatCount } from "@stringline/domain/labels";
 import { StyleSheet } from "react-native";
-import RowCard from "../../components/Project/RowCard";
 import Screen from "../../components/Screen/Screen";
 import StackHeader from "../../components/Screen/StackHeader";
 import Chip from "../../components/ui/Chip";
 import Notice from "../../components/ui/Notice";
 import RecordList from "../../components/ui/RecordList";
+import RowCard from "../../components/ui/RowCard";
 import { useMembershipOfUser } from "../../hooks/useMembership";
 import { useVersionHistory } from "../../hooks/useTemplates";
 import { spacing } from "../../styles/tokens";
