@@ -12,9 +12,27 @@ export function formatZone(instant, timeZone) {
   return getZoneAbbreviation(timeZone, tzOffset(timeZone, new Date(instant)));
 }
 
+export function formatDate(instant, timeZone) {
+  return formatInZone(instant, timeZone, "d MMM yyyy");
+}
+
+export function formatLongDate(instant, timeZone) {
+  return formatInZone(instant, timeZone, "d MMMM yyyy");
+}
+
+/** "2027-01-12" */
+export function toCalendarDate(instant, timeZone) {
+  return formatInZone(instant, timeZone, "yyyy-MM-dd");
+}
+
+/** "12 Jan 2027, 9:15 am" */
+export function formatLocalTime(instant, timeZone) {
+  return formatInZone(instant, timeZone, "d MMM yyyy, h:mm aaa");
+}
+
 /** "12 Jan 2027, 9:15 am AEDT" */
 export function formatDateTime(instant, timeZone) {
-  return `${formatInZone(instant, timeZone, "d MMM yyyy, h:mm aaa")} ${formatZone(instant, timeZone)}`;
+  return `${formatLocalTime(instant, timeZone)} ${formatZone(instant, timeZone)}`;
 }
 
 /** Formats a calendar date, "2027-03-15", which is the same in every zone. */

@@ -1,13 +1,14 @@
 import { MAX_VOICE_NOTE_SECONDS } from "../limits.js";
 import { OWNER_REF_PATTERN } from "../ownerRef.js";
 import { createFieldSchemas } from "./fields.js";
+import { HEX_COLOUR_PATTERN } from "./organisation.js";
 
 /** Coordinates are pixels of the upright original image. */
 function createMarkupSchema(z) {
   const { shortText } = createFieldSchemas(z);
   const shape = z.object({
     type: z.enum(["arrow", "circle", "freehand", "text"]),
-    colour: z.string().regex(/^#[0-9a-fA-F]{6}$/),
+    colour: z.string().regex(HEX_COLOUR_PATTERN),
     points: z.array(z.array(z.number()).length(2)).min(1).max(5000),
     text: shortText.optional(),
   });

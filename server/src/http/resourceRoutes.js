@@ -1,7 +1,7 @@
 import { z } from "zod";
+import { deriveUuid } from "../deriveUuid.js";
 import { listRecords, readRecord } from "../services/records/readRecords.js";
 import { applySingleOp } from "../services/sync/applyOps.js";
-import { deriveUuid } from "../services/sync/conflicts.js";
 import { fieldSchemas } from "../validation.js";
 
 const { id, instant } = fieldSchemas;

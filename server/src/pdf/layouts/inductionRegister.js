@@ -1,5 +1,5 @@
 import { formatCount } from "@stringline/domain/labels";
-import { formatDateTime, formatInZone } from "../../dates.js";
+import { formatDateTime, formatInZone, formatLongDate } from "../../dates.js";
 import { createDetailGrid, createHeading, createTable } from "../blocks.js";
 import { createBrandedDocument } from "../brandedDocument.js";
 import { createFittedImage } from "../pictures.js";
@@ -64,7 +64,7 @@ export default function createRegisterDefinition(data, images) {
     title: "Induction register",
     subtitle: `${site.name} · ${site.address}`,
     reference: project.reference || "Site inductions",
-    dateLine: `As at ${formatInZone(createdAt, site.timeZone, "d MMMM yyyy")}`,
+    dateLine: `As at ${formatLongDate(createdAt, site.timeZone)}`,
     createdAt,
     content: [
       ...createDetailGrid([

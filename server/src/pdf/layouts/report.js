@@ -1,9 +1,10 @@
 import { formatReportNumber } from "@stringline/domain/labels";
+import { formatLongDate } from "../../dates.js";
 import { createBrandedDocument } from "../brandedDocument.js";
 import { layOutCertificate } from "../reports/certificate.js";
 import { layOutComplianceReport } from "../reports/complianceReport.js";
 import { layOutOpenDefects, layOutResolvedDefects } from "../reports/defectReports.js";
-import { formatLongDate, formatScope } from "../reports/formats.js";
+import { formatScope } from "../reports/formats.js";
 import { layOutInspectionReport } from "../reports/inspectionReport.js";
 
 /** Each takes `{ content, signOff, blockers, images }` and returns `{ title, content, hasTitle? }`. */

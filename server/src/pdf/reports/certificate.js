@@ -5,12 +5,12 @@ import {
   STATUS_LABELS,
 } from "@stringline/domain/labels";
 import { describeReportIssue, listMissingSigners } from "@stringline/domain/reportRules";
+import { formatDate } from "../../dates.js";
 import { createDetailGrid, createHeading, createHeadlineCard, createTable } from "../blocks.js";
 import { APPEARANCES } from "../chips.js";
 import { measureText } from "../textRuns.js";
 import { LINE_HEIGHT, TEXT } from "../theme.js";
 import {
-  formatDate,
   formatEntryText,
   formatInspectionName,
   formatLicences,

@@ -1,9 +1,10 @@
 import { formatLimit } from "@stringline/domain/measurement";
+import { formatLocalTime } from "../../dates.js";
 import { chunkItems, createHeading, createTable, keepTogether } from "../blocks.js";
 import { createStatusChip } from "../chips.js";
 import { createPhotoRow } from "../pictures.js";
 import { CELL_PADDING_X, CONTENT_WIDTH, TEXT } from "../theme.js";
-import { EMPTY_CELL, formatEntryDefects, formatLocalTime } from "./formats.js";
+import { EMPTY_CELL, formatEntryDefects } from "./formats.js";
 import { formatOptionalReading } from "./selfCheck.js";
 
 const NUMBER_WIDTH = 22;

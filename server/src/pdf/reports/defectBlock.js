@@ -1,6 +1,6 @@
 import { isDefectOverdue } from "@stringline/domain/defectDates";
 import { formatCount, formatDefectNumber, STATUS_LABELS } from "@stringline/domain/labels";
-import { formatCalendarDate } from "../../dates.js";
+import { formatCalendarDate, formatDate, formatLocalTime } from "../../dates.js";
 import {
   chunkItems,
   createDetailGrid,
@@ -12,7 +12,7 @@ import {
 import { createChip, createSeverityChip, createStatusChip } from "../chips.js";
 import { createPhotoRow } from "../pictures.js";
 import { CONTENT_WIDTH, TEXT, TONES } from "../theme.js";
-import { countCalendarDays, formatDate, formatLocalTime } from "./formats.js";
+import { countCalendarDays } from "./formats.js";
 
 /** A longer description follows the details, where it can break across pages. */
 const MAX_LEADING_DESCRIPTION_LENGTH = 600;

@@ -1,7 +1,7 @@
 import { compareValues, groupBy } from "@stringline/domain/collections";
 import { SEVERITIES } from "@stringline/domain/enums";
 import { formatCount, formatDefectNumber, SEVERITY_LABELS } from "@stringline/domain/labels";
-import { formatDateTime } from "../../dates.js";
+import { formatDate, formatDateTime } from "../../dates.js";
 import {
   createCountTiles,
   createDetailGrid,
@@ -18,12 +18,7 @@ import {
   createDefectRecords,
   isOverdue,
 } from "./defectBlock.js";
-import {
-  countCalendarDays,
-  formatDate,
-  listProjectDetails,
-  listReferenceDetails,
-} from "./formats.js";
+import { countCalendarDays, listProjectDetails, listReferenceDetails } from "./formats.js";
 import { createSignOff } from "./signOff.js";
 
 const AGE_BANDS = [

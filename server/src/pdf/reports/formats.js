@@ -1,17 +1,19 @@
 import { formatDefectNumber, formatReportNumber, STATUS_LABELS } from "@stringline/domain/labels";
 import { DAY_MS } from "@stringline/domain/limits";
-import { formatDateTime, formatInZone, formatZone } from "../../dates.js";
+import {
+  formatDate,
+  formatDateTime,
+  formatInZone,
+  formatLocalTime,
+  formatZone,
+  toCalendarDate,
+} from "../../dates.js";
 
 export const EMPTY_CELL = "–";
 
-export const formatDate = (instant, timeZone) => formatInZone(instant, timeZone, "d MMM yyyy");
-export const formatLongDate = (instant, timeZone) => formatInZone(instant, timeZone, "d MMMM yyyy");
-export const formatLocalTime = (instant, timeZone) =>
-  formatInZone(instant, timeZone, "d MMM yyyy, h:mm aaa");
-
 export function countCalendarDays(fromInstant, toInstant, timeZone) {
   const [from, to] = [fromInstant, toInstant].map((instant) =>
-    Date.parse(formatInZone(instant, timeZone, "yyyy-MM-dd")),
+    Date.parse(toCalendarDate(instant, timeZone)),
   );
   return Math.max(0, (to - from) / DAY_MS);
 }

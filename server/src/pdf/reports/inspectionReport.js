@@ -5,6 +5,7 @@ import {
   RESULT_LABELS,
 } from "@stringline/domain/labels";
 import { MAX_GPS_ACCURACY_M } from "@stringline/domain/limits";
+import { formatLongDate } from "../../dates.js";
 import {
   createCountTiles,
   createDetailGrid,
@@ -24,7 +25,6 @@ import {
   formatEntryText,
   formatInspectionName,
   formatLicences,
-  formatLongDate,
   formatPeriod,
   formatSite,
   listEntries,

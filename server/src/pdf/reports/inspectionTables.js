@@ -1,9 +1,9 @@
 import { DISCIPLINE_LABELS } from "@stringline/domain/labels";
+import { formatDate } from "../../dates.js";
 import { createHeading, createTable } from "../blocks.js";
 import { createStatusChip } from "../chips.js";
 import { TEXT } from "../theme.js";
 import {
-  formatDate,
   formatEntryDefects,
   formatEntryText,
   formatInspectionName,

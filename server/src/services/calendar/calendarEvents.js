@@ -3,9 +3,9 @@ import { indexBy } from "@stringline/domain/collections";
 import { DAY_MS } from "@stringline/domain/limits";
 import { canChangeBooking, isAssignedInspector } from "@stringline/domain/permissions";
 import { In } from "typeorm";
+import { deriveUuid } from "../../deriveUuid.js";
 import { assertAllowed } from "../../errors.js";
 import { runWriteBatch } from "../records/runWriteBatch.js";
-import { deriveUuid } from "../sync/conflicts.js";
 
 export const SYNC_CALENDAR_EVENT_JOB = "sync-calendar-event";
 export const CALENDAR_EVENT_STATUSES = ["pending", "synced", "failed", "removed", "disconnected"];

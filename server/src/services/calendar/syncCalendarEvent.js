@@ -4,11 +4,11 @@ import {
   formatVisitName,
   getScheduledEnd,
 } from "@stringline/domain/scheduling";
+import { deriveUuid } from "../../deriveUuid.js";
 import { CalendarError } from "../../integrations/calendar/providerRequests.js";
 import { createRecordLink, notifyMember } from "../notifications/notifyMember.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { createSystemContext, runWriteBatch } from "../records/runWriteBatch.js";
-import { deriveUuid } from "../sync/conflicts.js";
 import { findMembershipOfUser } from "../team/memberships.js";
 import { belongsInCalendar, enqueueEventSync } from "./calendarEvents.js";
 import { replaceTokens, runWithAccessToken } from "./calendarTokens.js";

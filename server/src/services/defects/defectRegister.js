@@ -6,7 +6,7 @@ import {
   SEVERITY_LABELS,
   STATUS_LABELS,
 } from "@stringline/domain/labels";
-import { formatInZone } from "../../dates.js";
+import { toCalendarDate } from "../../dates.js";
 import { applyFilters, createVisibleQuery } from "../records/readRecords.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { writeSpreadsheet } from "../spreadsheets/writeSpreadsheet.js";
@@ -15,7 +15,7 @@ import { defectFilters } from "./defectFilters.js";
 const PAGE_SIZE = 1000;
 
 function formatSiteDate(instant, site) {
-  return instant && formatInZone(instant, site.timeZone, "yyyy-MM-dd");
+  return instant && toCalendarDate(instant, site.timeZone);
 }
 
 function findClosure({ status, history }) {

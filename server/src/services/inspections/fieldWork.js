@@ -1,6 +1,7 @@
 import { canRecordResults, isAssignedInspector } from "@stringline/domain/permissions";
+import { deriveUuid } from "../../deriveUuid.js";
 import { assertAllowed } from "../../errors.js";
-import { addConflict, deriveUuid } from "../sync/conflicts.js";
+import { addConflict } from "../sync/conflicts.js";
 
 /** Rules for results, photos and readings recorded on site, which are never discarded. */
 

@@ -2,8 +2,8 @@ import { TZDate } from "@date-fns/tz";
 import { pickProperties } from "@stringline/domain/collections";
 import { formatRecurrence } from "@stringline/domain/scheduling";
 import { addMonths } from "date-fns/addMonths";
+import { deriveUuid } from "../../deriveUuid.js";
 import { createScheduledInspection } from "../inspections/inspectionBooking.js";
-import { deriveUuid } from "../sync/conflicts.js";
 import { hasBecome } from "./bookingChanges.js";
 import { loadVisitReferences, notifyOfVisit } from "./visitNotifications.js";
 

@@ -1,5 +1,5 @@
 import { listUpcomingReminders, REMINDER_LEAD_MINUTES } from "@stringline/domain/scheduling";
-import { deriveUuid } from "../sync/conflicts.js";
+import { deriveUuid } from "../../deriveUuid.js";
 import { hasBecome, hasChanged, isNewBooking } from "./bookingChanges.js";
 
 function regenerateReminders(batch, inspection) {

@@ -1,6 +1,6 @@
 import { formatDuration } from "@stringline/domain/labels";
 import { formatVisitName } from "@stringline/domain/scheduling";
-import { formatInZone, formatZone } from "../../dates.js";
+import { formatDateTime, formatInZone } from "../../dates.js";
 import { notifyMember } from "../notifications/notifyMember.js";
 import { findMembershipOfUser } from "../team/memberships.js";
 
@@ -20,7 +20,7 @@ export async function loadVisitReferences(batch, inspections) {
 /** "Tue 12 Jan 2027, 9:15 am AEDT", in the site's zone. */
 export function formatVisitTime(batch, { siteId, scheduledStart }) {
   const { timeZone } = batch.get("site", siteId);
-  return `${formatInZone(scheduledStart, timeZone, "EEE d MMM yyyy, h:mm aaa")} ${formatZone(scheduledStart, timeZone)}`;
+  return `${formatInZone(scheduledStart, timeZone, "EEE")} ${formatDateTime(scheduledStart, timeZone)}`;
 }
 
 /** Tells the inspector of `inspection` by inbox, push and email. `note` is a further sentence. */

@@ -1,12 +1,7 @@
-import { createHash, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import { isAssignedContractor } from "@stringline/domain/defectRules";
 import { isContractor } from "@stringline/domain/permissions";
-
-/** Returns the same version 8 UUID for the same `parts`. */
-export function deriveUuid(...parts) {
-  const hex = createHash("sha256").update(parts.join("\n")).digest("hex");
-  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
-}
+import { deriveUuid } from "../../deriveUuid.js";
 
 /** A deleted defect leaves every phone, so its notice carries the title, except to a former contractor. */
 function getRecordTitle(batch, recordId) {

@@ -3,7 +3,7 @@ import { globSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { groupBy } from "@stringline/domain/collections";
 import { isContractor } from "@stringline/domain/permissions";
-import { deriveUuid } from "../sync/conflicts.js";
+import { deriveUuid } from "../../deriveUuid.js";
 
 const CHECKLIST_DIRECTORY = join(import.meta.dirname, "../../../checklists");
 

@@ -1,5 +1,5 @@
+import { deriveUuid } from "../../deriveUuid.js";
 import { createNotFoundError } from "../../errors.js";
-import { deriveUuid } from "../sync/conflicts.js";
 import { findBuiltInTemplate } from "./builtInTemplates.js";
 
 export function getTemplateVersionId(templateId, version) {

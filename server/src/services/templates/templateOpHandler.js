@@ -7,10 +7,11 @@ import {
   TEMPLATE_DEFAULTS,
 } from "@stringline/domain/templates";
 import { z } from "zod";
+import { deriveUuid } from "../../deriveUuid.js";
 import { TEMPLATE_CONTENT_COLUMNS } from "../../entities/Template.js";
 import { assertAllowed } from "../../errors.js";
 import { parseInput } from "../../validation.js";
-import { addConflict, deriveUuid } from "../sync/conflicts.js";
+import { addConflict } from "../sync/conflicts.js";
 import { mergeFields } from "../sync/mergeFields.js";
 import { findBuiltInTemplate } from "./builtInTemplates.js";
 import { getTemplateVersionId } from "./templateLookup.js";
