@@ -14,13 +14,16 @@ const MODES = {
 export default function DateField({ name, mode = "date", ...props }) {
   const { clock } = useGateways();
   const { pickDate } = useDialogs();
-  const { field, fieldState } = useController({ name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ name });
   const { valuePattern, textPattern, icon } = MODES[mode];
-  const date = field.value ? parse(field.value, valuePattern, clock.now()) : null;
+  const date = value ? parse(value, valuePattern, clock.now()) : null;
 
   async function handlePress() {
     const pickedDate = await pickDate({ title: props.label, mode, value: date ?? clock.now() });
-    if (pickedDate) field.onChange(format(pickedDate, valuePattern));
+    if (pickedDate) onChange(format(pickedDate, valuePattern));
   }
 
   return (
@@ -28,6 +31,7 @@ export default function DateField({ name, mode = "date", ...props }) {
       text={date && format(date, textPattern)}
       icon={icon}
       error={fieldState.error?.message}
+      fieldRef={ref}
       onPress={handlePress}
       {...props}
     />

@@ -1,14 +1,31 @@
+import { useContext, useImperativeHandle, useRef } from "react";
 import { StyleSheet } from "react-native";
+import { FormScrollContext } from "../../context/FormScrollContext";
 import { colours, MIN_TOUCH_SIZE, radii, spacing } from "../../styles/tokens";
 import AppText from "../ui/AppText";
 import Column from "../ui/Column";
 import Icon from "../ui/Icon";
 import Row from "../ui/Row";
 
-/** A control's label above it, and its error or hint below. */
-export default function FieldFrame({ label, isOptional = false, hint, error, style, children }) {
+/**
+ * A control's label above it, and its error or hint below. For a control that cannot take the focus,
+ * pass the form field's ref as `fieldRef`, and a refused submit scrolls to it.
+ */
+export default function FieldFrame({
+  label,
+  isOptional = false,
+  hint,
+  error,
+  style,
+  fieldRef,
+  children,
+}) {
+  const frameRef = useRef(null);
+  const scrollToView = useContext(FormScrollContext);
+  useImperativeHandle(fieldRef, () => ({ focus: () => scrollToView?.(frameRef.current) }));
+
   return (
-    <Column style={[styles.frame, style]}>
+    <Column ref={frameRef} collapsable={false} style={[styles.frame, style]}>
       {label ? (
         <AppText variant="label" weight="medium">
           {label}

@@ -1,7 +1,9 @@
 import { useRef } from "react";
 import { FormProvider } from "react-hook-form";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { FormScrollContext } from "../../context/FormScrollContext";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { spacing } from "../../styles/tokens";
 import Footer from "../Screen/Footer";
 import Screen from "../Screen/Screen";
 import ScrollBody from "../Screen/ScrollBody";
@@ -26,8 +28,17 @@ export default function FormScreen({
   children,
 }) {
   const scrollRef = useRef(null);
+  const contentOriginRef = useRef(null);
   const { isDirty, isSubmitting, errors } = form.formState;
   useDiscardGuard(guardsDiscard && isDirty && !isSubmitting, form.isSubmittingRef);
+
+  function scrollToView(view) {
+    contentOriginRef.current.measureInWindow((originX, originY) =>
+      view.measureInWindow((x, y) =>
+        scrollRef.current?.scrollTo({ y: y - originY - spacing.edge }),
+      ),
+    );
+  }
 
   const footer = (
     <Footer hint={disabledReason}>
@@ -56,14 +67,19 @@ export default function FormScreen({
         footer={footer}
       >
         <ScrollBody ref={scrollRef} gap="edge">
+          <View ref={contentOriginRef} collapsable={false} style={styles.contentOrigin} />
           {errors.root?.message ? (
             <View onLayout={() => scrollRef.current.scrollTo({ y: 0 })}>
               <Notice tone="red" message={errors.root.message} />
             </View>
           ) : null}
-          {children}
+          <FormScrollContext value={scrollToView}>{children}</FormScrollContext>
         </ScrollBody>
       </Screen>
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  contentOrigin: { position: "absolute", top: 0 },
+});

@@ -16,10 +16,18 @@ export default function SelectBox({
   icon = "chevron-down",
   disabled = false,
   style,
+  fieldRef,
   onPress,
 }) {
   return (
-    <FieldFrame label={label} isOptional={isOptional} hint={hint} error={error} style={style}>
+    <FieldFrame
+      label={label}
+      isOptional={isOptional}
+      hint={hint}
+      error={error}
+      style={style}
+      fieldRef={fieldRef}
+    >
       <Touchable
         aria-label={`${label}: ${text || placeholder}`}
         disabled={disabled}

@@ -8,27 +8,35 @@ import SelectBox from "./SelectBox";
  */
 export default function SelectField({ name, options, allowsCustomValue, onValueChange, ...props }) {
   const { chooseOption } = useDialogs();
-  const { field, fieldState } = useController({ name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ name });
   const text =
-    options.find((option) => option.value === field.value)?.label ??
-    (allowsCustomValue ? field.value : null);
+    options.find((option) => option.value === value)?.label ?? (allowsCustomValue ? value : null);
 
   async function handlePress() {
     const choice = await chooseOption({
       title: props.label,
       options,
       allowsCustomValue,
-      selectedValue: field.value,
+      selectedValue: value,
     });
     if (choice?.onPress) {
       choice.onPress();
     } else if (choice) {
-      field.onChange(choice.value);
+      onChange(choice.value);
       onValueChange?.(choice.value);
     }
   }
 
   return (
-    <SelectBox text={text} error={fieldState.error?.message} onPress={handlePress} {...props} />
+    <SelectBox
+      text={text}
+      error={fieldState.error?.message}
+      fieldRef={ref}
+      onPress={handlePress}
+      {...props}
+    />
   );
 }

@@ -9,12 +9,15 @@ import ListRow from "../ui/ListRow";
  * `children` are further ListRows.
  */
 export default function ChoiceField({ name, label, options, children }) {
-  const { field, fieldState } = useController({ name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ name });
   return (
-    <FieldFrame label={label} error={fieldState.error?.message}>
+    <FieldFrame label={label} error={fieldState.error?.message} fieldRef={ref}>
       <ListCard>
         {options.map((option) => {
-          const isSelected = option.value === field.value;
+          const isSelected = option.value === value;
           const radioIcon = isSelected ? "radio-button-on" : "radio-button-off";
           return (
             <ListRow
@@ -36,7 +39,7 @@ export default function ChoiceField({ name, label, options, children }) {
                   colour={isSelected ? "primary" : "inputBorder"}
                 />
               }
-              onPress={() => field.onChange(option.value)}
+              onPress={() => onChange(option.value)}
             />
           );
         })}

@@ -16,7 +16,7 @@ export default function StackHeader({ title, subtitle, actions, children }) {
       {canGoBack && (
         <IconButton icon="chevron-back" label="Back" size={26} onPress={navigation.goBack} />
       )}
-      <Column fill>
+      <Column fill style={!actions && styles.lastColumn}>
         <AppText role="heading" variant="heading" numberOfLines={1}>
           {title}
         </AppText>
@@ -34,5 +34,6 @@ export default function StackHeader({ title, subtitle, actions, children }) {
 
 const styles = StyleSheet.create({
   bar: { minHeight: MIN_TOUCH_SIZE + spacing.xs, gap: 0, paddingHorizontal: spacing.xs },
+  lastColumn: { paddingRight: spacing.lg },
   rootBar: { paddingLeft: spacing.edge },
 });

@@ -3,6 +3,7 @@ import { formatCount, formatInteger } from "@stringline/domain/labels";
 import { getTrialDaysLeft } from "@stringline/domain/plan";
 import { StyleSheet } from "react-native";
 import { useGateways } from "../../context/GatewayContext";
+import { useWorkspaceValue } from "../../context/WorkspaceContext";
 import { useMembership, useOrganisation } from "../../hooks/useMembership";
 import { useRecords } from "../../hooks/useRecords";
 import {
@@ -22,6 +23,7 @@ function useChipState() {
   const { role } = useMembership();
   const isOnline = useIsOnline();
   const hasPulled = useHasPulled();
+  const hasSyncError = useWorkspaceValue(({ engine }) => Boolean(engine.status.error));
   const unsentCount = useUnsentCount();
   const attentionCount = useFlaggedCount() + useRecords("conflict").records.length;
   const trialDaysLeft =
@@ -34,6 +36,7 @@ function useChipState() {
   if (!isOnline) return { label: "Offline", icon: "cloud-offline", tone: "grey" };
   if (unsentCount > 0)
     return { label: `${formatInteger(unsentCount)} to send`, icon: "cloud-upload", tone: "blue" };
+  if (hasSyncError) return { label: "Not synced", icon: "warning", tone: "amber" };
   if (!hasPulled) return { label: "Syncing", icon: "cloud-download", tone: "blue" };
   if (trialDaysLeft > 0)
     return {

@@ -106,7 +106,7 @@ function FixForm({ navigation, inspection, entry }) {
       <Controller
         name="photos"
         render={({ field, fieldState }) => (
-          <FieldFrame label="After photo" error={fieldState.error?.message}>
+          <FieldFrame label="After photo" fieldRef={field.ref} error={fieldState.error?.message}>
             <DraftPhotoStrip drafts={field.value} onChange={field.onChange} />
           </FieldFrame>
         )}
