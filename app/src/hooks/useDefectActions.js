@@ -5,6 +5,7 @@ import { showToast } from "../components/ui/toasts";
 import { useGateways } from "../context/GatewayContext";
 import { useWorkspace } from "../context/WorkspaceContext";
 import { useAction } from "./useAction";
+import { useContractorPicker } from "./useContractorPicker";
 
 /** `prompt` asks for the transition's comment; without it the transition is one tap. */
 const TRANSITIONS = {
@@ -49,6 +50,7 @@ export function useDefectActions(defect) {
   const workspace = useWorkspace();
   const { haptics } = useGateways();
   const { confirm, promptText } = useDialogs();
+  const { chooseContractor } = useContractorPicker(defect.trade);
   const saveOp = (entity, payload) =>
     workspace.saveEdits([{ entity, recordId: defect.id, payload }]);
 
@@ -65,6 +67,13 @@ export function useDefectActions(defect) {
     });
     haptics.playSuccess();
     showToast(toast);
+  });
+
+  const [assignContractor] = useAction(async () => {
+    const option = await chooseContractor("Assign to");
+    if (!option) return;
+    await workspace.updateRecord("defect", defect.id, { contractorMembershipId: option.value });
+    showToast(`Assigned to ${option.label}`);
   });
 
   const [addComment] = useAction(async () => {
@@ -117,5 +126,12 @@ export function useDefectActions(defect) {
     showToast("Defect deleted");
   });
 
-  return { applyTransition, addComment, disputeAssignment, takeOver, deleteDefect };
+  return {
+    applyTransition,
+    assignContractor,
+    addComment,
+    disputeAssignment,
+    takeOver,
+    deleteDefect,
+  };
 }

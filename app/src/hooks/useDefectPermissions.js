@@ -28,6 +28,7 @@ export function useDefectPermissions(defect) {
       canTransitionDefect({ ...subject, status: "in_progress" }, "pending_review", membership),
     canComment: isWritable,
     canEdit: isWritable && isMember && defect.status !== "closed",
+    canAssign: isWritable && isMember && defect.status === "open" && !defect.contractorMembershipId,
     canDispute: isWritable && isBeingFixed && isAssignedContractor(membership, defect),
     canTakeOver: canManage && isBeingFixed && Boolean(defect.contractorMembershipId),
     canDelete: canManage,

@@ -1,9 +1,12 @@
+import { useIsFocused } from "@react-navigation/native";
 import { formatCount, formatInteger } from "@stringline/domain/labels";
 import { StyleSheet } from "react-native";
 import { useGateways } from "../../context/GatewayContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAction } from "../../hooks/useAction";
-import { useContractorOptions } from "../../hooks/useContractorOptions";
+import { useAndroidBack } from "../../hooks/useAndroidBack";
+import { useBottomInset } from "../../hooks/useBottomInset";
+import { useContractorPicker } from "../../hooks/useContractorPicker";
 import { colours, spacing } from "../../styles/tokens";
 import { formatCalendarDate, getCalendarDate } from "../../utils/Date/dates";
 import { useDialogs } from "../Modal/DialogProvider";
@@ -15,17 +18,13 @@ import TextButton from "../ui/TextButton";
 import { showToast } from "../ui/toasts";
 
 /** Assigns the selected `defects` or changes their due date, in one save, then calls `onDone`. */
-export default function BulkActions({
-  defects,
-  isEverythingSelected,
-  bottomInset,
-  onToggleAll,
-  onDone,
-}) {
+export default function BulkActions({ defects, isEverythingSelected, onToggleAll, onDone }) {
   const workspace = useWorkspace();
   const { clock } = useGateways();
-  const { chooseOption, pickDate } = useDialogs();
-  const contractorOptions = useContractorOptions(defects[0]?.trade);
+  const { pickDate } = useDialogs();
+  const { chooseContractor } = useContractorPicker(defects[0]?.trade);
+  const bottomInset = useBottomInset();
+  useAndroidBack(onDone, useIsFocused());
   const countText = formatCount(defects.length, "defect");
 
   const [saveField, isSaving] = useAction(async ({ name, value, message }) => {
@@ -42,7 +41,7 @@ export default function BulkActions({
   });
 
   async function handleAssign() {
-    const option = await chooseOption({ title: `Assign ${countText}`, options: contractorOptions });
+    const option = await chooseContractor(`Assign ${countText}`);
     if (option)
       saveField({
         name: "contractorMembershipId",

@@ -1,26 +1,37 @@
 import { formatInteger } from "@stringline/domain/labels";
 import { StyleSheet } from "react-native";
-import { colours, radii, spacing, tones } from "../../styles/tokens";
+import { colours, MAX_FITTED_FONT_SCALE, radii, spacing, tones } from "../../styles/tokens";
 import AppText from "../ui/AppText";
 import Row from "../ui/Row";
 import Touchable from "../ui/Touchable";
 
-/** Counts that act as filters. Each of `tiles` is `{ label, count, colour, isSelected, onPress }`. */
+/**
+ * Counts that act as filters. Each of `tiles` is `{ label, count, colour, isSelected, onPress }`;
+ * `count` is undefined until it is known.
+ */
 export default function CountTiles({ tiles }) {
   return (
     <Row align="stretch">
       {tiles.map(({ label, count, colour, isSelected, onPress }) => (
         <Touchable
           key={label}
-          aria-label={`${label}, ${count}`}
+          aria-label={count === undefined ? label : `${label}, ${count}`}
           aria-selected={isSelected}
           style={[styles.tile, isSelected && styles.selected]}
           onPress={onPress}
         >
-          <AppText variant="title" colour={count > 0 ? colour : "text"} maxFontSizeMultiplier={1.4}>
-            {formatInteger(count)}
+          <AppText
+            variant="title"
+            colour={count > 0 ? colour : "text"}
+            maxFontSizeMultiplier={MAX_FITTED_FONT_SCALE}
+          >
+            {count === undefined ? "–" : formatInteger(count)}
           </AppText>
-          <AppText variant="caption" colour="secondaryText" maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant="caption"
+            colour="secondaryText"
+            maxFontSizeMultiplier={MAX_FITTED_FONT_SCALE}
+          >
             {label}
           </AppText>
         </Touchable>

@@ -49,6 +49,21 @@ export default function DefectFooter({ defect, permissions, actions }) {
       </Footer>
     );
   }
+  if (permissions.canAssign) {
+    return (
+      <Footer>
+        {permissions.canStart && (
+          <Button
+            fill
+            variant="secondary"
+            label="Start work"
+            onPress={() => applyTransition("start")}
+          />
+        )}
+        <Button fill icon="person-outline" label="Assign" onPress={actions.assignContractor} />
+      </Footer>
+    );
+  }
   if (!permissions.canStart) return null;
   return (
     <Footer>

@@ -7,7 +7,6 @@ import { usePreference } from "../../hooks/usePreference";
 import { spacing } from "../../styles/tokens";
 import { NOT_CLOSED } from "../../utils/Defects/selectDefects";
 import Screen from "../Screen/Screen";
-import { FAB_CLEARANCE } from "../ui/Fab";
 import RecordList from "../ui/RecordList";
 import BulkActions from "./BulkActions";
 import DefectCard from "./DefectCard";
@@ -30,7 +29,6 @@ export default function DefectRegister({
   scope,
   initialFilters,
   disciplineFilter,
-  bottomInset = 0,
 }) {
   const navigation = useNavigation();
   const listRef = useRef(null);
@@ -81,7 +79,7 @@ export default function DefectRegister({
     <BulkActions
       defects={selectedDefects}
       isEverythingSelected={isEverythingSelected}
-      bottomInset={bottomInset}
+
       onToggleAll={() =>
         setSelectedIds(new Set(isEverythingSelected ? [] : selectableDefects.map(({ id }) => id)))
       }
@@ -95,7 +93,7 @@ export default function DefectRegister({
           Header={Header}
           subtitle={subtitle}
           filters={filters}
-          counts={counts}
+          counts={isLoading || (error && totalCount === 0) ? {} : counts}
           onChange={handleFilterChange}
         />
       }
@@ -119,7 +117,7 @@ export default function DefectRegister({
         extraData={selectedIds}
         isLoading={isLoading}
         error={error}
-        contentContainerStyle={{ ...styles.list, paddingBottom: FAB_CLEARANCE + bottomInset }}
+        contentContainerStyle={styles.list}
         emptyState={
           <RegisterEmptyState
             filters={{ ...chosenFilters, disciplines }}
@@ -143,12 +141,12 @@ export default function DefectRegister({
         onEndReached={loadMore}
       />
       {!isReadOnly && !selectedIds && matches.length > 0 && (
-        <RaiseDefectButtons bottomInset={bottomInset} onRaise={handleRaise} />
+        <RaiseDefectButtons onRaise={handleRaise} />
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.edge, paddingTop: spacing.xs },
+  list: { paddingTop: spacing.xs },
 });

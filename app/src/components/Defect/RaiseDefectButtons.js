@@ -1,11 +1,13 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { useBottomInset } from "../../hooks/useBottomInset";
 import { usePhotos } from "../../hooks/usePhotos";
 import { colours, radii, shadows, spacing } from "../../styles/tokens";
 import Fab, { FAB_CLEARANCE } from "../ui/Fab";
 import IconButton from "../ui/IconButton";
 
 /** The floating buttons of a defect list. `onRaise` receives the photos taken first, if any. */
-export default function RaiseDefectButtons({ bottomInset, onRaise }) {
+export default function RaiseDefectButtons({ onRaise }) {
+  const marginBottom = useBottomInset();
   const { captureDrafts } = usePhotos();
 
   async function handleCamera() {
@@ -14,20 +16,19 @@ export default function RaiseDefectButtons({ bottomInset, onRaise }) {
   }
 
   return (
-    <View style={[styles.overlay, { bottom: bottomInset }]}>
+    <>
       <IconButton
         icon="camera-outline"
         label="Photograph a defect"
-        style={styles.camera}
+        style={[styles.camera, { marginBottom }]}
         onPress={handleCamera}
       />
       <Fab label="Raise a defect" onPress={onRaise} />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "box-none" },
   camera: {
     position: "absolute",
     right: FAB_CLEARANCE - spacing.xs,

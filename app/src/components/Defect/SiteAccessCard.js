@@ -1,13 +1,10 @@
-import { useGateways } from "../../context/GatewayContext";
-import { useAction } from "../../hooks/useAction";
-import { createDirectionsUrl } from "../../utils/Sites/createDirectionsUrl";
+import { useDirections } from "../../hooks/useDirections";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 
 /** How a contractor finds the site and gets in. */
 export default function SiteAccessCard({ site }) {
-  const { browser } = useGateways();
-  const [openDirections] = useAction(() => browser.openUrl(createDirectionsUrl(site)));
+  const openDirections = useDirections(site);
   return (
     <ListCard>
       <ListRow

@@ -21,8 +21,8 @@ export default function SiteFields({ disabled }) {
     if (!createdProjectId) return;
     setValue("projectId", createdProjectId, EDIT_OPTIONS);
     setValue("siteId", null);
- navigation.navigate("SiteForm", { projectId: createdProjectId, returnTo: routeName });
- }, [createdProjectId, navigation, routeName, setValue]);
+    navigation.navigate("SiteForm", { projectId: createdProjectId, returnTo: routeName });
+  }, [createdProjectId, navigation, routeName, setValue]);
   useEffect(() => {
     if (createdSiteId) setValue("siteId", createdSiteId, EDIT_OPTIONS);
   }, [createdSiteId, setValue]);

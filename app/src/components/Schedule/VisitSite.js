@@ -1,17 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { useGateways } from "../../context/GatewayContext";
-import { useAction } from "../../hooks/useAction";
+import { useDirections } from "../../hooks/useDirections";
 import { useCachedRecord } from "../../hooks/useRecords";
-import { createDirectionsUrl } from "../../utils/Sites/createDirectionsUrl";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import SectionHeader from "../ui/SectionHeader";
 
 export default function VisitSite({ site }) {
   const navigation = useNavigation();
-  const { browser } = useGateways();
   const project = useCachedRecord("project", site.projectId);
-  const [openDirections] = useAction(() => browser.openUrl(createDirectionsUrl(site)));
+  const openDirections = useDirections(site);
 
   return (
     <>

@@ -1,7 +1,6 @@
 import { pickProperties } from "@stringline/domain/collections";
 import { DISCIPLINE_LABELS } from "@stringline/domain/labels";
 import { useState } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import DefectRegister from "../../components/Defect/DefectRegister";
 import StackHeader from "../../components/Screen/StackHeader";
 import { useCachedRecord } from "../../hooks/useRecords";
@@ -13,7 +12,6 @@ const DISCIPLINE_OPTIONS = createOptions(DISCIPLINE_LABELS);
 /** The defects of `projectId` or `siteId`, starting on `discipline` and `overdue`. Nothing is remembered. */
 export default function DefectList({ route }) {
   const params = route.params ?? {};
-  const insets = useSafeAreaInsets();
   const project = useCachedRecord("project", params.projectId);
   const site = useCachedRecord("site", params.siteId);
   const [discipline, setDiscipline] = useState(params.discipline ?? null);
@@ -33,7 +31,6 @@ export default function DefectList({ route }) {
           onChange: setDiscipline,
         },
       }}
-      bottomInset={insets.bottom}
     />
   );
 }

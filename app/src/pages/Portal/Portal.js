@@ -78,7 +78,7 @@ export default function Portal() {
 
   const tiles = VIEWS.map((tileView) => ({
     ...tileView,
-    count: listDefects(tileView).length,
+    count: isLoading || error ? undefined : listDefects(tileView).length,
     isSelected: tileView === view,
     onPress: () => setView(tileView),
   }));
