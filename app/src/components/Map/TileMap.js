@@ -12,7 +12,7 @@ import { listVisibleTiles } from "../../utils/Map/tiles";
 import Touchable from "../ui/Touchable";
 
 /** Hides the seam between tiles at fractional positions. */
-const TILE_OVERLAP = 0.5;
+const TILE_OVERLAP = 1;
 
 /**
  * The app's own pan-and-zoom view of the bundled tiles. See SiteMap for the props. It uses expo-image,

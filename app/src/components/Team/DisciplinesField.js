@@ -12,11 +12,7 @@ import Row from "../ui/Row";
 export default function DisciplinesField() {
   const { field } = useController({ name: "disciplines" });
   return (
-    <FieldFrame
-      label="Disciplines"
-      isOptional
-      hint="Schedule, Defects and Templates show these first."
-    >
+    <FieldFrame label="Disciplines" isOptional hint="Lists open on these disciplines.">
       <Row wrap gap={null} style={styles.pills}>
         {DISCIPLINES.map((discipline) => {
           const isSelected = field.value.includes(discipline);

@@ -13,6 +13,7 @@ import PillButton from "../../components/ui/PillButton";
 import RecordList from "../../components/ui/RecordList";
 import SearchField from "../../components/ui/SearchField";
 import SectionHeader from "../../components/ui/SectionHeader";
+import TextButton from "../../components/ui/TextButton";
 import { useDisciplineFilter } from "../../hooks/useDisciplineFilter";
 import { useRecords } from "../../hooks/useRecords";
 import { useStoredDraft } from "../../hooks/useTemplateDraft";
@@ -48,15 +49,14 @@ export default function Templates({ navigation }) {
   const matchesSearch = createSearchMatcher(searchText);
   // A search covers every discipline, because the filter is on by default.
   const isSearching = searchText.trim() !== "";
-  const matches = (canEdit && newDraft ? [newDraft, ...records] : records)
+  const hasShownDiscipline = ({ id, discipline }) =>
+    !id || isSearching || !disciplines || disciplines.includes(discipline);
+  const candidates = (canEdit && newDraft ? [newDraft, ...records] : records)
     .filter(
       (template) =>
         Boolean(template.archived) === showsArchived && (template.selfCheck || !showsSelfChecks),
     )
-    .filter(
-      ({ id, discipline }) =>
-        !id || isSearching || !disciplines || disciplines.includes(discipline),
-    )
+
     .filter(({ name, inspectionType, discipline, sections }) =>
       matchesSearch(
         name,
@@ -66,6 +66,10 @@ export default function Templates({ navigation }) {
       ),
     )
     .sort((left, right) => left.name.localeCompare(right.name));
+  const matches = candidates.filter(hasShownDiscipline);
+  const hiddenOwnCount = candidates.filter(
+    (template) => !template.builtIn && !hasShownDiscipline(template),
+  ).length;
   const rows = [
     ...createSectionRows(
       showsArchived ? "Archived" : "Your templates",
@@ -147,6 +151,14 @@ export default function Templates({ navigation }) {
         isLoading={isLoading}
         error={error}
         emptyState={emptyState}
+        ListHeaderComponent={
+          hiddenOwnCount > 0 ? (
+            <TextButton
+              label={`Show ${hiddenOwnCount} of yours in other disciplines`}
+              onPress={() => pillProps.onChange(null)}
+            />
+          ) : null
+        }
         getItemType={(row) => row.type}
         renderItem={({ item: row }) =>
           row.type === "heading" ? (

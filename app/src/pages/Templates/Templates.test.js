@@ -51,3 +51,30 @@ test("shows an error under an item without text", async () => {
 
   expect(await screen.findByText("Enter what to check.")).toBeOnTheScreen();
 });
+
+describe("with a member of another discipline", () => {
+  const options = {
+    membership: { disciplines: ["plumbing"] },
+    records: {
+      template: [createTemplate("Fence"), createTemplate("Drains", { discipline: "plumbing" })],
+    },
+  };
+
+  test("starts on the member's discipline and offers the templates that it hides", async () => {
+    await renderPage(Templates, options);
+    expect(await screen.findByText("Drains")).toBeOnTheScreen();
+    expect(screen.queryByText("Fence")).toBeNull();
+
+    await userEvent.press(screen.getByRole("button", { name: /^Show 1 of yours/ }));
+
+    expect(await screen.findByText("Fence")).toBeOnTheScreen();
+  });
+
+  test("searches every discipline", async () => {
+    await renderPage(Templates, options);
+
+    await userEvent.type(screen.getByLabelText("Search templates"), "fen");
+
+    expect(await screen.findByText("Fence")).toBeOnTheScreen();
+  });
+});
