@@ -118,8 +118,8 @@ test("a new organisation takes a failure from booking to a satisfactory re-inspe
   await recordFailure(inspectorPhone);
   await passItems(inspectorPhone, 2, ITEM_COUNT);
   await completeRun(inspectorPhone, "Not satisfactory");
-  await inspectorPhone.setOffline(false);
   await inspectorPhone.restart();
+  await inspectorPhone.setOffline(false);
   await inspectorPhone.waitUntilSynced();
 
   await managerPhone.restart();

@@ -7,6 +7,17 @@ import { usePreference } from "./usePreference";
 const OWN_DISCIPLINES = "own";
 const DISCIPLINE_OPTIONS = createOptions(DISCIPLINE_LABELS);
 
+/** Returns the props of a FilterPill over every discipline. */
+export function createDisciplinePillProps(value, onChange) {
+  return {
+    label: "Discipline",
+    allLabel: "All disciplines",
+    options: DISCIPLINE_OPTIONS,
+    value,
+    onChange,
+  };
+}
+
 /**
  * The discipline filter of the list `listName`. It starts on the member's own disciplines and
  * remembers the choice. Returns `{ disciplines, pillProps }`: the disciplines to show, or null for
@@ -26,13 +37,10 @@ export function useDisciplineFilter(listName) {
   return {
     disciplines,
     pillProps: {
-      label: "Discipline",
-      allLabel: "All disciplines",
-      options: hasSeveral
-        ? [{ value: OWN_DISCIPLINES, label: "My disciplines" }, ...DISCIPLINE_OPTIONS]
-        : DISCIPLINE_OPTIONS,
-      value,
-      onChange: (newValue) => saveChoice({ value: newValue }),
+      ...createDisciplinePillProps(value, (newValue) => saveChoice({ value: newValue })),
+      ...(hasSeveral && {
+        options: [{ value: OWN_DISCIPLINES, label: "My disciplines" }, ...DISCIPLINE_OPTIONS],
+      }),
     },
   };
 }

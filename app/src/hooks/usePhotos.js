@@ -78,7 +78,7 @@ export function usePhotos() {
     if (edits.length > 0) await workspace.saveEdits(edits, uploads);
   }
 
-  async function capture(requestedSource, ownerRef) {
+  async function capturePhotos(requestedSource, ownerRef) {
     const source =
       requestedSource ??
       (await chooseOption({ title: "Add photos", options: SOURCE_OPTIONS }))?.value;
@@ -95,7 +95,7 @@ export function usePhotos() {
       if (ownerRef && source === "camera" && drafts.length > 0)
         showToast("Photo saved", {
           label: "Take another",
-          onPress: () => capture(source, ownerRef),
+          onPress: () => capturePhotos(source, ownerRef),
         });
       return drafts;
     } catch (error) {
@@ -118,8 +118,8 @@ export function usePhotos() {
 
   return {
     /** `source` is "camera" or "library"; without it the user chooses. A failure shows as a toast. */
-    addPhotos: (ownerRef, { source } = {}) => capture(source, ownerRef),
-    captureDrafts: ({ source } = {}) => capture(source, null),
+    addPhotos: (ownerRef, { source } = {}) => capturePhotos(source, ownerRef),
+    captureDrafts: ({ source } = {}) => capturePhotos(source, null),
     createPhotoEdits,
     recoverCapture,
   };

@@ -39,7 +39,7 @@ export default function VoiceRecorderSheet({ ownerRef, onClose }) {
     showToast("Voice note saved");
   }
 
-  async function finish(shouldSave) {
+  async function finishRecording(shouldSave) {
     if (isFinishingRef.current) return;
     isFinishingRef.current = true;
     try {
@@ -54,12 +54,12 @@ export default function VoiceRecorderSheet({ ownerRef, onClose }) {
   const handleTick = useEffectEvent(() => {
     const seconds = Math.min((clock.now() - startedAt) / 1000, MAX_VOICE_NOTE_SECONDS);
     setElapsedSeconds(seconds);
-    if (elapsedSeconds === MAX_VOICE_NOTE_SECONDS) finish(true);
+    if (elapsedSeconds === MAX_VOICE_NOTE_SECONDS) finishRecording(true);
   });
 
   // The microphone stops in the background, where the system may also end the app.
   const handleAppStateChange = useEffectEvent(
-    (appState) => appState === "background" && finish(true),
+    (appState) => appState === "background" && finishRecording(true),
   );
 
   useEffect(() => {
@@ -81,7 +81,7 @@ export default function VoiceRecorderSheet({ ownerRef, onClose }) {
   return (
     <>
       <audio.Recorder ref={recorderRef} />
-      <Sheet title="Voice note" onClose={() => finish(true)}>
+      <Sheet title="Voice note" onClose={() => finishRecording(true)}>
         {startError ? (
           <Notice
             tone="red"
@@ -103,9 +103,13 @@ export default function VoiceRecorderSheet({ ownerRef, onClose }) {
               label="Stop and save"
               icon="stop"
               disabled={!startedAt}
-              onPress={() => finish(true)}
+              onPress={() => finishRecording(true)}
             />
-            <Button label="Discard" variant="dangerOutline" onPress={() => finish(false)} />
+            <Button
+              label="Discard"
+              variant="dangerOutline"
+              onPress={() => finishRecording(false)}
+            />
           </>
         )}
       </Sheet>

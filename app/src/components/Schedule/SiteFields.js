@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useMembership } from "../../hooks/useMembership";
 import { useProjects } from "../../hooks/useProjects";
+import { createSiteOptions } from "../../utils/Sites/createSiteOptions";
 import SelectField from "../Form/SelectField";
 
 const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
@@ -36,11 +37,7 @@ export default function SiteFields({ disabled }) {
       label: project.name,
       description: [project.reference, project.client].filter(Boolean).join(" · "),
     }));
-  const siteOptions = listSites(projectId).map((site) => ({
-    value: site.id,
-    label: site.name,
-    description: site.address,
-  }));
+  const siteOptions = createSiteOptions(listSites(projectId));
 
   function addCreateAction(options, label, formRouteName, params) {
     const onPress = () => navigation.navigate(formRouteName, { ...params, returnTo: routeName });

@@ -1,13 +1,11 @@
-import { useDialogs } from "../Modal/DialogProvider";
+import { useOptionSheets } from "../../hooks/useOptionSheets";
 import IconButton from "./IconButton";
 
 /** A header button that opens `options`, each with its own `onPress`. Falsy elements are skipped. */
 export default function OptionsButton({ title, label, options }) {
-  const { chooseOption } = useDialogs();
+  const { openMenu } = useOptionSheets();
 
-  async function handlePress() {
-    (await chooseOption({ title, options: options.filter(Boolean) }))?.onPress();
-  }
-
-  return <IconButton icon="ellipsis-horizontal" label={label} onPress={handlePress} />;
+  return (
+    <IconButton icon="ellipsis-horizontal" label={label} onPress={() => openMenu(title, options)} />
+  );
 }

@@ -1,13 +1,10 @@
 import { pickProperties } from "@stringline/domain/collections";
-import { DISCIPLINE_LABELS } from "@stringline/domain/labels";
 import { useState } from "react";
 import DefectRegister from "../../components/Defect/DefectRegister";
 import StackHeader from "../../components/Screen/StackHeader";
+import { createDisciplinePillProps } from "../../hooks/useDisciplineFilter";
 import { useCachedRecord } from "../../hooks/useRecords";
-import { createOptions } from "../../utils/Options/createOptions";
 import { formatSiteLine } from "../../utils/Sites/formatSiteLine";
-
-const DISCIPLINE_OPTIONS = createOptions(DISCIPLINE_LABELS);
 
 /** The defects of `projectId` or `siteId`, starting on `discipline` and `overdue`. Nothing is remembered. */
 export default function DefectList({ route }) {
@@ -23,13 +20,7 @@ export default function DefectList({ route }) {
       initialFilters={{ overdue: Boolean(params.overdue) }}
       disciplineFilter={{
         disciplines: discipline && [discipline],
-        pillProps: {
-          label: "Discipline",
-          allLabel: "All disciplines",
-          options: DISCIPLINE_OPTIONS,
-          value: discipline,
-          onChange: setDiscipline,
-        },
+        pillProps: createDisciplinePillProps(discipline, setDiscipline),
       }}
     />
   );

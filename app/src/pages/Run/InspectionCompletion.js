@@ -1,5 +1,5 @@
 import { listChecklistEntries } from "@stringline/domain/checklist";
-import { getSatisfactoryBlocker } from "@stringline/domain/completion";
+import { getSatisfactoryBlocker, listReinspections } from "@stringline/domain/completion";
 import { OUTCOMES } from "@stringline/domain/enums";
 import { OUTCOME_LABELS } from "@stringline/domain/labels";
 import { createFieldSchemas } from "@stringline/domain/schemas/fields";
@@ -80,9 +80,7 @@ function CompletionForm({
   const [signatureError, setSignatureError] = useState();
   const { id: inspectionId, selfCheck, discipline } = inspection;
   const entries = listChecklistEntries(template, inspection);
-  const reinspections = workspace.view
-    .listRecords("inspection")
-    .filter((other) => other.parentInspectionId === inspectionId);
+  const reinspections = listReinspections(inspectionId, workspace.view.listRecords("inspection"));
   const blocker = getSatisfactoryBlocker({ inspection, defects: runState.defects, reinspections });
 
   /** The pad may be scrolled out of view, so a toast says it too. */

@@ -1,4 +1,3 @@
-import { DISCIPLINE_LABELS } from "@stringline/domain/labels";
 import { hasPermission } from "@stringline/domain/permissions";
 import { useState } from "react";
 import InspectionRow from "../../components/Project/InspectionRow";
@@ -10,12 +9,10 @@ import Fab from "../../components/ui/Fab";
 import FilterPill from "../../components/ui/FilterPill";
 import PillBar from "../../components/ui/PillBar";
 import RecordList from "../../components/ui/RecordList";
+import { createDisciplinePillProps } from "../../hooks/useDisciplineFilter";
 import { useIsReadOnly, useMembership } from "../../hooks/useMembership";
 import { useCachedRecord, useOlderRecords, useRecords } from "../../hooks/useRecords";
-import { createOptions } from "../../utils/Options/createOptions";
 import { createProjectInspectionRows } from "../../utils/Sites/projectInspectionRows";
-
-const DISCIPLINE_OPTIONS = createOptions(DISCIPLINE_LABELS);
 
 /** Every inspection of one project: those still due, soonest first, then the rest, latest first. */
 export default function InspectionList({ navigation, route }) {
@@ -42,13 +39,7 @@ export default function InspectionList({ navigation, route }) {
   return (
     <Screen header={<StackHeader title="Inspections" subtitle={project?.name} />}>
       <PillBar>
-        <FilterPill
-          label="Discipline"
-          allLabel="All disciplines"
-          options={DISCIPLINE_OPTIONS}
-          value={discipline}
-          onChange={setDiscipline}
-        />
+        <FilterPill {...createDisciplinePillProps(discipline, setDiscipline)} />
       </PillBar>
       <RecordList
         data={rows}
