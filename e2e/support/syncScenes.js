@@ -7,7 +7,7 @@ import {
   startInspection,
 } from "../../server/test/support/factories.js";
 
-export const CONTESTED_ITEM_ID = FRAME_ITEM_IDS[13];
+const CONTESTED_ITEM_ID = FRAME_ITEM_IDS[13];
 
 /** Returns an organisation in which Mei Chen has a Frame inspection in progress today. */
 export async function createFieldScene(server) {

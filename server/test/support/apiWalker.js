@@ -108,7 +108,7 @@ function createSampleString(schema, name, findId) {
 }
 
 /** Returns a value for a JSON schema. With `isComplete`, optional properties are filled too. */
-export function createSample(schema, name, options) {
+function createSample(schema, name, options) {
   if (schema.$ref)
     return createSample(
       openApiDocument.components.schemas[schema.$ref.split("/").at(-1)],
