@@ -20,9 +20,12 @@ const schema = createAttendeeSchema(z)
   .extend({ hasStrokes: z.literal(true, SIGNATURE_MESSAGE) });
 
 function SignatureField({ padRef, topics }) {
-  const { field, fieldState } = useController({ name: "hasStrokes" });
+  const {
+    field: { ref, onChange },
+    fieldState,
+  } = useController({ name: "hasStrokes" });
   return (
-    <FieldFrame label="Signature">
+    <FieldFrame label="Signature" fieldRef={ref}>
       <AppText variant="label" colour="secondaryText">
         I confirm that these topics were explained to me, and I will follow the site&apos;s rules:{" "}
         {topics.join("; ")}.
@@ -30,7 +33,7 @@ function SignatureField({ padRef, topics }) {
       <SignaturePad
         ref={padRef}
         error={fieldState.error?.message}
-        onChange={() => field.onChange(true)}
+        onChange={() => onChange(true)}
       />
     </FieldFrame>
   );

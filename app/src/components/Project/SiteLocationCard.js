@@ -1,17 +1,14 @@
 import { formatCoordinates, hasCoordinates, isInAustralia } from "@stringline/domain/coordinates";
 import { AUSTRALIAN_TIME_ZONES } from "@stringline/domain/timeZones";
-import { useGateways } from "../../context/GatewayContext";
-import { useAction } from "../../hooks/useAction";
-import { createDirectionsUrl } from "../../utils/Sites/createDirectionsUrl";
+import { useDirections } from "../../hooks/useDirections";
 import MapPreview from "../Map/MapPreview";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import DetailGrid from "../ui/DetailGrid";
 
 export default function SiteLocationCard({ site }) {
-  const { browser } = useGateways();
   const coordinatesText = hasCoordinates(site) && formatCoordinates(site);
-  const [openDirections] = useAction(() => browser.openUrl(createDirectionsUrl(site)));
+  const openDirections = useDirections(site);
   const zoneLabel = AUSTRALIAN_TIME_ZONES.find(({ timeZone }) => timeZone === site.timeZone)?.label;
   return (
     <Card gap="lg">
