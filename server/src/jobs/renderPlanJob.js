@@ -6,5 +6,6 @@ export default {
   name: RENDER_PLAN_JOB,
   queueOptions: { retryLimit: RETRY_LIMIT },
   workOptions: { includeMetadata: true },
-  handle: (dependencies, data, job) => renderPlanVersion(dependencies, data, { isLastAttempt: job.retryCount >= RETRY_LIMIT }),
+  handle: (dependencies, data, job) =>
+    renderPlanVersion(dependencies, data, { isLastAttempt: job.retryCount >= RETRY_LIMIT }),
 };

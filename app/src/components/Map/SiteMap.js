@@ -102,7 +102,12 @@ export default function SiteMap({
 }
 
 const styles = StyleSheet.create({
-  map: { justifyContent: "center", overflow: "hidden", userSelect: "none", backgroundColor: colours.mapWater },
+  map: {
+    justifyContent: "center",
+    overflow: "hidden",
+    userSelect: "none",
+    backgroundColor: colours.mapWater,
+  },
   still: { pointerEvents: "none" },
   zoomButtons: {
     position: "absolute",

@@ -28,7 +28,13 @@ const FIGURE_GROUPS = [
     routeName: "DefectList",
     figures: [
       { property: "openCount", label: "Open", description: "open defects", tone: "amber" },
-      { property: "overdueCount", label: "Overdue", description: "overdue defects", tone: "red", params: { overdue: true } },
+      {
+        property: "overdueCount",
+        label: "Overdue",
+        description: "overdue defects",
+        tone: "red",
+        params: { overdue: true },
+      },
     ],
   },
 ];
@@ -37,7 +43,10 @@ const FIGURE_GROUPS = [
 function Figure({ count, label, tone, ...props }) {
   const activeTone = count > 0 ? tone : undefined;
   return (
-    <Touchable style={[styles.figure, activeTone && { backgroundColor: tones[activeTone].tint }]} {...props}>
+    <Touchable
+      style={[styles.figure, activeTone && { backgroundColor: tones[activeTone].tint }]}
+      {...props}
+    >
       <AppText variant="title" colour={activeTone ?? (count > 0 ? "text" : "secondaryText")}>
         {formatInteger(count)}
       </AppText>
@@ -94,7 +103,9 @@ export default function DisciplineCard({ projectId, summary }) {
                   label={label}
                   tone={tone}
                   aria-label={`${title}, ${description}: ${summary[property]}`}
-                  onPress={() => navigation.navigate(routeName, { projectId, discipline, ...params })}
+                  onPress={() =>
+                    navigation.navigate(routeName, { projectId, discipline, ...params })
+                  }
                 />
               ))}
             </Row>

@@ -12,7 +12,8 @@ export const RENDERING_ERROR_MESSAGES = {
   damaged: "This file is damaged, so it can't be shown or pinned here.",
   too_complex:
     "This file is too detailed to be shown or pinned here. Try uploading fewer sheets at a time.",
-  internal_error: "This file's pages couldn't be prepared. Upload it as a new version to try again.",
+  internal_error:
+    "This file's pages couldn't be prepared. Upload it as a new version to try again.",
   unsupported: "Only PDF, JPEG, PNG, WebP and TIFF plans can be shown and pinned here.",
 };
 
