@@ -1,12 +1,17 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useEffect, useRef } from "react";
 import { Keyboard, StyleSheet } from "react-native";
+import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
 import { useAndroidBack } from "../../hooks/useAndroidBack";
 import { colours, spacing } from "../../styles/tokens";
 import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
+
+/** The default spring takes most of a second to settle, and the page takes no taps until it has. */
+const ANIMATION_CONFIG = { duration: 220, easing: Easing.out(Easing.cubic) };
 
 function Backdrop(props) {
   return (
@@ -39,6 +44,8 @@ export default function Sheet({
     const sheet = sheetRef.current;
     isMountedRef.current = true;
     Keyboard.dismiss();
+    // A toast would cover the sheet's buttons.
+    Toast.hide();
     sheet.present();
     return () => {
       isMountedRef.current = false;
@@ -52,6 +59,7 @@ export default function Sheet({
     <BottomSheetModal
       ref={sheetRef}
       stackBehavior="push"
+      animationConfigs={ANIMATION_CONFIG}
       accessible={false}
       topInset={insets.top + spacing.xl}
       keyboardBlurBehavior="restore"

@@ -26,9 +26,17 @@ function FullSizeView({ ref, uri, imageSize, shapes, onLoad }) {
     height: imageSize.height / PixelRatio.get(),
   };
   return (
-    <View ref={ref} aria-hidden collapsable={false} style={[styles.fullSize, size]}>
-      <Image source={{ uri }} fadeDuration={0} resizeMethod="scale" style={size} onLoad={onLoad} />
-      <MarkupLayer shapes={shapes} imageSize={imageSize} size={size} />
+    <View aria-hidden style={styles.clip}>
+      <View ref={ref} collapsable={false} style={[styles.fullSize, size]}>
+        <Image
+          source={{ uri }}
+          fadeDuration={0}
+          resizeMethod="scale"
+          style={size}
+          onLoad={onLoad}
+        />
+        <MarkupLayer shapes={shapes} imageSize={imageSize} size={size} />
+      </View>
     </View>
   );
 }
@@ -168,6 +176,7 @@ export default function PhotoAnnotator({ photo, onSelect, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: "absolute", inset: 0, overflow: "hidden" },
+  overlay: { position: "absolute", inset: 0 },
+  clip: { position: "absolute", inset: 0, overflow: "hidden" },
   fullSize: { position: "absolute" },
 });
