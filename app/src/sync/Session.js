@@ -91,10 +91,11 @@ export class Session {
   async #listFormerOrganisations(user, memberships) {
     const current = memberships.map(({ organisation: { id, name } }) => ({ id, name }));
     const currentById = indexBy(current);
-    const former = (await this.#readKnownOrganisations(user)).filter(
-      ({ id }) => !currentById.has(id),
-    );
-    await this.storage.write(`organisations/${user.id}`, [...current, ...former]);
+    const known = await this.#readKnownOrganisations(user);
+    const former = known.filter(({ id }) => !currentById.has(id));
+    const updated = [...current, ...former];
+    if (JSON.stringify(updated) !== JSON.stringify(known))
+      await this.storage.write(`organisations/${user.id}`, updated);
     const formerOrganisations = [];
     for (const organisation of former) {
       const workspace =

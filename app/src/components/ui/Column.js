@@ -1,12 +1,13 @@
-import { View } from "react-native";
-import { spacing } from "../../styles/tokens";
+import { StyleSheet, View } from "react-native";
+import { alignStyles, gapStyles } from "../../styles/layoutStyles";
 
 /** Lays children out vertically. `gap` is a key of `spacing`; `fill` takes the parent's free space. */
 export default function Column({ gap, align, fill = false, style, ...props }) {
   return (
-    <View
-      style={[{ gap: spacing[gap], alignItems: align }, fill && { flex: 1 }, style]}
-      {...props}
-    />
+    <View style={[gapStyles[gap], alignStyles[align], fill && styles.fill, style]} {...props} />
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,5 +1,5 @@
-import { View } from "react-native";
-import { spacing } from "../../styles/tokens";
+import { StyleSheet, View } from "react-native";
+import { alignStyles, gapStyles, justifyStyles } from "../../styles/layoutStyles";
 
 /** Lays children out horizontally. `gap` is a key of `spacing`. */
 export default function Row({
@@ -10,12 +10,22 @@ export default function Row({
   style,
   ...props
 }) {
-  const layout = {
-    flexDirection: "row",
-    gap: spacing[gap],
-    alignItems: align,
-    justifyContent: justify,
-    flexWrap: wrap ? "wrap" : "nowrap",
-  };
-  return <View style={[layout, style]} {...props} />;
+  return (
+    <View
+      style={[
+        styles.row,
+        gapStyles[gap],
+        alignStyles[align],
+        justifyStyles[justify],
+        wrap && styles.wrap,
+        style,
+      ]}
+      {...props}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row" },
+  wrap: { flexWrap: "wrap" },
+});

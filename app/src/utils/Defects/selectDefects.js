@@ -1,7 +1,7 @@
 import { compareValues, indexBy } from "@stringline/domain/collections";
 import { isDefectOverdue } from "@stringline/domain/defectDates";
 import { SEVERITIES } from "@stringline/domain/enums";
-import { createSearchMatcher } from "../Search/matchesSearch";
+import { createSearchText, createWordMatcher } from "../Search/matchesSearch";
 import { formatDefectReference } from "./defectText";
 
 // Filters are `{ status, overdue, severity, projectId, siteId, contractorMembershipId, disciplines,
@@ -61,7 +61,7 @@ export function createDefectLookups(sites, memberships) {
         contractor?.name,
         contractor?.company,
       ];
-      textsByDefect.set(defect, texts.join(" ").toLowerCase());
+      textsByDefect.set(defect, createSearchText(...texts));
     }
     return textsByDefect.get(defect);
   }
@@ -70,7 +70,7 @@ export function createDefectLookups(sites, memberships) {
 
 function createScopeMatcher(filters, { getSearchText }) {
   const { severity, projectId, siteId, contractorMembershipId, disciplines, search = "" } = filters;
-  const matchesSearch = createSearchMatcher(search);
+  const matchesSearch = createWordMatcher(search);
   return (defect) =>
     (!severity || defect.severity === severity) &&
     (!projectId || defect.projectId === projectId) &&

@@ -1,16 +1,20 @@
-function normaliseText(text) {
-  return text
+/** Folds case and diacritics. */
+export function createSearchText(...texts) {
+  return texts
+    .join(" ")
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase();
 }
 
-/** Returns a predicate: true when every word of `searchText` occurs in the texts that it is given. */
-export function createSearchMatcher(searchText) {
-  const words = normaliseText(searchText).split(/\s+/).filter(Boolean);
-  return (...texts) => {
-    if (words.length === 0) return true;
-    const normalisedText = normaliseText(texts.join(" "));
-    return words.every((word) => normalisedText.includes(word));
-  };
+/** Returns a predicate over a result of createSearchText: true when it holds every word of `query`. */
+export function createWordMatcher(query) {
+  const words = createSearchText(query).split(/\s+/).filter(Boolean);
+  return (searchText) => words.every((word) => searchText.includes(word));
+}
+
+/** Returns a predicate: true when every word of `query` occurs in the texts that it is given. */
+export function createSearchMatcher(query) {
+  const hasWords = createWordMatcher(query);
+  return (...texts) => !query || hasWords(createSearchText(...texts));
 }
