@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os");
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
 const UNTRANSPILED_PACKAGES = [
@@ -25,6 +26,7 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       displayName: "logic",
