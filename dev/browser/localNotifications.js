@@ -24,6 +24,8 @@ export const localNotifications = {
       }))
       .filter(({ delayMs }) => delayMs <= MAX_TIMEOUT_MS)
       .map(({ notification, delayMs }) => setTimeout(showNotification, delayMs, notification));
+    // A browser test waits for this before it moves the clock.
+    globalThis.scheduledNotificationCount = timeoutIds.length;
   },
 
   subscribeToTaps(listener) {

@@ -201,6 +201,7 @@ test("without push, the phone reminds its inspector while offline", async ({
   await phone.setOffline(true);
   await phone.restart();
   await phone.expectText("Frame");
+  await expect.poll(() => phone.page.evaluate(() => globalThis.scheduledNotificationCount)).toBe(1);
 
   await phone.page.clock.fastForward(HOUR_MS);
 
