@@ -2,6 +2,7 @@ import { MEDIA_KINDS } from "@stringline/domain/enums";
 import { MAX_DOCUMENT_BYTES } from "@stringline/domain/limits";
 import { z } from "zod";
 import { findReadableMedia, saveUpload } from "../services/media/mediaFiles.js";
+import { findThumbnailPath } from "../services/media/thumbnails.js";
 import { fieldSchemas } from "../validation.js";
 
 export default [
@@ -23,17 +24,18 @@ export default [
   {
     method: "get",
     path: "/media/{id}",
-    summary: "Download a file",
+    summary: "Download a file, or a JPEG thumbnail of a photo, logo or signature",
     access: "anyMember",
+    query: z.object({ size: z.enum(["thumbnail"]).optional() }),
     contentType: "application/octet-stream",
-    async handle({ context, params, response }) {
+    async handle({ context, params, query, response }) {
       const media = await findReadableMedia(context, params.id);
+      const [path, contentType] = query.size
+        ? [await findThumbnailPath(context, media), "image/jpeg"]
+        : [context.mediaStore.getPath(media), media.contentType];
       // Served as an attachment, so that a browser never runs an uploaded document.
-      response.attachment(media.id).type(media.contentType);
-      response.sendFile(context.mediaStore.getPath(media), {
-        dotfiles: "allow",
-        cacheControl: false,
-      });
+      response.attachment(media.id).type(contentType);
+      response.sendFile(path, { dotfiles: "allow", cacheControl: false });
     },
   },
 ];

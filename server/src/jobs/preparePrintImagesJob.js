@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@stringline/domain/limits";
 import { MoreThan } from "typeorm";
-import { preparePrintImage } from "../pdf/printImages.js";
+import { preparePrintImage } from "../integrations/imageCopies.js";
 
 const LOOKBACK_MS = 3 * MINUTE_MS;
 const MAX_PHOTOS_PER_RUN = 1000;
