@@ -148,7 +148,7 @@ describe("plans", () => {
     expect((await readVersion(documentId)).rendering).toEqual({ status: "pending" });
   });
 
-  test.each([{ timeoutMs: 1 }, { maxMemoryBytes: MEGABYTE }])(
+  test.each([{ timeoutMs: 1 }, { maxResidentBytes: MEGABYTE }])(
     "kills the renderer at %o",
     async (limits) => {
       await using directory = await mkdtempDisposable(join(tmpdir(), "stringline-plan-"));

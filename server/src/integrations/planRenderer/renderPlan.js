@@ -1,8 +1,7 @@
-// The child process of runPlanRenderer. Its one argument is the request as JSON.
-import { readFile, writeFile } from "node:fs/promises";
+// The task of runPlanRenderer.
+import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
-import { Worker } from "node:worker_threads";
 import { createCanvas } from "@napi-rs/canvas";
 import { MAX_PLAN_PAGES } from "@stringline/domain/documents";
 import { getDocument, VerbosityLevel } from "pdfjs-dist/legacy/build/pdf.mjs";
@@ -15,11 +14,7 @@ const POINTS_PER_INCH = 72;
 const THUMBNAIL_EDGE_PX = 900;
 const PDFJS_DIRECTORY = fileURLToPath(new URL(".", import.meta.resolve("pdfjs-dist/package.json")));
 
-const { inputPath, contentType, outputDirectory, resultPath, maxMemoryBytes } = JSON.parse(
-  process.argv[2],
-);
-
-async function writePage(image, pageNumber) {
+async function writePage(image, pageNumber, outputDirectory) {
   const path = join(outputDirectory, `page-${pageNumber}.jpg`);
   const thumbnailPath = join(outputDirectory, `thumbnail-${pageNumber}.jpg`);
   const { width, height } = await image
@@ -32,14 +27,14 @@ async function writePage(image, pageNumber) {
   return { path, thumbnailPath, width, height };
 }
 
-async function renderImage() {
+async function renderImage({ inputPath, outputDirectory }) {
   const image = sharp(inputPath)
     .autoOrient()
     .resize(MAX_EDGE_PX, MAX_EDGE_PX, { fit: "inside", withoutEnlargement: true });
-  return { pageCount: 1, pages: [await writePage(image, 1)] };
+  return { pageCount: 1, pages: [await writePage(image, 1, outputDirectory)] };
 }
 
-async function renderPdfPage(page, canvas) {
+async function renderPdfPage(page, canvas, outputDirectory) {
   const { width: widthPt, height: heightPt } = page.getViewport({ scale: 1 });
   const viewport = page.getViewport({
     scale: Math.min(MAX_DPI / POINTS_PER_INCH, MAX_EDGE_PX / Math.max(widthPt, heightPt)),
@@ -52,10 +47,11 @@ async function renderPdfPage(page, canvas) {
   canvas.getContext("2d").reset();
   await page.render({ canvas, viewport }).promise;
   page.cleanup();
-  return writePage(sharp(canvas.data(), { raw: { width, height, channels: 4 } }), page.pageNumber);
+  const image = sharp(canvas.data(), { raw: { width, height, channels: 4 } });
+  return writePage(image, page.pageNumber, outputDirectory);
 }
 
-async function renderPdf() {
+async function renderPdf({ inputPath, outputDirectory }) {
   const pdf = await getDocument({
     data: new Uint8Array(await readFile(inputPath)),
     verbosity: VerbosityLevel.ERRORS,
@@ -67,7 +63,7 @@ async function renderPdf() {
   const canvas = createCanvas(1, 1);
   const pages = [];
   for (let pageNumber = 1; pageNumber <= Math.min(pdf.numPages, MAX_PLAN_PAGES); pageNumber += 1)
-    pages.push(await renderPdfPage(await pdf.getPage(pageNumber), canvas));
+    pages.push(await renderPdfPage(await pdf.getPage(pageNumber), canvas, outputDirectory));
   if (pages.length === 0) throw new Error("PDF page count is 0");
   return { pageCount: pdf.numPages, pages };
 }
@@ -84,11 +80,8 @@ function describeFailure(error) {
   return { errorCode, reason: error.message };
 }
 
-new Worker(new URL("./memoryWatchdog.js", import.meta.url), {
-  workerData: { maxMemoryBytes },
-}).unref();
-sharp.cache(false);
-const result = await (contentType === "application/pdf" ? renderPdf() : renderImage()).catch(
-  describeFailure,
-);
-await writeFile(resultPath, JSON.stringify(result));
+export default function renderPlan(request) {
+  sharp.cache(false);
+  const renderPages = request.contentType === "application/pdf" ? renderPdf : renderImage;
+  return renderPages(request).catch(describeFailure);
+}

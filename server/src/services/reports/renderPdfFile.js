@@ -1,6 +1,6 @@
 import { pickProperties } from "@stringline/domain/collections";
 import { createMediaUrl, getMediaId } from "@stringline/domain/ownerRef";
-import { renderInPool } from "../../pdf/renderPool.js";
+import { renderPool } from "../../pdf/renderPool.js";
 import { RecordSet } from "../records/RecordSet.js";
 
 export function getBranding(organisation) {
@@ -25,5 +25,10 @@ export async function renderPdfFile(context, { layout, data, imageUrls }) {
       kind: media.kind,
       path: mediaStore.getPath(media),
     }));
-  return renderInPool({ layout, data, imageSources, mediaDirectory: mediaStore.rootDirectory });
+  return renderPool.runTask({
+    layout,
+    data,
+    imageSources,
+    mediaDirectory: mediaStore.rootDirectory,
+  });
 }

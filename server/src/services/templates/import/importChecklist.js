@@ -1,40 +1,28 @@
-import { once } from "node:events";
-import { Worker } from "node:worker_threads";
-import pLimit from "p-limit";
-import { ApiError } from "../../../errors.js";
+import { MEGABYTE } from "@stringline/domain/limits";
+import {
+  createProcessPool,
+  ResourceLimitError,
+} from "../../../integrations/processPool/createProcessPool.js";
 import { createImportError } from "./importErrors.js";
 
-const MAX_HEAP_MB = 512;
+const MAX_HEAP_BYTES = 512 * MEGABYTE;
 const TIMEOUT_MS = 20_000;
-const RESOURCE_ERROR_CODES = ["ERR_WORKER_OUT_OF_MEMORY", "ABORT_ERR"];
 
-const limitConcurrency = pLimit(2);
+const pool = createProcessPool({
+  taskUrl: new URL("./importTask.js", import.meta.url),
+  timeoutMs: TIMEOUT_MS,
+  maxHeapBytes: MAX_HEAP_BYTES,
+});
 
-async function runWorker(path) {
-  const worker = new Worker(new URL("importWorker.js", import.meta.url), {
-    workerData: { path },
-    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
-  });
+/** Returns `{ sections, warnings }` from the CSV or XLSX file at `path`, parsed in a child process. */
+export async function importChecklist(path) {
   try {
-    const [outcome] = await once(worker, "message", { signal: AbortSignal.timeout(TIMEOUT_MS) });
-    return outcome;
+    return await pool.runTask({ path });
   } catch (error) {
-    if (!RESOURCE_ERROR_CODES.includes(error.code)) throw error;
+    if (!(error instanceof ResourceLimitError)) throw error;
     throw createImportError(
       "resource_limit",
-      `parsing exceeded MAX_HEAP_MB ${MAX_HEAP_MB} or TIMEOUT_MS ${TIMEOUT_MS}`,
+      `parsing exceeded MAX_HEAP_BYTES ${MAX_HEAP_BYTES} or TIMEOUT_MS ${TIMEOUT_MS}`,
     );
-  } finally {
-    await worker.terminate();
   }
-}
-
-/**
- * Returns `{ sections, warnings }` from the CSV or XLSX file at `path`. Parsing runs in a worker
- * thread, which keeps it off the event loop and bounds its memory and time.
- */
-export async function importChecklist(path) {
-  const { checklist, error } = await limitConcurrency(runWorker, path);
-  if (error) throw new ApiError(error.code, error.message, error.details);
-  return checklist;
 }

@@ -1,7 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { parentPort, workerData } from "node:worker_threads";
 import { fileTypeFromBuffer } from "file-type";
-import { ApiError } from "../../../errors.js";
 import { createImportError } from "./importErrors.js";
 import { parseChecklist } from "./parseChecklist.js";
 import { readCsv } from "./readCsv.js";
@@ -22,11 +20,6 @@ async function readSheets(bytes) {
   }
 }
 
-try {
-  parentPort.postMessage({
-    checklist: parseChecklist(await readSheets(await readFile(workerData.path))),
-  });
-} catch (error) {
-  if (!(error instanceof ApiError)) throw error;
-  parentPort.postMessage({ error: error.toJSON() });
+export default async function parseChecklistFile({ path }) {
+  return parseChecklist(await readSheets(await readFile(path)));
 }
