@@ -39,7 +39,11 @@ export function createMemoryGateways(overrides) {
   return {
     storage: createMemoryStorage(),
     files: createMemoryFiles(),
-    clock: { now: () => new Date(), getTimeZone: () => "Australia/Sydney" },
+    clock: {
+      now: () => new Date(),
+      getTimeZone: () => "Australia/Sydney",
+      getAdjustmentMs: () => 0,
+    },
     createId: randomUUID,
     ...overrides,
   };

@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { getDeviceTimeZone } from "../utils/Date/nativeIntl";
+import { clock } from "./clock";
 import { haptics } from "./haptics";
 import { links } from "./links";
 import { location } from "./location";
@@ -7,7 +7,7 @@ import { viewCapture } from "./viewCapture";
 
 /** The gateways whose modules also work in a browser, so the dev entry needs no stand-in for them. */
 export const commonGateways = {
-  clock: { now: () => new Date(), getTimeZone: getDeviceTimeZone },
+  clock,
   createId: randomUUID,
   haptics,
   links,

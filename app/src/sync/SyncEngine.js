@@ -17,9 +17,11 @@ export class SyncEngine {
   #timerDueAtMs = Infinity;
   #exclusiveTail = Promise.resolve();
   #queuedRecordSync = null;
+  #clockAdjustmentMs;
 
   constructor(workspace) {
     this.workspace = workspace;
+    this.#clockAdjustmentMs = workspace.clock.getAdjustmentMs?.() ?? 0;
   }
 
   #setStatus(changes) {
@@ -29,6 +31,17 @@ export class SyncEngine {
 
   #recordError(error) {
     this.#setStatus({ error, isReachable: error.code !== "offline" });
+  }
+
+  /** If the phone's clock was set since the last call, adds that step to each op's `clockShiftMs`. */
+  recordClockAdjustment() {
+    const { clock, opQueue } = this.workspace;
+    const stepMs = (clock.getAdjustmentMs?.() ?? 0) - this.#clockAdjustmentMs;
+    if (stepMs === 0) return;
+    this.#clockAdjustmentMs += stepMs;
+    opQueue
+      .put(opQueue.list().map((op) => ({ ...op, clockShiftMs: (op.clockShiftMs ?? 0) + stepMs })))
+      .catch((error) => this.#setStatus({ error }));
   }
 
   /** Runs one push, pull or detail fetch at a time, so that a late response cannot undo a newer one. */

@@ -18,7 +18,7 @@ const MAX_BATCH_LENGTH = 500_000;
 /** When this many single ops fail in a row, the fault is the server's and the push ends. */
 const MAX_CONSECUTIVE_FAILURES = 5;
 
-/** Returns the due ops whose pending dependencies precede them in the same batch. */
+/** Returns the due ops whose pending dependencies precede them, and which share one `clockShiftMs`. */
 function selectBatch({ opQueue, clock }, skippedIds, batchSize) {
   const nowMs = clock.now().getTime();
   const selectedOps = new Map();
@@ -27,7 +27,9 @@ function selectBatch({ opQueue, clock }, skippedIds, batchSize) {
     const isUnblocked = op.dependsOn.every((id) => selectedOps.has(id) || !opQueue.get(id));
     if (!isUnblocked || !isDue(op, nowMs) || skippedIds.has(op.id)) continue;
     batchLength += JSON.stringify(op.payload).length;
-    if (selectedOps.size > 0 && batchLength > MAX_BATCH_LENGTH) break;
+    const [firstOp] = selectedOps.values();
+    if (firstOp && (batchLength > MAX_BATCH_LENGTH || op.clockShiftMs !== firstOp.clockShiftMs))
+      break;
     selectedOps.set(op.id, op);
     if (selectedOps.size === batchSize) break;
   }
@@ -63,10 +65,11 @@ async function storeResponse({ opQueue, cache, unsentWork }, ops, { results, rec
   return missingIds.length > 0 ? [] : ops.filter(isWaiting);
 }
 
+/** `sentAt` reads the clock as it was set when `ops` were made, so that the server's shift suits them. */
 function sendBatch({ client, clock, deviceId }, ops) {
   return postOps(client, {
     deviceId,
-    sentAt: clock.now().toISOString(),
+    sentAt: new Date(clock.now().getTime() - (ops[0].clockShiftMs ?? 0)).toISOString(),
     ops: ops.map((op) => pickProperties(op, WIRE_FIELDS)),
   });
 }
@@ -78,6 +81,7 @@ export async function pushOps(workspace) {
   let batchSize = MAX_BATCH_OPS;
   let failureCount = 0;
   while (!engine.isStopped) {
+    engine.recordClockAdjustment();
     const ops = await pendingWrites.runWhenIdle(() =>
       selectBatch(workspace, skippedIds, batchSize),
     );
