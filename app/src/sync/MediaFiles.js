@@ -77,16 +77,24 @@ export class MediaFiles {
   }
 
   /** Returns a URI that the phone can display or play, downloading the file if it is not here. */
-  async getUri(mediaUrl, onProgress) {
+  getUri(mediaUrl, onProgress) {
+    return this.#ensureFile({ route: mediaUrl, path: this.getPath(mediaUrl), onProgress });
+  }
+
+  /** Returns the URI of the photo itself if it is here, or else of the server's small copy. */
+  async getThumbnailUri(mediaUrl) {
     const path = this.getPath(mediaUrl);
+    return (
+      (await this.files.getUri(path)) ??
+      this.#ensureFile({ route: `${mediaUrl}?size=thumbnail`, path: `${path}-thumbnail` })
+    );
+  }
+
+  async #ensureFile({ route, path, onProgress }) {
     const localUri = await this.files.getUri(path);
     if (localUri) return localUri;
     if (!this.#downloadsByPath.has(path)) {
-      const download = downloadFile(this.workspace.client, this.files, {
-        route: mediaUrl,
-        path,
-        onProgress,
-      });
+      const download = downloadFile(this.workspace.client, this.files, { route, path, onProgress });
       this.#downloadsByPath.set(
         path,
         download.finally(() => this.#downloadsByPath.delete(path)),

@@ -102,3 +102,39 @@ test("discardUnsentWork deletes the queues and their files", async () => {
   await workspace.discardUnsentWork();
   expect([workspace.countUnsentWork(), files.bytesByPath.size]).toEqual([0, 0]);
 });
+
+describe("getThumbnailUri", () => {
+  const MEDIA_URL = "/media/photo";
+
+  async function openWithDownloads() {
+    const { workspace, files } = await openWithDefect();
+    const routes = [];
+    files.downloadFile = async (path, { url }) => {
+      routes.push(url.slice(workspace.client.baseUrl.length));
+      await files.writeFile(path, new Uint8Array(1));
+      return { status: 200 };
+    };
+    return { media: workspace.media, files, routes };
+  }
+
+  test("downloads the thumbnail once, and not in place of the full file", async () => {
+    const { media, routes } = await openWithDownloads();
+    await media.getThumbnailUri(MEDIA_URL);
+    await media.getThumbnailUri(MEDIA_URL);
+    await media.getUri(MEDIA_URL);
+    expect(routes).toEqual([`${MEDIA_URL}?size=thumbnail`, MEDIA_URL]);
+  });
+
+  test("returns the full file when it is on the phone", async () => {
+    const { media, routes } = await openWithDownloads();
+    const fullUri = await media.getUri(MEDIA_URL);
+    expect([await media.getThumbnailUri(MEDIA_URL), routes]).toEqual([fullUri, [MEDIA_URL]]);
+  });
+
+  test("its file is evicted like any other", async () => {
+    const { media, files } = await openWithDownloads();
+    await media.getThumbnailUri(MEDIA_URL);
+    await media.evictFiles({ maxBytes: 0 });
+    expect(files.bytesByPath.size).toBe(0);
+  });
+});

@@ -55,6 +55,7 @@ function DefectCard({ defect, isSelected, onToggle }) {
       <Row gap="lg" align="flex-start">
         {photo ? (
           <MediaImage
+            isThumbnail
             url={photo.annotatedUrl ?? photo.originalUrl}
             label=""
             style={styles.thumbnail}

@@ -7,16 +7,18 @@ import Icon from "../ui/Icon";
 
 /**
  * Shows the image at a media `url`, or says that it is not downloaded. `style` sets its size.
- * `isFullSize` keeps every pixel, for an image that can be zoomed.
+ * `isFullSize` keeps every pixel, for an image that can be zoomed. `isThumbnail` downloads only a
+ * small copy of a photo.
  */
 export default function MediaImage({
   url,
   label,
   contentFit = "cover",
   isFullSize = false,
+  isThumbnail = false,
   style,
 }) {
-  const { uri, isUnavailable } = useMediaUri(url);
+  const { uri, isUnavailable } = useMediaUri(url, { isThumbnail });
   return (
     <View style={[styles.frame, style]}>
       {uri && (

@@ -16,7 +16,11 @@ export default function ThumbnailRow({ photos, onPress, onAdd }) {
           aria-label={`Photo ${index + 1}${photo.caption ? `, ${photo.caption}` : ""}`}
           onPress={() => onPress(photo)}
         >
-          <MediaImage url={photo.annotatedUrl ?? photo.originalUrl} style={styles.thumbnail} />
+          <MediaImage
+            isThumbnail
+            url={photo.annotatedUrl ?? photo.originalUrl}
+            style={styles.thumbnail}
+          />
         </Touchable>
       ))}
       {onAdd && (

@@ -32,7 +32,7 @@ export default function CopyPanel({ caption, status, text, lines, photoUrl, audi
       ) : null}
       {status && <StatusChip status={status} />}
       {text ? <AppText variant="label">{text}</AppText> : null}
-      {photoUrl && <MediaImage url={photoUrl} label="Photo" style={styles.photo} />}
+      {photoUrl && <MediaImage isThumbnail url={photoUrl} label="Photo" style={styles.photo} />}
       {lines.map(({ field, label, text: lineText }) => (
         <AppText
           key={field}

@@ -4,7 +4,7 @@ import IconTile from "../ui/IconTile";
 
 export default function ItemThumbnail({ photoUrl, icon, tone }) {
   return photoUrl ? (
-    <MediaImage url={photoUrl} label="Photo" style={styles.photo} />
+    <MediaImage isThumbnail url={photoUrl} label="Photo" style={styles.photo} />
   ) : (
     <IconTile icon={icon} tone={tone} />
   );
