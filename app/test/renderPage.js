@@ -76,6 +76,7 @@ export async function renderPage(
   const haptics = { playSelection: jest.fn(), playSuccess: jest.fn(), playWarning: jest.fn() };
   const gateways = createMemoryGateways({
     haptics,
+    localNotifications: { isPermissionDenied: async () => false },
     SheetTextInput: TextInput,
     ...gatewayOverrides,
   });

@@ -15,6 +15,9 @@ function showNotification({ title, body, data }) {
 
 /** Shows each notification as a toast, while the page is open. */
 export const localNotifications = {
+  /** A browser test or the console sets the global. */
+  isPermissionDenied: async () => Boolean(globalThis.isNotificationPermissionDenied),
+
   async replaceScheduled(notifications) {
     timeoutIds.forEach(clearTimeout);
     timeoutIds = notifications

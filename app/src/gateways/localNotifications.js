@@ -8,6 +8,9 @@ const FOREGROUND_BEHAVIOUR = {
   shouldSetBadge: false,
 };
 
+/** Android allows a second prompt, which would otherwise follow the first refusal at once. */
+let hasRequestedPermission = false;
+
 async function requestPermission() {
   // Android shows its permission prompt only once a channel exists. On iOS this call does nothing.
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
@@ -17,10 +20,19 @@ async function requestPermission() {
   });
   // Android 13 reports the status "denied" before the first request, so only canAskAgain tells.
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  return granted || (canAskAgain && (await Notifications.requestPermissionsAsync()).granted);
+  if (granted || !canAskAgain || hasRequestedPermission) return granted;
+  const response = await Notifications.requestPermissionsAsync();
+  hasRequestedPermission = true;
+  return response.granted;
 }
 
 export const localNotifications = {
+  /** False before the user has been asked. It never prompts. */
+  async isPermissionDenied() {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    return !granted && (!canAskAgain || hasRequestedPermission);
+  },
+
   /** Replaces every scheduled notification. Each is `{ id, sendAt, title, body, data }`. Calls must not overlap. */
   async replaceScheduled(notifications) {
     await Notifications.cancelAllScheduledNotificationsAsync();

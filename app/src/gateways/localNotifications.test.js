@@ -1,5 +1,4 @@
 import * as Notifications from "expo-notifications";
-import { localNotifications } from "./localNotifications";
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
@@ -18,7 +17,13 @@ jest.mock("expo-notifications", () => ({
 const CONTENT = { title: "Reminder: Frame", body: "Tue 12 Jan, 9:15 am", data: { orgId: "org-1" } };
 const REMINDER = { id: "reminder-1", sendAt: "2027-01-10T22:15:00.000Z", ...CONTENT };
 
-beforeEach(() => jest.resetAllMocks());
+let localNotifications;
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  // Each test is a new launch.
+  jest.isolateModules(() => ({ localNotifications } = require("./localNotifications")));
+});
 
 test.each(["undetermined", "denied"])(
   "asks for permission at status %s when canAskAgain is true, then schedules a date trigger",
@@ -51,6 +56,18 @@ test("neither asks again nor schedules after a denial", async () => {
 
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+test("reports a denial only after the prompt, and prompts once in a launch", async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  Notifications.requestPermissionsAsync.mockResolvedValue({ granted: false });
+  expect(await localNotifications.isPermissionDenied()).toBe(false);
+
+  await localNotifications.replaceScheduled([REMINDER]);
+  await localNotifications.replaceScheduled([REMINDER]);
+
+  expect(await localNotifications.isPermissionDenied()).toBe(true);
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
 test("clears without asking for permission when the list is empty", async () => {

@@ -63,14 +63,29 @@ export class Session {
     return deviceId;
   }
 
-  async openWorkspace(user, orgId) {
+  async #createWorkspace(user, orgId) {
     return new Workspace({
       user,
       orgId,
       deviceId: await this.#readDeviceId(),
       client: this.createClient(orgId),
       gateways: this.gateways,
-    }).open();
+    });
+  }
+
+  async openWorkspace(user, orgId) {
+    return (await this.#createWorkspace(user, orgId)).open();
+  }
+
+  /** Reads no record of an organisation that is not on screen. */
+  async #prepareWorkspace(user, orgId, isCurrent = false) {
+    const existing = this.state.workspaces.get(orgId);
+    const workspace = existing ?? (await this.#createWorkspace(user, orgId));
+    await Promise.all([
+      !existing && workspace.loadQueues(),
+      isCurrent && workspace.loadLaunchRecords(),
+    ]);
+    return workspace;
   }
 
   /** The server's refusal is enough to close a workspace, so that it needs no further request. */
@@ -98,9 +113,7 @@ export class Session {
       await this.storage.write(`organisations/${user.id}`, updated);
     const formerOrganisations = [];
     for (const organisation of former) {
-      const workspace =
-        this.state.workspaces.get(organisation.id) ??
-        (await this.openWorkspace(user, organisation.id));
+      const workspace = await this.#prepareWorkspace(user, organisation.id);
       formerOrganisations.push({ ...organisation, unsentCount: workspace.countUnsentWork() });
     }
     return formerOrganisations;
@@ -110,10 +123,7 @@ export class Session {
     const previousWorkspaces = this.state.workspaces;
     const workspaces = new Map();
     for (const { orgId } of memberships)
-      workspaces.set(
-        orgId,
-        previousWorkspaces.get(orgId) ?? (await this.openWorkspace(user, orgId)),
-      );
+      workspaces.set(orgId, await this.#prepareWorkspace(user, orgId, orgId === currentOrgId));
     const account = {
       user,
       memberships,

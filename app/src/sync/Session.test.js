@@ -82,6 +82,18 @@ test("restores the selected organisation", async () => {
   expect(restoredSession.state.currentOrgId).toBe("second");
 });
 
+test("reads an organisation's records only once it is selected", async () => {
+  memberOrgIds = ["first", "second"];
+  const session = await signIn();
+  const listLoaded = () =>
+    session.listWorkspaces().map(({ cache }) => cache.isLoaded("inspection"));
+  expect(listLoaded()).toEqual([false, false]);
+
+  await session.selectOrganisation("second");
+
+  expect(listLoaded()).toEqual([false, true]);
+});
+
 test("membership_not_found clears the cache and keeps the queue", async () => {
   const session = await signIn();
   const [workspace] = session.listWorkspaces();

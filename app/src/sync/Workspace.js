@@ -10,7 +10,8 @@ import { SyncEngine } from "./SyncEngine";
 import { UnsentWork } from "./UnsentWork";
 
 const SYNC_STATE_KEY = "syncState";
-/** Read at launch, because projections and the first page need them. Others load on first use. */
+export const LOCAL_REMINDERS_KEY = "localReminders";
+/** Read for the organisation on screen, because projections and the first page need them. */
 const LAUNCH_ENTITIES = [
   "organisation",
   "membership",
@@ -52,14 +53,23 @@ export class Workspace {
     this.engine = new SyncEngine(this);
   }
 
-  async open() {
+  /** Enough to send unsent work and to count it. */
+  async loadQueues() {
     const [syncState] = await Promise.all([
       this.storage.read(SYNC_STATE_KEY),
       this.opQueue.load(),
       this.uploadQueue.load(),
-      ...LAUNCH_ENTITIES.map((entity) => this.cache.load(entity)),
     ]);
     this.syncState = syncState ?? {};
+  }
+
+  /** Needed before a page shows this workspace. */
+  loadLaunchRecords() {
+    return Promise.all(LAUNCH_ENTITIES.map((entity) => this.cache.load(entity)));
+  }
+
+  async open() {
+    await Promise.all([this.loadQueues(), this.loadLaunchRecords()]);
     return this;
   }
 
@@ -100,6 +110,7 @@ export class Workspace {
    * An upload is the result of media.saveFile, optionally with `ownerRef` or a `label`.
    */
   async saveEdits(edits, uploads = []) {
+    this.engine.recordClockAdjustment();
     const { ops, storageEntries, undo } = this.#stageEdits(edits, uploads);
     await this.pendingWrites.track(this.storage.writeAll(storageEntries), undo);
     this.engine.handleEdit();
@@ -181,6 +192,7 @@ export class Workspace {
     return this.engine.runExclusively(async () => {
       await this.saveSyncState({ cursor: undefined, lastSyncedAt: undefined });
       await this.cache.remove(await this.cache.listReferences());
+      await this.storage.remove([LOCAL_REMINDERS_KEY]);
       await this.media.evictFiles({ maxBytes: 0 });
     });
   }

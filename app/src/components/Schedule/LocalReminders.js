@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 import { useGateways } from "../../context/GatewayContext";
 import { useSessionState } from "../../context/SessionContext";
+import { useNotificationPermission } from "../../hooks/useNotificationPermission";
 import { useOpenTarget } from "../../hooks/useOpenTarget";
 import { usePushAvailability } from "../../hooks/usePushAvailability";
 import { listLocalReminders } from "../../utils/Schedule/localReminders";
@@ -17,17 +18,17 @@ function queueUpdate(update) {
 }
 
 /** Keeps the phone's notifications equal to the reminders of `workspaces`. The returned function stops and clears them. */
-function startLocalReminders({ localNotifications, clock }, workspaces) {
+function startLocalReminders({ localNotifications, clock }, workspaces, onScheduled) {
   let scheduledJson;
   let timeoutId = null;
 
   async function replaceIfChanged() {
-    await Promise.all(workspaces.map(({ cache }) => cache.load("inspection")));
-    const reminders = listLocalReminders(workspaces, clock.now());
+    const reminders = await listLocalReminders(workspaces, clock.now());
     const remindersJson = JSON.stringify(reminders);
     if (remindersJson === scheduledJson) return;
     await localNotifications.replaceScheduled(reminders);
     scheduledJson = remindersJson;
+    onScheduled();
   }
 
   function refreshReminders() {
@@ -53,15 +54,18 @@ export default function LocalReminders() {
   const gateways = useGateways();
   const { workspaces } = useSessionState();
   const pushAvailability = usePushAvailability();
+  const { isDenied, refetch: refetchPermission } = useNotificationPermission();
   const openRequest = useEffectEvent(useOpenTarget());
 
+  // `isDenied` is a dependency so that allowing notifications in Settings schedules them.
   useEffect(() => {
     if (pushAvailability === "pending") return undefined;
     return startLocalReminders(
       gateways,
       pushAvailability === "unavailable" ? [...workspaces.values()] : [],
+      refetchPermission,
     );
-  }, [gateways, workspaces, pushAvailability]);
+  }, [gateways, workspaces, pushAvailability, isDenied, refetchPermission]);
 
   useEffect(
     () =>

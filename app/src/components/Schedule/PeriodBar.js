@@ -1,10 +1,10 @@
 import { formatCount } from "@stringline/domain/labels";
 import { parseISO } from "date-fns/parseISO";
 import { StyleSheet } from "react-native";
+import { useDialogs } from "../../context/DialogContext";
 import { MIN_TOUCH_SIZE, spacing } from "../../styles/tokens";
 import { getCalendarDate } from "../../utils/Date/dates";
 import { formatDayHeading, formatWeekHeading } from "../../utils/Schedule/weeks";
-import { useDialogs } from "../Modal/DialogProvider";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 import IconButton from "../ui/IconButton";

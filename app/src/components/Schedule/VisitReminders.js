@@ -1,8 +1,10 @@
 import { formatCount } from "@stringline/domain/labels";
 import { listReminderTimes } from "@stringline/domain/scheduling";
+import { useWorkspace } from "../../context/WorkspaceContext";
 import { useCurrentMinute } from "../../hooks/useCurrentMinute";
 import { useRecords } from "../../hooks/useRecords";
 import { formatDateTime } from "../../utils/Date/dates";
+import PermissionNotice from "../Notifications/PermissionNotice";
 import Chip from "../ui/Chip";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
@@ -15,6 +17,7 @@ function getChipProps(reminder) {
 
 /** The server's reminders of a scheduled inspection, and those that it will queue once the booking reaches it. */
 export default function VisitReminders({ inspection, timeZone }) {
+  const { user } = useWorkspace();
   const now = useCurrentMinute();
   const { records: reminders } = useRecords("reminder");
   const rows = listReminderTimes(inspection)
@@ -30,6 +33,7 @@ export default function VisitReminders({ inspection, timeZone }) {
   return (
     <>
       <SectionHeader title="Reminders" />
+      {inspection.inspectorId === user.id && <PermissionNotice />}
       <ListCard>
         {rows.map(({ leadMinutes, sendAt, reminder }) => (
           <ListRow

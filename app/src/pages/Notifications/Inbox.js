@@ -1,6 +1,8 @@
 import { compareValues } from "@stringline/domain/collections";
 import { formatInteger } from "@stringline/domain/labels";
+import { StyleSheet } from "react-native";
 import NotificationCard from "../../components/Notifications/NotificationCard";
+import PermissionNotice from "../../components/Notifications/PermissionNotice";
 import Screen from "../../components/Screen/Screen";
 import StackHeader from "../../components/Screen/StackHeader";
 import EmptyState from "../../components/ui/EmptyState";
@@ -50,6 +52,7 @@ export default function Inbox() {
   );
   return (
     <Screen header={header}>
+      <PermissionNotice style={styles.permissionNotice} />
       <RecordList
         data={notifications}
         isLoading={isLoading}
@@ -66,9 +69,9 @@ export default function Inbox() {
           />
         }
         ListHeaderComponent={
-          isPushUnavailable ? (
-            <Notice tone="grey" message={NO_PUSH_MESSAGE} style={{ marginBottom: spacing.md }} />
-          ) : null
+          isPushUnavailable && (
+            <Notice tone="grey" message={NO_PUSH_MESSAGE} style={styles.notice} />
+          )
         }
         renderItem={({ item }) => (
           <NotificationCard
@@ -83,3 +86,8 @@ export default function Inbox() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: spacing.md },
+  permissionNotice: { marginHorizontal: spacing.edge, marginTop: spacing.lg },
+});

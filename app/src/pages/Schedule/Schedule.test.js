@@ -1,6 +1,8 @@
-import { screen, userEvent } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { AppState, Platform } from "react-native";
 import { renderPage, TEST_USER } from "../../../test/renderPage";
+import PermissionNotice from "../../components/Notifications/PermissionNotice";
+import LocalReminders from "../../components/Schedule/LocalReminders";
 import InspectionDetail from "./InspectionDetail";
 import InspectionForm from "./InspectionForm";
 import Schedule from "./Schedule";
@@ -127,5 +129,58 @@ describe("InspectionDetail", () => {
 
     expect(await screen.findByRole("button", { name: "Start inspection" })).toBeDisabled();
     expect(screen.queryByRole("button", { name: "Reschedule" })).toBeNull();
+  });
+});
+
+describe("with notifications denied", () => {
+  function createDeniedGateways() {
+    return {
+      browser: { openAppSettings: jest.fn(async () => {}) },
+      localNotifications: {
+        isPermissionDenied: jest.fn(async () => true),
+        replaceScheduled: jest.fn(),
+        subscribeToTaps: () => () => {},
+      },
+    };
+  }
+  const visit = { ...VISIT, scheduledStart: new Date(2027, 0, 14, 9).toISOString() };
+
+  test("a visit says that its reminders won't ring, and offers Settings", async () => {
+    const gateways = createDeniedGateways();
+    await renderWithVisits(InspectionDetail, [visit], {
+      params: { inspectionId: visit.id },
+      gateways,
+    });
+
+    expect(await screen.findByText("Reminders won't ring on this phone")).toBeOnTheScreen();
+    await userEvent.press(screen.getByRole("button", { name: "Settings" }));
+
+    expect(gateways.browser.openAppSettings).toHaveBeenCalled();
+  });
+
+  test("reminders are scheduled again on return from Settings", async () => {
+    const gateways = createDeniedGateways();
+    const { isPermissionDenied, replaceScheduled } = gateways.localNotifications;
+    AppState.addEventListener.mockClear();
+    await renderWithVisits(
+      () => (
+        <>
+          <LocalReminders />
+          <PermissionNotice />
+        </>
+      ),
+      [visit],
+      { gateways },
+    );
+    await screen.findByRole("button", { name: "Settings" });
+    isPermissionDenied.mockResolvedValue(false);
+    replaceScheduled.mockClear();
+
+    await act(() =>
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("active")),
+    );
+
+    await waitFor(() => expect(screen.queryByRole("button", { name: "Settings" })).toBeNull());
+    await waitFor(() => expect(replaceScheduled.mock.lastCall[0]).toHaveLength(2));
   });
 });

@@ -1,3 +1,6 @@
+import { createMemoryGateways } from "../../../test/memoryGateways";
+import { storeRecords } from "../../../test/openWorkspace";
+import { Workspace } from "../../sync/Workspace";
 import { createInspectorOptions } from "./bookingOptions";
 import { createBookingPayload, createNewBookingValues, readBookingValues } from "./bookingValues";
 import { listLocalReminders } from "./localReminders";
@@ -95,23 +98,26 @@ describe("listLocalReminders", () => {
     scheduledStart: new Date(Date.UTC(2027, 0, dayOfMonth)).toISOString(),
     ...overrides,
   });
-  const createWorkspace = (orgId, inspections) => ({
-    orgId,
-    user: { id: "mei" },
-    view: { listRecords: () => inspections, getRecord: () => undefined },
-  });
+  function createWorkspace(orgId, gateways) {
+    return new Workspace({ user: { id: "mei" }, orgId, gateways });
+  }
+  async function openWithVisits(orgId, inspections, gateways = createMemoryGateways()) {
+    const workspace = await createWorkspace(orgId, gateways).open();
+    await storeRecords(workspace, "inspection", inspections);
+    return workspace;
+  }
 
-  test("covers the user's own scheduled visits in every workspace, soonest first", () => {
+  test("covers the user's own scheduled visits in every workspace, soonest first", async () => {
     const workspaces = [
-      createWorkspace("org-1", [
+      await openWithVisits("org-1", [
         createVisit("own", 20),
         createVisit("other", 12, { inspectorId: "tuan" }),
         createVisit("started", 12, { status: "in_progress" }),
       ]),
-      createWorkspace("org-2", [createVisit("own", 15)]),
+      await openWithVisits("org-2", [createVisit("own", 15)]),
     ];
 
-    expect(listLocalReminders(workspaces, NOW).map(({ id }) => id)).toEqual([
+    expect((await listLocalReminders(workspaces, NOW)).map(({ id }) => id)).toEqual([
       "org-2/own/1440",
       "org-2/own/60",
       "org-1/own/1440",
@@ -119,11 +125,36 @@ describe("listLocalReminders", () => {
     ]);
   });
 
-  test("stays under the iOS limit of 64", () => {
+  test("stays under the iOS limit of 64", async () => {
     const visits = Array.from({ length: 100 }, (value, index) =>
       createVisit(`visit-${index}`, 12 + index),
     );
 
-    expect(listLocalReminders([createWorkspace("org-1", visits)], NOW)).toHaveLength(60);
+    expect(await listLocalReminders([await openWithVisits("org-1", visits)], NOW)).toHaveLength(60);
+  });
+
+  test("keeps the future reminders of a workspace whose inspections are not loaded", async () => {
+    const gateways = createMemoryGateways();
+    await listLocalReminders(
+      [await openWithVisits("org-1", [createVisit("own", 15)], gateways)],
+      NOW,
+    );
+
+    const reminders = await listLocalReminders(
+      [createWorkspace("org-1", gateways)],
+      new Date("2027-01-14T12:00:00Z"),
+    );
+
+    expect(reminders.map(({ id }) => id)).toEqual(["org-1/own/60"]);
+  });
+
+  test("stores no reminder after the cache is cleared", async () => {
+    const gateways = createMemoryGateways();
+    const workspace = await openWithVisits("org-1", [createVisit("own", 15)], gateways);
+    await listLocalReminders([workspace], NOW);
+
+    await workspace.clearCache();
+
+    expect(await listLocalReminders([createWorkspace("org-1", gateways)], NOW)).toEqual([]);
   });
 });
