@@ -1,7 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { pickProperties } from "@stringline/domain/collections";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
+import { showError } from "../components/ui/toasts";
 import { describeError } from "../utils/Errors/describeError";
 
 /**
@@ -19,11 +20,18 @@ export function useAppForm({
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const [initialValues] = useState(defaultValues);
   const isSubmittingRef = useRef(false);
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => void (isMountedRef.current = false);
+  }, []);
 
   async function saveValues(values, argument) {
     try {
       await onSubmit(values, argument);
     } catch (error) {
+      // The user left while the save was in flight.
+      if (!isMountedRef.current) return showError(error, messagesByCode);
       if (!error.code) console.error(error);
       form.setError(fieldsByErrorCode[error.code] ?? "root", {
         message: describeError(error, messagesByCode),

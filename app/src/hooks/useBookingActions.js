@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { canChangeBooking } from "@stringline/domain/permissions";
 import { isUnfinished, listOverlappingVisits } from "@stringline/domain/scheduling";
-import { useDialogs } from "../components/Modal/DialogProvider";
 import { showToast } from "../components/ui/toasts";
+import { useDialogs } from "../context/DialogContext";
 import { useWorkspace } from "../context/WorkspaceContext";
 import { createInspectorOptions } from "../utils/Schedule/bookingOptions";
 import { describeOverlaps } from "../utils/Schedule/describeOverlaps";
@@ -46,7 +46,7 @@ export function useBookingActions(inspection) {
   });
 
   const [cancel] = useAction(async () => {
-    const cancellationReason = await promptText({
+    const reason = await promptText({
       title: "Cancel this inspection?",
       message:
         "The inspector sees your reason, and the reminders and calendar event are removed. This can't be undone.",
@@ -55,13 +55,13 @@ export function useBookingActions(inspection) {
       submitLabel: "Cancel inspection",
       isDestructive: true,
       multiline: true,
+      onSave: (cancellationReason) =>
+        workspace.updateRecord("inspection", inspection.id, {
+          status: "cancelled",
+          cancellationReason,
+        }),
     });
-    if (!cancellationReason) return;
-    await workspace.updateRecord("inspection", inspection.id, {
-      status: "cancelled",
-      cancellationReason,
-    });
-    showToast("Inspection cancelled");
+    if (reason) showToast("Inspection cancelled");
   });
 
   if (isReadOnly || !isUnfinished(inspection) || !canChangeBooking(membership, inspection))

@@ -6,8 +6,8 @@ import {
   fetchCalendarSettings,
   startCalendarAuthorisation,
 } from "../api/calendar";
-import { useDialogs } from "../components/Modal/DialogProvider";
 import { showErrorMessage, showToast } from "../components/ui/toasts";
+import { useDialogs } from "../context/DialogContext";
 import { useGateways } from "../context/GatewayContext";
 import { useWorkspace } from "../context/WorkspaceContext";
 import { useAction } from "./useAction";

@@ -1,7 +1,7 @@
 import { getContractorName } from "@stringline/domain/defectRules";
 import { canGrantRole } from "@stringline/domain/teamRules";
-import { useDialogs } from "../components/Modal/DialogProvider";
 import InviteContractorSheet from "../components/Team/InviteContractorSheet";
+import { useDialogs } from "../context/DialogContext";
 import { useContractorOptions } from "./useContractorOptions";
 import { useMembership } from "./useMembership";
 

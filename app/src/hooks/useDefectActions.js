@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { listTransitions } from "@stringline/domain/defectRules";
-import { useDialogs } from "../components/Modal/DialogProvider";
 import { showToast } from "../components/ui/toasts";
+import { useDialogs } from "../context/DialogContext";
 import { useGateways } from "../context/GatewayContext";
 import { useWorkspace } from "../context/WorkspaceContext";
 import { useAction } from "./useAction";
@@ -57,14 +57,16 @@ export function useDefectActions(defect) {
   /** Takes a key of TRANSITIONS. */
   const [applyTransition] = useAction(async (name) => {
     const { to, toast, prompt } = TRANSITIONS[name];
-    const comment = prompt ? await promptText({ ...prompt, multiline: true }) : "";
-    if (comment === null) return;
-    await saveOp("defectTransition", {
-      from: defect.status,
-      to,
-      comment: comment || null,
-      previousTransitionId: listTransitions(defect).at(-1)?.id ?? null,
-    });
+    const saveTransition = (comment) =>
+      saveOp("defectTransition", {
+        from: defect.status,
+        to,
+        comment: comment || null,
+        previousTransitionId: listTransitions(defect).at(-1)?.id ?? null,
+      });
+    if (!prompt) await saveTransition();
+    else if ((await promptText({ ...prompt, multiline: true, onSave: saveTransition })) === null)
+      return;
     haptics.playSuccess();
     showToast(toast);
   });
@@ -76,16 +78,16 @@ export function useDefectActions(defect) {
     showToast(`Assigned to ${option.label}`);
   });
 
-  const [addComment] = useAction(async () => {
-    const comment = await promptText({
+  const [addComment] = useAction(() =>
+    promptText({
       title: "Add a comment",
       label: "Comment",
       requiredMessage: "Write a comment.",
       submitLabel: "Add comment",
       multiline: true,
-    });
-    if (comment) await saveOp("defectComment", { comment });
-  });
+      onSave: (comment) => saveOp("defectComment", { comment }),
+    }),
+  );
 
   const [disputeAssignment] = useAction(async () => {
     const reason = await promptText({
@@ -95,10 +97,9 @@ export function useDefectActions(defect) {
       label: "Whose work is it?",
       isOptional: true,
       submitLabel: "Send",
+      onSave: (text) => saveOp("defectComment", { comment: `Not my work. ${text}`.trim() }),
     });
-    if (reason === null) return;
-    await saveOp("defectComment", { comment: `Not my work. ${reason}`.trim() });
-    showToast("Message sent");
+    if (reason !== null) showToast("Message sent");
   });
 
   const [takeOver] = useAction(async () => {

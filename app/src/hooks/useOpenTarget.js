@@ -5,6 +5,7 @@ import { showError, showErrorMessage } from "../components/ui/toasts";
 import { useSession } from "../context/SessionContext";
 import { useWorkspace } from "../context/WorkspaceContext";
 import { openTarget } from "../utils/Navigation/openTarget";
+import { useConfirmDiscardAll } from "./useDiscardGuard";
 import { useIsReadOnly, useMembership } from "./useMembership";
 
 /** Switching organisation replaces every page, so the request waits here for the new ones. */
@@ -31,11 +32,14 @@ export function useOpenTarget() {
   const workspace = useWorkspace();
   const membership = useMembership();
   const isReadOnly = useIsReadOnly();
+  const confirmDiscardAll = useConfirmDiscardAll();
 
   return function openRequest(request) {
     const { orgId, target, notificationId } = request;
     if (orgId !== workspace.orgId) {
-      switchOrganisation(session, request).catch(showError);
+      confirmDiscardAll()
+        .then((isConfirmed) => isConfirmed && switchOrganisation(session, request))
+        .catch(showError);
       return;
     }
     if (notificationId && !isReadOnly)

@@ -1,4 +1,4 @@
-import { useDialogs } from "../components/Modal/DialogProvider";
+import { useDialogs } from "../context/DialogContext";
 
 /** Returns `{ openMenu, resolveOption }`. Both take the `title` and `options` of an OptionSheet. */
 export function useOptionSheets() {

@@ -1,19 +1,18 @@
 import PhotoAnnotator from "../components/Media/Markup/PhotoAnnotator";
-import { useDialogs } from "../components/Modal/DialogProvider";
+import { useDialogs } from "../context/DialogContext";
 
-/** Each function resolves with `{ changes, uploads }` for a photo or a draft, or null if cancelled. */
+/** Each function takes a photo or a draft, and passes `{ changes, uploads }` to `saveEdit` unless cancelled. */
 export function usePhotoEditing() {
   const { openDialog, promptText } = useDialogs();
   return {
-    editMarkup: (photo) => openDialog(PhotoAnnotator, { photo }),
-    async editCaption(photo) {
-      const caption = await promptText({
+    editMarkup: (photo, saveEdit) => openDialog(PhotoAnnotator, { photo, onSave: saveEdit }),
+    editCaption: (photo, saveEdit) =>
+      promptText({
         title: "Photo caption",
         message: "Printed under the photo in reports.",
         label: "Caption",
         initialValue: photo.caption ?? "",
-      });
-      return caption === null ? null : { changes: { caption }, uploads: [] };
-    },
+        onSave: (caption) => saveEdit({ changes: { caption }, uploads: [] }),
+      }),
   };
 }

@@ -1,6 +1,6 @@
 import { pickProperties } from "@stringline/domain/collections";
-import { useDialogs } from "../components/Modal/DialogProvider";
 import { showError, showErrorMessage, showToast } from "../components/ui/toasts";
+import { useDialogs } from "../context/DialogContext";
 import { useGateways } from "../context/GatewayContext";
 import { useWorkspace } from "../context/WorkspaceContext";
 import { describeError } from "../utils/Errors/describeError";

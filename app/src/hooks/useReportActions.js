@@ -3,8 +3,8 @@ import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from "@stringline/domain/limits";
 import { canManageReport, needsSignatureFrom } from "@stringline/domain/reportRules";
 import { useMutation } from "@tanstack/react-query";
 import { deleteReport } from "../api/reports";
-import { useDialogs } from "../components/Modal/DialogProvider";
 import { showErrorMessage, showToast } from "../components/ui/toasts";
+import { useDialogs } from "../context/DialogContext";
 import { useGateways } from "../context/GatewayContext";
 import { useWorkspace } from "../context/WorkspaceContext";
 import {
@@ -13,7 +13,7 @@ import {
   sendReportStep,
   submitDraft,
 } from "../sync/reportRequests";
-import { describeReportError } from "../utils/Reports/reportText";
+import { describeReportError, REPORT_ERROR_MESSAGES } from "../utils/Reports/reportText";
 import { useIsReadOnly, useMembership } from "./useMembership";
 import { useIsOnline } from "./useSyncStatus";
 
@@ -41,8 +41,8 @@ export function useReportActions(report) {
       await sendReportStep(workspace, report, "approve", { snapshotSha256: report.snapshotSha256 });
       haptics.playSuccess();
     },
-    async reject() {
-      const comment = await promptText({
+    reject: () =>
+      promptText({
         title: "Reject this report",
         label: "What needs to change?",
         requiredMessage: "Say what needs to change.",
@@ -50,9 +50,9 @@ export function useReportActions(report) {
         isDestructive: true,
         multiline: true,
         maxLength: MAX_NOTE_LENGTH,
-      });
-      if (comment) await sendReportStep(workspace, report, "reject", { comment });
-    },
+        messagesByCode: REPORT_ERROR_MESSAGES,
+        onSave: (comment) => sendReportStep(workspace, report, "reject", { comment }),
+      }),
     async revise() {
       const isConfirmed =
         report.state === "rejected" ||
@@ -65,16 +65,16 @@ export function useReportActions(report) {
       if (isConfirmed) await sendReportStep(workspace, report, "revise");
     },
     issue: () => sendReportStep(workspace, report, "issue"),
-    async cite() {
-      const text = await promptText({
+    cite: () =>
+      promptText({
         title: "Statutory certificate",
         message: "If one was issued separately, the report can quote its number.",
         label: "Certificate number",
         initialValue: report.statutoryReference ?? "",
         maxLength: MAX_TITLE_LENGTH,
-      });
-      if (text !== null) await saveStatutoryReference(workspace, report, text.trim() || null);
-    },
+        messagesByCode: REPORT_ERROR_MESSAGES,
+        onSave: (text) => saveStatutoryReference(workspace, report, text || null),
+      }),
     async correct() {
       const isConfirmed = await confirm({
         title: "Issue a correction?",

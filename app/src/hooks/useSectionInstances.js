@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDialogs } from "../components/Modal/DialogProvider";
 import { showError, showToast } from "../components/ui/toasts";
+import { useDialogs } from "../context/DialogContext";
 import { useRun } from "../context/RunContext";
 import { useWorkspace } from "../context/WorkspaceContext";
 import { getInstanceLabel } from "../utils/Run/runRows";

@@ -1,5 +1,5 @@
 import { formatCount } from "@stringline/domain/labels";
-import { useDialogs } from "../components/Modal/DialogProvider";
+import { useDialogs } from "../context/DialogContext";
 import { useSession } from "../context/SessionContext";
 import { useAction } from "./useAction";
 

@@ -1,5 +1,5 @@
 import { withTemporaryDownload } from "../api/withTemporaryDownload";
-import { useDialogs } from "../components/Modal/DialogProvider";
+import { useDialogs } from "../context/DialogContext";
 import { useGateways } from "../context/GatewayContext";
 import { useWorkspace } from "../context/WorkspaceContext";
 import { useAction } from "./useAction";

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { MAX_TITLE_LENGTH } from "@stringline/domain/limits";
 import { getTemplateExportRoute } from "../api/templates";
-import { useDialogs } from "../components/Modal/DialogProvider";
 import { showToast } from "../components/ui/toasts";
+import { useDialogs } from "../context/DialogContext";
 import { useWorkspace } from "../context/WorkspaceContext";
 import { useAction } from "./useAction";
 import { useSpreadsheetExport } from "./useSpreadsheetExport";
@@ -16,20 +16,21 @@ export function useTemplateActions(current, template) {
   const canEdit = useCanEditTemplates();
   const templateId = current.id;
 
-  const [duplicateTemplate] = useAction(async () => {
-    const name = await promptText({
+  const [duplicateTemplate] = useAction(() =>
+    promptText({
       title: "Duplicate template",
       message: "The copy belongs to your organisation, so you can change anything in it.",
       label: "Name of the copy",
       initialValue: `${template.name} (copy)`.slice(0, MAX_TITLE_LENGTH),
       requiredMessage: "Enter a name for the copy.",
       submitLabel: "Make a copy",
-    });
-    if (!name) return;
-    const copy = await saveTemplate(workspace, { ...template, name });
-    showToast("Copy saved as version 1");
-    navigation.replace("TemplateDetail", { templateId: copy.id });
-  });
+      async onSave(name) {
+        const copy = await saveTemplate(workspace, { ...template, name });
+        showToast("Copy saved as version 1");
+        navigation.replace("TemplateDetail", { templateId: copy.id });
+      },
+    }),
+  );
 
   const [restoreVersion] = useAction(async () => {
     const isConfirmed = await confirm({

@@ -1,5 +1,5 @@
 import VoiceRecorderSheet from "../components/Media/VoiceRecorderSheet";
-import { useDialogs } from "../components/Modal/DialogProvider";
+import { useDialogs } from "../context/DialogContext";
 
 export function useVoiceNotes() {
   const { openDialog } = useDialogs();

@@ -6,6 +6,7 @@ import { postSignIn, postSignUp } from "../../api/auth";
 import { postInviteAcceptance } from "../../api/team";
 import { useSession } from "../../context/SessionContext";
 import { useAppForm } from "../../hooks/useAppForm";
+import { useConfirmDiscardAll } from "../../hooks/useDiscardGuard";
 import FormScreen from "../Form/FormScreen";
 import PasswordField from "../Form/PasswordField";
 import TextField from "../Form/TextField";
@@ -54,6 +55,7 @@ const MODES = {
 export default function InviteAcceptanceForm({ mode, link, invite }) {
   const navigation = useNavigation();
   const session = useSession();
+  const confirmDiscardAll = useConfirmDiscardAll();
   const { schema, submitLabel, accept } = MODES[mode];
   const { organisationName, email, role, invitedByName } = invite;
   const form = useAppForm({
@@ -66,13 +68,15 @@ export default function InviteAcceptanceForm({ mode, link, invite }) {
       not_found: "This invite was withdrawn or replaced. Ask for a new one.",
     },
     async onSubmit(values) {
+      // A link can open this page over a form, which joining would close.
+      if (mode === "signedIn" && !(await confirmDiscardAll())) return;
       await accept(session, link, values);
       showToast(`You joined ${organisationName}`);
     },
   });
 
   return (
-    <FormScreen form={form} title="Your invite" submitLabel={submitLabel} guardsDiscard={false}>
+    <FormScreen form={form} title="Your invite" submitLabel={submitLabel}>
       <Card gap="lg">
         <Row gap="lg">
           <Avatar name={organisationName} size={52} />

@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { formatCount, formatInteger } from "@stringline/domain/labels";
 import { StyleSheet } from "react-native";
+import { useDialogs } from "../../context/DialogContext";
 import { useGateways } from "../../context/GatewayContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAction } from "../../hooks/useAction";
@@ -9,7 +10,6 @@ import { useBottomInset } from "../../hooks/useBottomInset";
 import { useContractorPicker } from "../../hooks/useContractorPicker";
 import { colours, spacing } from "../../styles/tokens";
 import { formatCalendarDate, getCalendarDate } from "../../utils/Date/dates";
-import { useDialogs } from "../Modal/DialogProvider";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Column from "../ui/Column";

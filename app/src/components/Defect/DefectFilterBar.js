@@ -1,10 +1,10 @@
 import { DEFECT_STATUSES } from "@stringline/domain/enums";
 import { SEVERITY_LABELS, STATUS_LABELS } from "@stringline/domain/labels";
+import { useDialogs } from "../../context/DialogContext";
 import { useContractorOptions } from "../../hooks/useContractorOptions";
 import { useProjects } from "../../hooks/useProjects";
 import { ALL_STATUSES, NO_CONTRACTOR, NOT_CLOSED } from "../../utils/Defects/selectDefects";
 import { createOptions } from "../../utils/Options/createOptions";
-import { useDialogs } from "../Modal/DialogProvider";
 import FilterPill from "../ui/FilterPill";
 import PillBar from "../ui/PillBar";
 import PillButton from "../ui/PillButton";

@@ -2,11 +2,11 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { canMaintainProjects } from "@stringline/domain/permissions";
 import { useEffect } from "react";
 import { useFormContext } from "react-hook-form";
+import { useDialogs } from "../../context/DialogContext";
 import { useMembership } from "../../hooks/useMembership";
 import { useProjects } from "../../hooks/useProjects";
 import { formatSiteLine } from "../../utils/Sites/formatSiteLine";
 import SelectField from "../Form/SelectField";
-import { useDialogs } from "../Modal/DialogProvider";
 
 /** Offers the current sites, of one project if `projectId` is given, and a way to add one. */
 export default function SiteField({ projectId }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { useDialogs } from "../../context/DialogContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAction } from "../../hooks/useAction";
 import { sortByText } from "../../hooks/useProjects";
 import { useRecords } from "../../hooks/useRecords";
-import { useDialogs } from "../Modal/DialogProvider";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";

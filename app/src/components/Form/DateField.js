@@ -1,8 +1,8 @@
 import { format } from "date-fns/format";
 import { parse } from "date-fns/parse";
 import { useController } from "react-hook-form";
+import { useDialogs } from "../../context/DialogContext";
 import { useGateways } from "../../context/GatewayContext";
-import { useDialogs } from "../Modal/DialogProvider";
 import SelectBox from "./SelectBox";
 
 const MODES = {

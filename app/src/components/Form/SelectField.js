@@ -1,5 +1,5 @@
 import { useController } from "react-hook-form";
-import { useDialogs } from "../Modal/DialogProvider";
+import { useDialogs } from "../../context/DialogContext";
 import SelectBox from "./SelectBox";
 
 /**

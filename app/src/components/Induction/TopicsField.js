@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
+import { useDialogs } from "../../context/DialogContext";
 import FieldFrame from "../Form/FieldFrame";
-import { useDialogs } from "../Modal/DialogProvider";
 import CheckRow from "../ui/CheckRow";
 import Icon from "../ui/Icon";
 import ListCard from "../ui/ListCard";

@@ -1,6 +1,6 @@
+import { useDialogs } from "../../context/DialogContext";
 import { usePhotoEditing } from "../../hooks/usePhotoEditing";
 import { usePhotos } from "../../hooks/usePhotos";
-import { useDialogs } from "../Modal/DialogProvider";
 import { showToast } from "../ui/toasts";
 import ThumbnailRow from "./ThumbnailRow";
 
@@ -28,8 +28,7 @@ export default function DraftPhotoStrip({ drafts, onChange }) {
       showToast("Photo removed", { label: "Undo", onPress: () => onChange(drafts) });
       return;
     }
-    const edit = action && (await (action === "markup" ? editMarkup(draft) : editCaption(draft)));
-    if (edit)
+    const saveEdit = (edit) =>
       onChange(
         drafts.map((other) =>
           other === draft
@@ -37,6 +36,7 @@ export default function DraftPhotoStrip({ drafts, onChange }) {
             : other,
         ),
       );
+    if (action) await (action === "markup" ? editMarkup : editCaption)(draft, saveEdit);
   }
 
   return <ThumbnailRow photos={drafts} onPress={handlePress} onAdd={handleAdd} />;

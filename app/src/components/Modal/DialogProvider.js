@@ -1,25 +1,11 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-import { createContext, useContext, useMemo, useRef, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { DialogContext } from "../../context/DialogContext";
 import { useGateways } from "../../context/GatewayContext";
 import ConfirmSheet from "./ConfirmSheet";
 import OptionSheet from "./OptionSheet";
 import PromptSheet from "./PromptSheet";
-
-const DialogContext = createContext(null);
-
-/**
- * Returns functions that open a sheet and resolve with the answer, or with null if it is dismissed.
- * Each takes the props of its component:
- *   chooseOption  OptionSheet; resolves with the option
- *   confirm       ConfirmSheet; resolves with true
- *   promptText    PromptSheet; resolves with the text
- *   pickDate      the DatePicker gateway; resolves with a Date
- *   openDialog    any component that takes `onSelect` and `onClose`, then its props
- */
-export function useDialogs() {
-  return useContext(DialogContext);
-}
 
 export default function DialogProvider({ children }) {
   const { DatePicker } = useGateways();
@@ -43,6 +29,7 @@ export default function DialogProvider({ children }) {
     }
     return {
       openDialog,
+      unsavedEditors: new Set(),
       chooseOption: (props) => openDialog(OptionSheet, props),
       confirm: (props) => openDialog(ConfirmSheet, props),
       promptText: (props) => openDialog(PromptSheet, props),

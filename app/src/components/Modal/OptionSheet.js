@@ -43,7 +43,7 @@ export default function OptionSheet({
   ];
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} hasUnsavedEdits={Boolean(customValue)} onClose={onClose}>
       {(allowsCustomValue || options.length > MAX_OPTIONS_WITHOUT_SEARCH) && (
         <SearchField
           label={allowsCustomValue ? "Search or type your own" : "Search"}

@@ -1,12 +1,18 @@
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from "@stringline/domain/limits";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useGateways } from "../../context/GatewayContext";
+import { describeError } from "../../utils/Errors/describeError";
 import TextBox from "../Form/TextBox";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
+import Notice from "../ui/Notice";
 import Sheet from "./Sheet";
 
-/** Asks for one text. With `requiredMessage`, an empty text is refused with that message. */
+/**
+ * Asks for one text. With `requiredMessage`, an empty text is refused with that message. `onSave(text)`
+ * runs before it closes; if that rejects, the text stays with the error, described by `messagesByCode`.
+ */
 export default function PromptSheet({
   title,
   message,
@@ -15,6 +21,8 @@ export default function PromptSheet({
   requiredMessage,
   submitLabel = "Save",
   isDestructive = false,
+  onSave,
+  messagesByCode,
   onSelect,
   onClose,
   ...inputProps
@@ -23,14 +31,20 @@ export default function PromptSheet({
   const [text, setText] = useState(initialValue);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const error = text.trim() ? undefined : requiredMessage;
+  const save = useMutation({
+    async mutationFn(value) {
+      await onSave?.(value);
+      onSelect(value);
+    },
+  });
 
   function handleSubmit() {
     setIsSubmitted(true);
-    if (!error) onSelect(text.trim());
+    if (!error && !save.isPending) save.mutate(text.trim());
   }
 
   return (
-    <Sheet title={title} isLocked={text !== initialValue} onClose={onClose}>
+    <Sheet title={title} hasUnsavedEdits={text !== initialValue} onClose={onClose}>
       {message ? <AppText colour="secondaryText">{message}</AppText> : null}
       <TextBox
         Input={SheetTextInput}
@@ -43,9 +57,11 @@ export default function PromptSheet({
         onSubmitEditing={inputProps.multiline ? undefined : handleSubmit}
         {...inputProps}
       />
+      {save.error && <Notice tone="red" message={describeError(save.error, messagesByCode)} />}
       <Button
         label={submitLabel}
         variant={isDestructive ? "danger" : "primary"}
+        isLoading={save.isPending}
         onPress={handleSubmit}
       />
     </Sheet>

@@ -5,6 +5,7 @@ import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { useAndroidBack } from "../../hooks/useAndroidBack";
+import { useConfirmedDiscard } from "../../hooks/useDiscardGuard";
 import { colours, spacing } from "../../styles/tokens";
 import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
@@ -26,12 +27,12 @@ function InertBackdrop(props) {
 /**
  * A bottom sheet that is open while mounted. `onClose` asks the parent to unmount it. Its content is
  * rendered at the app's root, so it cannot use a screen's own context, such as useRoute or a form.
- * With `isLocked`, a drag or a tap on the backdrop does not close it. `hasOwnGestures` leaves drags
- * on the content to the content.
+ * With `hasUnsavedEdits`, Close and Android back ask first, and a drag or a tap on the backdrop does
+ * not close it. `hasOwnGestures` leaves drags on the content to the content.
  */
 export default function Sheet({
   title,
-  isLocked = false,
+  hasUnsavedEdits = false,
   hasOwnGestures = false,
   onClose,
   children,
@@ -53,7 +54,9 @@ export default function Sheet({
     };
   }, []);
 
-  useAndroidBack(onClose);
+  const confirmDiscard = useConfirmedDiscard(hasUnsavedEdits);
+  const handleClose = () => confirmDiscard(onClose);
+  useAndroidBack(handleClose);
 
   return (
     <BottomSheetModal
@@ -64,8 +67,8 @@ export default function Sheet({
       topInset={insets.top + spacing.xl}
       keyboardBlurBehavior="restore"
       enableContentPanningGesture={!hasOwnGestures}
-      enablePanDownToClose={!isLocked}
-      backdropComponent={isLocked ? InertBackdrop : Backdrop}
+      enablePanDownToClose={!hasUnsavedEdits}
+      backdropComponent={hasUnsavedEdits ? InertBackdrop : Backdrop}
       handleIndicatorStyle={styles.handle}
       onDismiss={() => isMountedRef.current && onClose()}
     >
@@ -80,7 +83,7 @@ export default function Sheet({
           <AppText role="heading" variant="title" style={styles.title}>
             {title}
           </AppText>
-          <IconButton icon="close" label="Close" colour="secondaryText" onPress={onClose} />
+          <IconButton icon="close" label="Close" colour="secondaryText" onPress={handleClose} />
         </Row>
         {children}
       </BottomSheetScrollView>

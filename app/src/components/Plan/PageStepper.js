@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
+import { useDialogs } from "../../context/DialogContext";
 import { colours } from "../../styles/tokens";
-import { useDialogs } from "../Modal/DialogProvider";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import TextButton from "../ui/TextButton";

@@ -6,6 +6,7 @@ import {
 import { useState } from "react";
 import { useGateways } from "../../context/GatewayContext";
 import { useAction } from "../../hooks/useAction";
+import { useConfirmedDiscard } from "../../hooks/useDiscardGuard";
 import TextBox from "../Form/TextBox";
 import Sheet from "../Modal/Sheet";
 import AppText from "../ui/AppText";
@@ -26,6 +27,8 @@ export default function LocationSheet({ site, initialFailure, onSelect, onClose 
   const [text, setText] = useState("");
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { coordinates, message } = parseCoordinates(text);
+  const hasText = text.trim() !== "";
+  const confirmDiscard = useConfirmedDiscard(hasText);
   const [requestReading, isLocating] = useAction(async () => {
     const { status, reading } = await location.requestReading();
     if (reading) onSelect(reading);
@@ -38,7 +41,7 @@ export default function LocationSheet({ site, initialFailure, onSelect, onClose 
   }
 
   return (
-    <Sheet title="Site location" onClose={onClose}>
+    <Sheet title="Site location" hasUnsavedEdits={hasText} onClose={onClose}>
       <AppText colour="secondaryText">
         {FAILURE_MESSAGES[failure] ?? "Use your phone's location, or enter the coordinates."}
       </AppText>
@@ -69,7 +72,7 @@ export default function LocationSheet({ site, initialFailure, onSelect, onClose 
         )}
       </Row>
       <Button label="Save location" onPress={handleSubmit} />
-      <Button label="Not now" variant="secondary" onPress={onClose} />
+      <Button label="Not now" variant="secondary" onPress={() => confirmDiscard(onClose)} />
     </Sheet>
   );
 }

@@ -1,9 +1,9 @@
+import { useDialogs } from "../../context/DialogContext";
 import { useRun } from "../../context/RunContext";
 import { useCachedRecord } from "../../hooks/useRecords";
 import { useRunActions, useRunValue } from "../../hooks/useRunValue";
 import { formatSiteLine } from "../../utils/Sites/formatSiteLine";
 import ResultProgress from "../Inspection/ResultProgress";
-import { useDialogs } from "../Modal/DialogProvider";
 import StackHeader from "../Screen/StackHeader";
 import IconButton from "../ui/IconButton";
 import RunIndexSheet from "./RunIndexSheet";

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "../../styles/tokens";
+import { KEYBOARD_CLEARANCE } from "../Screen/ScrollBody";
 import CollapsedItem from "./CollapsedItem";
 import ItemCard from "./ItemCard/ItemCard";
 import NextInstanceButton from "./NextInstanceButton";
@@ -19,15 +20,20 @@ const ROW_COMPONENTS = {
 };
 /** Scrolls just past a row's top edge, so that it, not the row above, counts as the first visible. */
 const SCROLL_OVERSHOOT = 2;
-/** Keeps a focused input clear of the footer, with its result buttons in view. */
-const KEYBOARD_CLEARANCE = 160;
+/** Keeps the result buttons of a focused input in view too. */
+const RESULT_BUTTONS_CLEARANCE = 40;
 const NO_POSITION_MAINTENANCE = { disabled: true };
 
 const getRowId = (row) => row.id;
 const getRowType = (row) => row.type;
 
 function RunScrollView(props) {
-  return <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...props} />;
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE + RESULT_BUTTONS_CLEARANCE}
+      {...props}
+    />
+  );
 }
 
 /** `rows` come from listRunRows, and `overview` is the element of the first. */

@@ -1,12 +1,12 @@
 import { canPassInBulk } from "@stringline/domain/checklist";
 import { formatCount } from "@stringline/domain/labels";
 import { StyleSheet } from "react-native";
+import { useDialogs } from "../../context/DialogContext";
 import { useGateways } from "../../context/GatewayContext";
 import { useRun } from "../../context/RunContext";
 import { useRunActions, useRunValue } from "../../hooks/useRunValue";
 import { spacing } from "../../styles/tokens";
 import { listSettledKeys } from "../../utils/Run/listState";
-import { useDialogs } from "../Modal/DialogProvider";
 import Column from "../ui/Column";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";

@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
+import { useDialogs } from "../../context/DialogContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAction } from "../../hooks/useAction";
 import { useIsReadOnly } from "../../hooks/useMembership";
-import { useDialogs } from "../Modal/DialogProvider";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Column from "../ui/Column";

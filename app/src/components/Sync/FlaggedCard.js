@@ -1,8 +1,8 @@
 import { omitProperties } from "@stringline/domain/collections";
+import { useDialogs } from "../../context/DialogContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAction } from "../../hooks/useAction";
 import { describeError } from "../../utils/Errors/describeError";
-import { useDialogs } from "../Modal/DialogProvider";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Column from "../ui/Column";

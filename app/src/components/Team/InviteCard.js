@@ -1,10 +1,10 @@
 import { ROLE_LABELS } from "@stringline/domain/labels";
 import { StyleSheet } from "react-native";
+import { useDialogs } from "../../context/DialogContext";
 import { useInviteActions } from "../../hooks/useInvites";
 import { useIsReadOnly } from "../../hooks/useMembership";
 import { spacing } from "../../styles/tokens";
 import { formatDate } from "../../utils/Date/dates";
-import { useDialogs } from "../Modal/DialogProvider";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Column from "../ui/Column";

@@ -27,7 +27,7 @@ export default function InviteContractorSheet({ trade, onSelect, onClose }) {
   const { errors, isDirty, isSubmitting } = form.formState;
 
   return (
-    <Sheet title="Invite a contractor" isLocked={isDirty} onClose={onClose}>
+    <Sheet title="Invite a contractor" hasUnsavedEdits={isDirty} onClose={onClose}>
       <FormProvider {...form}>
         <AppText variant="label" colour="secondaryText">
           You can assign defects straight away. They see only their own.

@@ -7,11 +7,11 @@ import {
   listAssignableRoles,
   PERMISSION_LABELS,
 } from "@stringline/domain/teamRules";
+import { useDialogs } from "../../context/DialogContext";
 import { useAction } from "../../hooks/useAction";
 import { useSaveMember } from "../../hooks/useMemberActions";
 import { useIsReadOnly, useMembership } from "../../hooks/useMembership";
 import SwitchRow from "../Form/SwitchRow";
-import { useDialogs } from "../Modal/DialogProvider";
 import AppText from "../ui/AppText";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";

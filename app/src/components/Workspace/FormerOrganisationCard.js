@@ -1,10 +1,10 @@
 import { formatCount } from "@stringline/domain/labels";
 import { StyleSheet } from "react-native";
+import { useDialogs } from "../../context/DialogContext";
 import { useGateways } from "../../context/GatewayContext";
 import { useSession, useSessionState } from "../../context/SessionContext";
 import { useAction } from "../../hooks/useAction";
 import { spacing } from "../../styles/tokens";
-import { useDialogs } from "../Modal/DialogProvider";
 import { exportUnsentWork } from "../Sync/exportUnsentWork";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";

@@ -1,4 +1,4 @@
-import { useDialogs } from "../Modal/DialogProvider";
+import { useDialogs } from "../../context/DialogContext";
 import PillButton from "./PillButton";
 
 /** A filter over `options`, each `{ value, label }`. A null `value` means no filter. */

@@ -5,10 +5,10 @@ import { z } from "zod";
 import { postAccountDeletion } from "../../api/auth";
 import FormScreen from "../../components/Form/FormScreen";
 import PasswordField from "../../components/Form/PasswordField";
-import { useDialogs } from "../../components/Modal/DialogProvider";
 import ListCard from "../../components/ui/ListCard";
 import ListRow from "../../components/ui/ListRow";
 import { showToast } from "../../components/ui/toasts";
+import { useDialogs } from "../../context/DialogContext";
 import { useSession, useSessionState } from "../../context/SessionContext";
 import { useAppForm } from "../../hooks/useAppForm";
 
@@ -59,7 +59,6 @@ export default function DeleteAccount() {
       subtitle={user.email}
       submitLabel="Delete my account"
       submitVariant="danger"
-      guardsDiscard={false}
     >
       <ListCard>
         {ACCOUNT_DELETION_TERMS.map(({ title, text }) => (

@@ -1,7 +1,6 @@
 import { formatCount } from "@stringline/domain/labels";
 import { isOwner } from "@stringline/domain/teamRules";
 import { deleteMembership } from "../../api/team";
-import { useDialogs } from "../../components/Modal/DialogProvider";
 import Screen from "../../components/Screen/Screen";
 import ScrollBody from "../../components/Screen/ScrollBody";
 import StackHeader from "../../components/Screen/StackHeader";
@@ -10,6 +9,7 @@ import MemberDetails from "../../components/Team/MemberDetails";
 import MemberSummary from "../../components/Team/MemberSummary";
 import Button from "../../components/ui/Button";
 import Notice from "../../components/ui/Notice";
+import { useDialogs } from "../../context/DialogContext";
 import { useSession } from "../../context/SessionContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAction } from "../../hooks/useAction";

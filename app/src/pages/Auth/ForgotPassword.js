@@ -50,7 +50,7 @@ export default function ForgotPassword({ navigation, route }) {
     );
   }
   return (
-    <FormScreen form={form} title={TITLE} submitLabel="Email me a link" guardsDiscard={false}>
+    <FormScreen form={form} title={TITLE} submitLabel="Email me a link">
       <AppText colour="secondaryText">
         Enter the email you sign in with to get a link for choosing a new password.
       </AppText>

@@ -19,12 +19,7 @@ export default function InviteLink({ navigation }) {
   });
 
   return (
-    <FormScreen
-      form={form}
-      title="Join with an invite"
-      submitLabel="Continue"
-      guardsDiscard={false}
-    >
+    <FormScreen form={form} title="Join with an invite" submitLabel="Continue">
       <AppText colour="secondaryText">
         Open your invite email on this phone and tap its button. Or copy the link and paste it here.
       </AppText>

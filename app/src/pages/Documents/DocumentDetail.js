@@ -3,7 +3,6 @@ import { formatCount } from "@stringline/domain/labels";
 import DocumentLinks from "../../components/Document/DocumentLinks";
 import DocumentSummary from "../../components/Document/DocumentSummary";
 import VersionList from "../../components/Document/VersionList";
-import { useDialogs } from "../../components/Modal/DialogProvider";
 import Footer from "../../components/Screen/Footer";
 import RecordPlaceholder from "../../components/Screen/RecordPlaceholder";
 import Screen from "../../components/Screen/Screen";
@@ -13,6 +12,7 @@ import Button from "../../components/ui/Button";
 import OptionsButton from "../../components/ui/OptionsButton";
 import SectionHeader from "../../components/ui/SectionHeader";
 import { showToast } from "../../components/ui/toasts";
+import { useDialogs } from "../../context/DialogContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAction } from "../../hooks/useAction";
 import {

@@ -10,7 +10,6 @@ import Column from "../../components/ui/Column";
 import IconButton from "../../components/ui/IconButton";
 import Row from "../../components/ui/Row";
 import { useWorkspace } from "../../context/WorkspaceContext";
-import { useAction } from "../../hooks/useAction";
 import { useAttachmentDeletion } from "../../hooks/useAttachmentDeletion";
 import { usePhotoEditing } from "../../hooks/usePhotoEditing";
 import { useCachedRecord } from "../../hooks/useRecords";
@@ -39,15 +38,13 @@ export default function PhotoViewer({ navigation, route }) {
   );
   const photo = photos[index];
 
-  const [editPhoto] = useAction(async (requestEdit) => {
-    const edit = await requestEdit(photo);
-    if (!edit) return;
+  async function saveEdit(edit) {
     await workspace.saveEdits(
       [{ entity: "photo", recordId: photo.id, ownerRef, payload: edit.changes }],
       edit.uploads.map((upload) => ({ ...upload, ownerRef })),
     );
     setShowsOriginal(false);
-  });
+  }
 
   function handleMove(step) {
     if (photos[index + step]) setCurrentId(photos[index + step].id);
@@ -100,10 +97,18 @@ export default function PhotoViewer({ navigation, route }) {
       </Column>
       <Row gap="xs" style={styles.details}>
         {isEditable && (
-          <ToolButton icon="brush-outline" label="Mark up" onPress={() => editPhoto(editMarkup)} />
+          <ToolButton
+            icon="brush-outline"
+            label="Mark up"
+            onPress={() => editMarkup(photo, saveEdit)}
+          />
         )}
         {isEditable && (
-          <ToolButton icon="text-outline" label="Caption" onPress={() => editPhoto(editCaption)} />
+          <ToolButton
+            icon="text-outline"
+            label="Caption"
+            onPress={() => editCaption(photo, saveEdit)}
+          />
         )}
         {photo.annotatedUrl && (
           <ToolButton

@@ -66,7 +66,6 @@ function SignatureForm({ navigation, report, isContact }) {
       subtitle={formatReportTitle(report)}
       submitLabel="Sign"
       disabledReason={isOnline ? undefined : "You need a connection to sign."}
-      guardsDiscard={false}
     >
       <ReportDeclaration text={getDeclarationText(report, isContact)} />
       {isContact && (

@@ -20,6 +20,7 @@ import Button from "../../components/ui/Button";
 import ListCard from "../../components/ui/ListCard";
 import Notice from "../../components/ui/Notice";
 import { useWorkspace } from "../../context/WorkspaceContext";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useIsReadOnly, useMembership } from "../../hooks/useMembership";
 import { useCachedRecord, useRecord, useRecords } from "../../hooks/useRecords";
 import { useReportPdf } from "../../hooks/useReportPdf";
@@ -95,7 +96,8 @@ function SelfCheckView({ navigation, inspection }) {
   const report = findInspectionReport(useRecords("report").records, inspection);
   const { openPdf, isOpening } = useReportPdf();
   const [typedReference, setTypedReference] = useState(null);
-  const statutoryReference = typedReference ?? report?.statutoryReference ?? "";
+  const savedReference = report?.statutoryReference ?? "";
+  const statutoryReference = typedReference ?? savedReference;
   const { mutate, isPending, error } = useMutation({
     mutationFn: () =>
       advanceSelfCheckReport(workspace, membership, inspection, statutoryReference.trim() || null),
@@ -103,6 +105,7 @@ function SelfCheckView({ navigation, inspection }) {
   useIssuePolling(report);
   const { declaration } = inspection;
   const isDraft = !report || report.state === "draft";
+  useDiscardGuard(isDraft && statutoryReference.trim() !== savedReference);
   const isUnsigned = isDraft || report.state === "awaiting_signature";
   const handleOpen = () =>
     openPdf(

@@ -1,7 +1,6 @@
 import { formatCount } from "@stringline/domain/labels";
 import { canManageMember, canTransferOwnership } from "@stringline/domain/teamRules";
 import { postOwnership } from "../../api/team";
-import { useDialogs } from "../../components/Modal/DialogProvider";
 import RecordPlaceholder from "../../components/Screen/RecordPlaceholder";
 import Screen from "../../components/Screen/Screen";
 import ScrollBody from "../../components/Screen/ScrollBody";
@@ -17,6 +16,7 @@ import EmptyState from "../../components/ui/EmptyState";
 import Notice from "../../components/ui/Notice";
 import SectionHeader from "../../components/ui/SectionHeader";
 import { showToast } from "../../components/ui/toasts";
+import { useDialogs } from "../../context/DialogContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAction } from "../../hooks/useAction";
 import { useInvites } from "../../hooks/useInvites";

@@ -15,6 +15,7 @@ import Notice from "../../components/ui/Notice";
 import { showToast } from "../../components/ui/toasts";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAppForm } from "../../hooks/useAppForm";
+import { useConfirmedDiscard, useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useMembership } from "../../hooks/useMembership";
 import { saveTemplate, useChecklistImport } from "../../hooks/useTemplates";
 import { createOptions } from "../../utils/Options/createOptions";
@@ -42,12 +43,19 @@ function ImportPreview({ navigation, checklist, onChooseFile }) {
       navigation.replace("TemplateDetail", { templateId: saved.id });
     },
   });
-  const { errors, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting } = form.formState;
+  useDiscardGuard(isDirty && !isSubmitting, form.isSubmittingRef);
+  const confirmDiscard = useConfirmedDiscard(isDirty);
 
   // The name field may have scrolled out of view, so the footer repeats its error.
   const footer = (
     <Footer hint={(errors.root ?? errors.name)?.message}>
-      <Button fill variant="secondary" label="Change file" onPress={onChooseFile} />
+      <Button
+        fill
+        variant="secondary"
+        label="Change file"
+        onPress={() => confirmDiscard(onChooseFile)}
+      />
       <Button fill label="Save template" isLoading={isSubmitting} onPress={form.submit} />
     </Footer>
   );

@@ -1,6 +1,5 @@
 import { DISCIPLINE_LABELS } from "@stringline/domain/labels";
 import { useState } from "react";
-import { useDialogs } from "../../components/Modal/DialogProvider";
 import Screen from "../../components/Screen/Screen";
 import StackHeader from "../../components/Screen/StackHeader";
 import TemplateCard from "../../components/Template/TemplateCard";
@@ -14,6 +13,7 @@ import RecordList from "../../components/ui/RecordList";
 import SearchField from "../../components/ui/SearchField";
 import SectionHeader from "../../components/ui/SectionHeader";
 import TextButton from "../../components/ui/TextButton";
+import { useDialogs } from "../../context/DialogContext";
 import { useDisciplineFilter } from "../../hooks/useDisciplineFilter";
 import { useRecords } from "../../hooks/useRecords";
 import { useStoredDraft } from "../../hooks/useTemplateDraft";

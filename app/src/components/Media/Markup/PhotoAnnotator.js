@@ -1,13 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
 import { useRef, useState } from "react";
 import { Image, PixelRatio, StyleSheet, View } from "react-native";
+import { useDialogs } from "../../../context/DialogContext";
 import { useGateways } from "../../../context/GatewayContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
 import { useAction } from "../../../hooks/useAction";
 import { useAndroidBack } from "../../../hooks/useAndroidBack";
 import { useMediaUri } from "../../../hooks/useMediaUri";
 import { MARKUP_COLOURS } from "../../../styles/markupColours";
-import { useDialogs } from "../../Modal/DialogProvider";
 import Button from "../../ui/Button";
 import IconButton from "../../ui/IconButton";
 import Notice from "../../ui/Notice";
@@ -53,8 +53,8 @@ function useImageSize(photo, uri) {
   return uri && (photo.width ? { width: photo.width, height: photo.height } : data);
 }
 
-/** A full-screen dialog. It resolves with `{ changes, uploads }`: the vectors and a flattened copy. */
-export default function PhotoAnnotator({ photo, onSelect, onClose }) {
+/** A full-screen dialog. `onSave` receives `{ changes, uploads }`: the vectors and a flattened copy. */
+export default function PhotoAnnotator({ photo, onSave, onClose }) {
   const { viewCapture } = useGateways();
   const { media } = useWorkspace();
   const { confirm, promptText } = useDialogs();
@@ -72,15 +72,18 @@ export default function PhotoAnnotator({ photo, onSelect, onClose }) {
     redo,
   } = useUndoHistory(photo.markup ?? []);
 
-  const [save, isSaving] = useAction(async () => {
-    if (!isChanged) return onClose();
-    if (shapes.length === 0)
-      return onSelect({ changes: { markup: [], annotatedUrl: null }, uploads: [] });
+  async function createEdit() {
+    if (shapes.length === 0) return { changes: { markup: [], annotatedUrl: null }, uploads: [] };
     const upload = await media.saveFile(
       { uri: await viewCapture.captureView(fullSizeRef, "jpg") },
       "photo",
     );
-    return onSelect({ changes: { markup: shapes, annotatedUrl: upload.url }, uploads: [upload] });
+    return { changes: { markup: shapes, annotatedUrl: upload.url }, uploads: [upload] };
+  }
+
+  const [save, isSaving] = useAction(async () => {
+    if (isChanged) await onSave(await createEdit());
+    onClose();
   });
 
   async function handleShape(shape) {
