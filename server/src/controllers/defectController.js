@@ -4,6 +4,7 @@ import { z } from "zod";
 import { setAttachment } from "../http/downloads.js";
 import { createRecordSchema, createResourceRoutes } from "../http/resourceRoutes.js";
 import { exportDefectRegister } from "../services/defects/defectRegister.js";
+import { resolveSearchFilter } from "../services/defects/defectSearch.js";
 import { SPREADSHEET_FORMATS } from "../services/spreadsheets/writeSpreadsheet.js";
 import { fieldSchemas } from "../validation.js";
 import { attachmentListsShape } from "./inspectionController.js";
@@ -61,6 +62,7 @@ export default [
       ...attachmentListsShape,
     }),
     filterShape,
+    resolveFilters: resolveSearchFilter,
     readAccess: "anyMember",
     actions: ["list", "read", "create", "update", "delete"],
   }),
@@ -74,7 +76,10 @@ export default [
       .extend({ format: z.enum(SPREADSHEET_FORMATS) }),
     contentType: "application/octet-stream",
     async handle({ context, query, response }) {
-      const content = await exportDefectRegister(context, query);
+      const content = await exportDefectRegister(
+        context,
+        await resolveSearchFilter(context, query),
+      );
       setAttachment(response, "Defect register", query.format).send(content);
     },
   },

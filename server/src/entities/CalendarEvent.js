@@ -20,5 +20,5 @@ export default defineRecordEntity({
     revision: column.integer,
   },
   references: { inspectionId: "inspection" },
-  indices: [{ columns: ["orgId", "inspectionId"] }],
+  indices: [{ columns: ["orgId", "inspectionId"] }, { columns: ["orgId", "createdAt", "id"] }],
 });

@@ -31,6 +31,9 @@ export default defineRecordEntity({
     status: column.text,
     /** Append-only. Entry types: created, transition, comment, assignment. */
     history: column.json,
+    /** Both come from createSearchProperties. */
+    searchText: column.text,
+    searchFragments: column.text,
   },
   references: {
     projectId: "project",
@@ -40,12 +43,26 @@ export default defineRecordEntity({
   },
   indices: [
     { columns: ["orgId", "sequenceNumber"], unique: true },
-    { columns: ["orgId", "createdAt", "id"] },
+    // The trailing columns let a filtered list skip rows without reading them.
+    {
+      columns: [
+        "orgId",
+        "createdAt",
+        "id",
+        "status",
+        "severity",
+        "discipline",
+        "contractorMembershipId",
+      ],
+    },
     { columns: ["orgId", "createdAt", "id"], where: "status <> 'closed'" },
     { columns: ["orgId", "projectId"] },
     { columns: ["orgId", "siteId"] },
     { columns: ["orgId", "inspectionId"] },
     { columns: ["orgId", "contractorMembershipId"] },
     { columns: ["dueDate"], where: "status IN ('open', 'in_progress')" },
+    // GIN indices that TypeORM cannot describe; their migration defines them.
+    { name: "defects_search_text", synchronize: false },
+    { name: "defects_search_fragments", synchronize: false },
   ],
 });

@@ -12,6 +12,7 @@ export default defineRecordEntity({
   references: { inspectionId: "inspection" },
   indices: [
     { columns: ["orgId", "inspectionId"] },
+    { columns: ["orgId", "sendAt", "id"] },
     { columns: ["sendAt"], where: "NOT sent AND NOT deleted" },
   ],
 });

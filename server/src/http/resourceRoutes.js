@@ -36,7 +36,8 @@ export function createRecordSchema(name, payloadSchema, extraShape = {}) {
 
 /**
  * Returns the usual routes of a record type, named in `actions`. Each write is a batch of one op.
- * `filterShape` holds the query parameters of the list; `readAccess` applies to list and read.
+ * `filterShape` holds the query parameters of the list, and `resolveFilters(context, query)` may
+ * replace them with values that need a lookup. `readAccess` applies to list and read.
  */
 export function createResourceRoutes({
   entity,
@@ -44,6 +45,7 @@ export function createResourceRoutes({
   payloadSchema,
   recordSchema,
   filterShape = {},
+  resolveFilters = (context, query) => query,
   readAccess = "member",
   actions = ["list", "read", "create", "update"],
 }) {
@@ -60,7 +62,8 @@ export function createResourceRoutes({
       access: readAccess,
       query: pageQuerySchema.extend(z.object(filterShape).partial().shape),
       response: createListSchema(recordSchema),
-      handle: ({ context, query }) => listRecords(context, entity, query),
+      handle: async ({ context, query }) =>
+        listRecords(context, entity, await resolveFilters(context, query)),
     },
     read: {
       method: "get",

@@ -8,6 +8,7 @@ import { assertDefectNotReported, loadReportedDefects } from "../reports/reporte
 import { assertFieldsUnchanged } from "../sync/immutableFields.js";
 import { mergeFields } from "../sync/mergeFields.js";
 import { createHistoryEvent, findWritableDefect } from "./defectAccess.js";
+import { createSearchProperties } from "./defectSearch.js";
 
 const defectSchema = createDefectSchema(z);
 
@@ -39,9 +40,11 @@ function createDefect(batch, op) {
   const inspection = values.inspectionId && batch.require("inspection", values.inspectionId);
   if (inspection && inspection.siteId !== site.id)
     throw new ApiError("invalid_input", `inspection ${inspection.id} is not at site ${site.id}`);
+  const sequenceNumber = batch.allocateSequenceNumber("defect");
   const defect = batch.create("defect", {
     id: op.recordId,
-    sequenceNumber: batch.allocateSequenceNumber("defect"),
+    sequenceNumber,
+    ...createSearchProperties({ ...values, sequenceNumber }),
     projectId: site.projectId,
     description: "",
     discipline: inspection?.discipline ?? batch.membership.disciplines[0] ?? "building",
@@ -59,6 +62,9 @@ function updateDefect(batch, op) {
   if (!before) return;
   assertFieldsUnchanged(before, op.payload, ["siteId", "inspectionId", "itemId", "instanceId"]);
   const after = mergeFields(batch, op, { entity: "defect", values: op.payload });
+  const searchProperties = createSearchProperties(after);
+  if (searchProperties.searchText !== after.searchText)
+    batch.update("defect", after.id, searchProperties);
   if (after.contractorMembershipId === before.contractorMembershipId) return;
   assertAllowed(
     after.contractorMembershipId || isManager(batch.membership),

@@ -46,7 +46,14 @@ export default {
   async serialize(recordSet, records) {
     const getAttachments = await loadAttachments(recordSet, records);
     const defects = records.map(
-      ({ formerContractorIds, unemailedAssignmentAt, alertedDueDate, ...defect }) => {
+      ({
+        formerContractorIds,
+        unemailedAssignmentAt,
+        alertedDueDate,
+        searchText,
+        searchFragments,
+        ...defect
+      }) => {
         const { photos, voiceNotes } = getAttachments(defect.id);
         const evidencePhotoIds = photos
           .filter(({ ownerRef }) => ownerRef === createEvidenceOwnerRef(defect.id))

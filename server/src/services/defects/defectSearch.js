@@ -1,0 +1,92 @@
+import { formatDefectNumber } from "@stringline/domain/labels";
+import { createSearchText, listSearchWords } from "@stringline/domain/search";
+import { RecordSet } from "../records/RecordSet.js";
+
+// A search matches substrings, as the app's does. A trigram index of searchText serves a word of
+// three characters or more, and an index of searchFragments a shorter one.
+
+/** Returns the distinct substrings of one and two characters in the words of `searchText`. */
+function listFragments(searchText) {
+  const fragments = new Set();
+  for (const word of searchText.split(/\s+/)) {
+    let previousCharacter = "";
+    for (const character of word) {
+      fragments.add(character).add(previousCharacter + character);
+      previousCharacter = character;
+    }
+  }
+  return [...fragments];
+}
+
+/** Returns the `{ searchText, searchFragments }` to store with `defect`. */
+export function createSearchProperties(defect) {
+  const searchText = createSearchText(
+    formatDefectNumber(defect.sequenceNumber),
+    defect.title,
+    defect.description,
+    defect.locationDescription,
+    defect.trade,
+    defect.codeRef,
+  );
+  return { searchText, searchFragments: listFragments(searchText).join(" ") };
+}
+
+/** Returns a function from a word to the ids of the `entity` records whose `properties` hold it. */
+async function loadIdFinder(recordSet, entity, properties) {
+  const text = `concat_ws(' ', ${properties.map((name) => `record.${name} `)})`;
+  const rows = await recordSet
+    .createQuery(entity)
+    .select("record.id", "id")
+    .addSelect(text, "text")
+    .getRawMany();
+  const entries = rows.map((row) => ({ id: row.id, searchText: createSearchText(row.text) }));
+  return (word) =>
+    entries.filter(({ searchText }) => searchText.includes(word)).map(({ id }) => id);
+}
+
+/**
+ * Replaces the text `search` of `filterValues` with its terms, `{ word, siteIds, contractorIds }`
+ * each. The longest word comes first, since it is likely to rule out the most rows.
+ */
+export async function resolveSearchFilter(context, { search = "", ...filterValues }) {
+  const words = listSearchWords(search).sort((left, right) => right.length - left.length);
+  if (words.length === 0) return filterValues;
+  const recordSet = new RecordSet(context);
+  const [findSiteIds, findContractorIds] = await Promise.all([
+    loadIdFinder(recordSet, "site", ["name", "address"]),
+    loadIdFinder(recordSet, "membership", ["name", "company"]),
+  ]);
+  const searchTerms = words.map((word) => ({
+    word,
+    siteIds: findSiteIds(word),
+    contractorIds: findContractorIds(word),
+  }));
+  return { ...filterValues, searchTerms };
+}
+
+function createTermCondition({ word, siteIds, contractorIds }, index) {
+  const conditions = [
+    siteIds.length > 0 && `record.siteId = ANY(:siteIds${index})`,
+    contractorIds.length > 0 && `record.contractorMembershipId = ANY(:contractorIds${index})`,
+    [...word].length <= 2
+      ? `string_to_array(record.searchFragments, ' ') @> :fragments${index}`
+      : `record.searchText LIKE :pattern${index}`,
+  ];
+  return {
+    sql: `(${conditions.filter(Boolean).join(" OR ")})`,
+    parameters: {
+      [`siteIds${index}`]: siteIds,
+      [`contractorIds${index}`]: contractorIds,
+      [`fragments${index}`]: [word],
+      [`pattern${index}`]: `%${word.replace(/[\\%_]/g, "\\$&")}%`,
+    },
+  };
+}
+
+export function createSearchCondition(searchTerms) {
+  const conditions = searchTerms.map(createTermCondition);
+  return {
+    sql: conditions.map(({ sql }) => sql).join(" AND "),
+    parameters: Object.assign({}, ...conditions.map(({ parameters }) => parameters)),
+  };
+}
