@@ -42,6 +42,11 @@ export function listTransitions(defect) {
   return defect.history.filter((entry) => entry.type === "transition");
 }
 
+/** Returns the transition that closed `defect`, or undefined if it is not closed. */
+export function findClosure(defect) {
+  return defect.status === "closed" ? listTransitions(defect).at(-1) : undefined;
+}
+
 /**
  * Evidence photos added since the latest rejection or reopen. Each such history entry records the
  * evidence that existed then, so the comparison needs no device clock.

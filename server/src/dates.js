@@ -1,4 +1,5 @@
 import { TZDate, tzOffset } from "@date-fns/tz";
+import { MINUTE_MS } from "@stringline/domain/limits";
 import { getZoneAbbreviation } from "@stringline/domain/timeZones";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
@@ -20,9 +21,10 @@ export function formatLongDate(instant, timeZone) {
   return formatInZone(instant, timeZone, "d MMMM yyyy");
 }
 
-/** "2027-01-12" */
+/** "2027-01-12". An export calls this for every row, and formatInZone is ten times slower. */
 export function toCalendarDate(instant, timeZone) {
-  return formatInZone(instant, timeZone, "yyyy-MM-dd");
+  const date = new Date(instant);
+  return new Date(date.getTime() + tzOffset(timeZone, date) * MINUTE_MS).toISOString().slice(0, 10);
 }
 
 /** "12 Jan 2027, 9:15 am" */

@@ -1,11 +1,11 @@
 import { DEFECT_STATUSES, DISCIPLINES, SEVERITIES } from "@stringline/domain/enums";
 import { createDefectSchema } from "@stringline/domain/schemas/defect";
 import { z } from "zod";
-import { setAttachment } from "../http/downloads.js";
+import { sendStream, setAttachment } from "../http/downloads.js";
 import { createRecordSchema, createResourceRoutes } from "../http/resourceRoutes.js";
 import { exportDefectRegister } from "../services/defects/defectRegister.js";
 import { resolveSearchFilter } from "../services/defects/defectSearch.js";
-import { SPREADSHEET_FORMATS } from "../services/spreadsheets/writeSpreadsheet.js";
+import { SPREADSHEET_FORMATS } from "../services/spreadsheets/createSpreadsheetStream.js";
 import { fieldSchemas } from "../validation.js";
 import { attachmentListsShape } from "./inspectionController.js";
 
@@ -76,11 +76,8 @@ export default [
       .extend({ format: z.enum(SPREADSHEET_FORMATS) }),
     contentType: "application/octet-stream",
     async handle({ context, query, response }) {
-      const content = await exportDefectRegister(
-        context,
-        await resolveSearchFilter(context, query),
-      );
-      setAttachment(response, "Defect register", query.format).send(content);
+      const register = exportDefectRegister(context, await resolveSearchFilter(context, query));
+      await sendStream(setAttachment(response, "Defect register", query.format), register);
     },
   },
 ];

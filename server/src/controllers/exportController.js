@@ -11,8 +11,8 @@ export default [
     path: "/organisation/export",
     summary: "Download the organisation's records and files; owner only, on any plan",
     contentType: "application/zip",
-    handle: async ({ context, response }) =>
-      sendArchive(response, await createOrganisationExport(context), "stringline-organisation"),
+    handle: ({ context, response }) =>
+      sendArchive(response, createOrganisationExport(context), "stringline-organisation"),
   },
   {
     method: "get",
@@ -20,7 +20,7 @@ export default [
     summary: "Download the user's personal data",
     access: "user",
     contentType: "application/zip",
-    handle: async ({ context, response }) =>
-      sendArchive(response, await createPersonalExport(context), "stringline-personal-data"),
+    handle: ({ context, response }) =>
+      sendArchive(response, createPersonalExport(context), "stringline-personal-data"),
   },
 ];

@@ -3,9 +3,9 @@ import { hasPermission } from "@stringline/domain/permissions";
 import { createTemplateSchema } from "@stringline/domain/schemas/template";
 import { z } from "zod";
 import { assertAllowed } from "../errors.js";
-import { setAttachment } from "../http/downloads.js";
+import { sendStream, setAttachment } from "../http/downloads.js";
 import { createListSchema, getCreationOpId } from "../http/resourceRoutes.js";
-import { SPREADSHEET_FORMATS } from "../services/spreadsheets/writeSpreadsheet.js";
+import { SPREADSHEET_FORMATS } from "../services/spreadsheets/createSpreadsheetStream.js";
 import { applySingleOp } from "../services/sync/applyOps.js";
 import { exportTemplate } from "../services/templates/exportTemplate.js";
 import { importChecklist } from "../services/templates/import/importChecklist.js";
@@ -97,8 +97,7 @@ export default [
     async handle(call) {
       const { format } = call.query;
       const template = await readRequestedVersion(call);
-      const content = await exportTemplate(template, format);
-      setAttachment(call.response, template.name, format).send(content);
+      await sendStream(setAttachment(call.response, template.name, format), exportTemplate(template, format));
     },
   },
   {

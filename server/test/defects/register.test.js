@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+import { formatDefectNumber } from "@stringline/domain/labels";
 import { parse } from "csv-parse/sync";
 import { readSheet } from "read-excel-file/node";
 import { beforeAll, expect, test } from "vitest";
@@ -78,6 +80,16 @@ test("failure case 20: CSV has a BOM and a tab before a formula-like title", asy
     Overdue: "Yes",
     Description: 'Line one, "quoted"\nline\u0007 two',
   });
+});
+
+test("exports each defect once, in number order, across pages", async () => {
+  const author = await createOwner(server);
+  const { siteId } = await createSite(author);
+  const payload = { siteId, title: "Chipped tile", severity: "low", priority: "P3", trade: "Tiler" };
+  const expectedNumbers = Array.from({ length: 300 }, (value, index) => formatDefectNumber(index + 1));
+  await author.applyOps(expectedNumbers.map(() => author.createOp("defect", randomUUID(), payload)));
+  const { text } = await author.get("/defects/export?format=csv&search=tile").expect(200);
+  expect(parse(text, { bom: true, columns: true }).map((row) => row.Number)).toEqual(expectedNumbers);
 });
 
 test("exports only the defects that match the filters", async () => {

@@ -1,5 +1,5 @@
 import { isDefectOverdue } from "@stringline/domain/defectDates";
-import { getContractorName } from "@stringline/domain/defectRules";
+import { findClosure, getContractorName } from "@stringline/domain/defectRules";
 import {
   DISCIPLINE_LABELS,
   formatDefectNumber,
@@ -7,19 +7,14 @@ import {
   STATUS_LABELS,
 } from "@stringline/domain/labels";
 import { toCalendarDate } from "../../dates.js";
+import { readPages } from "../exports/readPages.js";
 import { applyFilters, createVisibleQuery } from "../records/readRecords.js";
 import { RecordSet } from "../records/RecordSet.js";
-import { writeSpreadsheet } from "../spreadsheets/writeSpreadsheet.js";
+import { createSpreadsheetStream } from "../spreadsheets/createSpreadsheetStream.js";
 import { defectFilters } from "./defectFilters.js";
-
-const PAGE_SIZE = 1000;
 
 function formatSiteDate(instant, site) {
   return instant && toCalendarDate(instant, site.timeZone);
-}
-
-function findClosure({ status, history }) {
-  return status === "closed" ? history.findLast(({ type }) => type === "transition") : undefined;
 }
 
 /** `getValue` takes `{ defect, site, project, contractor, now }`. A date is a calendar date. */
@@ -98,25 +93,16 @@ async function createRows(recordSet, defects, now) {
   });
 }
 
-/** Reads in pages, so that only the rows, not every defect's history, are held at once. */
-async function readRows(context, filterValues) {
+async function* generateRowPages(context, filterValues) {
   const recordSet = new RecordSet(context);
-  const rows = [];
-  for (let lastNumber = 0; lastNumber !== undefined;) {
-    const query = createVisibleQuery(recordSet, "defect").andWhere(
-      "record.sequenceNumber > :lastNumber",
-      { lastNumber },
-    );
-    applyFilters(query, defectFilters, filterValues, context);
-    const defects = await query.orderBy("record.sequenceNumber").limit(PAGE_SIZE).getMany();
-    rows.push(...(await createRows(recordSet, defects, context.clock.now())));
-    lastNumber = defects[PAGE_SIZE - 1]?.sequenceNumber;
-  }
-  return rows;
+  const query = createVisibleQuery(recordSet, "defect");
+  applyFilters(query, defectFilters, filterValues, context);
+  for await (const defects of readPages(query, { keyProperty: "sequenceNumber" }))
+    yield createRows(recordSet, defects, context.clock.now());
 }
 
-/** Returns the content of the register, in number order. `format` is "csv" or "xlsx". */
-export async function exportDefectRegister(context, { format, ...filterValues }) {
-  const rows = await readRows(context, filterValues);
-  return writeSpreadsheet(format, { sheetName: "Defects", columns: COLUMNS, rows });
+/** Returns the register, in number order, as a readable stream. `format` is "csv" or "xlsx". */
+export function exportDefectRegister(context, { format, ...filterValues }) {
+  const rowPages = generateRowPages(context, filterValues);
+  return createSpreadsheetStream(format, { sheetName: "Defects", columns: COLUMNS, rowPages });
 }

@@ -1,8 +1,8 @@
 import { SEVERITY_LABELS } from "@stringline/domain/labels";
-import { writeSpreadsheet } from "../spreadsheets/writeSpreadsheet.js";
+import { createSpreadsheetStream } from "../spreadsheets/createSpreadsheetStream.js";
 import { CHECKLIST_COLUMNS } from "./import/columns.js";
 
-/** Returns the content of a file that importChecklist reads back. */
+/** Returns a stream of the file that importChecklist reads back. */
 export function exportTemplate(template, format) {
   const rows = template.sections.flatMap((section) =>
     section.items.map((item) => {
@@ -10,5 +10,5 @@ export function exportTemplate(template, format) {
       return CHECKLIST_COLUMNS.map(({ field }) => values[field] || null);
     }),
   );
-  return writeSpreadsheet(format, { sheetName: "Checklist", columns: CHECKLIST_COLUMNS, rows });
+  return createSpreadsheetStream(format, { sheetName: "Checklist", columns: CHECKLIST_COLUMNS, rowPages: [rows] });
 }
