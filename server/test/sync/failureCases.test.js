@@ -1,84 +1,17 @@
-import { once } from "node:events";
-import { readdir } from "node:fs/promises";
-import { request as sendHttpRequest } from "node:http";
 import { DAY_MS, MINUTE_MS } from "@stringline/domain/limits";
-import { createDefectOwnerRef, createItemOwnerRef } from "@stringline/domain/ownerRef";
-import { beforeAll, expect, test, vi } from "vitest";
-import { drawSitePhoto } from "../../dev/sitePhotos.js";
+import { expect, test, vi } from "vitest";
 import { createSystemContext, runWriteBatch } from "../../src/services/records/runWriteBatch.js";
 import { readPreview } from "../reports/reportFixtures.js";
-import { createUsers, createWorld, ITEM_IDS } from "../simulation/createWorld.js";
+import { ITEM_IDS } from "../simulation/createWorld.js";
 import { Device } from "../simulation/Device.js";
-import { createPhotoBytes } from "../simulation/photoBytes.js";
-import {
-  createConnectionError,
-  createErrorResponse,
-  sendOverHttp,
-} from "../simulation/transport.js";
+import { createErrorResponse, sendOverHttp } from "../simulation/transport.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
+import { failConnection, setUpFieldWork } from "./fieldWorkFixture.js";
 
 // The app's real engine against the real server.
 
 const server = setUpTestServer();
-let users;
-
-beforeAll(async () => {
-  users = await createUsers(server);
-});
-
-const failConnection = () => Promise.reject(createConnectionError());
-
-/** Returns a world, with the inspector's `device` on which the inspection has been started offline. */
-async function startFieldWork() {
-  const world = await createWorld(server, users);
-  const device = await Device.create(world.members.inspector);
-  await device.startInspection(world.inspectionId);
-  const readInspection = () => world.members.owner.read(`/inspections/${world.inspectionId}`);
-  const itemOwnerRef = createItemOwnerRef(world.inspectionId, { itemId: ITEM_IDS[0] });
-  async function finishInspection() {
-    for (const itemId of ITEM_IDS) await device.saveResult(world.inspectionId, itemId);
-    await device.addPhoto(itemOwnerRef, createPhotoBytes("bracing"));
-    await device.completeInspection(world.inspectionId);
-  }
-  return { ...world, ...world.members, device, readInspection, itemOwnerRef, finishInspection };
-}
-
-/** Sends the first half of a multipart body, and closes the connection once the server is storing it. */
-async function sendHalfOfUpload({ url, headers, body }) {
-  const encodedBody = new Response(body);
-  const bytes = Buffer.from(await encodedBody.arrayBuffer());
-  const request = sendHttpRequest(url, {
-    method: "POST",
-    headers: {
-      ...headers,
-      "Content-Type": encodedBody.headers.get("Content-Type"),
-      "Content-Length": bytes.length,
-    },
-  });
-  request.write(bytes.subarray(0, bytes.length / 2));
-  await vi.waitFor(async () => expect(await listTemporaryFiles()).toHaveLength(1), 20_000);
-  const [error] = await once(request.destroy(), "error");
-  throw error;
-}
-
-function listTemporaryFiles() {
-  return readdir(server.dependencies.mediaStore.temporaryDirectory);
-}
-
-test("failure case 2: an upload cut halfway stores nothing, and its retry gives identical bytes", async () => {
-  const { device, itemOwnerRef, owner } = await startFieldWork();
-  const bytes = await drawSitePhoto();
-  const url = await device.addPhoto(itemOwnerRef, bytes);
-  device.transport = (request) =>
-    request.url.endsWith("/media") ? sendHalfOfUpload(request) : sendOverHttp(request);
-  await device.sync();
-  await owner.get(url).expect(404);
-  await vi.waitFor(async () => expect(await listTemporaryFiles()).toEqual([]), 20_000);
-
-  device.transport = sendOverHttp;
-  await device.sync();
-  expect((await owner.read(url)).equals(bytes)).toBe(true);
-});
+const { createOrganisation, startFieldWork } = setUpFieldWork(server);
 
 test("failure case 6: a lost response leaves one defect, one history entry and one email", async () => {
   const { device, siteId, owner, contractor } = await startFieldWork();
@@ -127,7 +60,7 @@ test.for([
 ])(
   "failure case 8: the later edit, from the slow clock, wins when %s syncs before %s",
   async (order) => {
-    const { members } = await createWorld(server, users);
+    const { members } = await createOrganisation();
     const devices = {
       slow: await Device.create(members.inspector, { clockOffsetMs: -730 * DAY_MS }),
       fast: await Device.create(members.manager, { clockOffsetMs: DAY_MS }),
@@ -249,69 +182,4 @@ test("failure case 19: work on an inspection reassigned meanwhile is stored, and
   });
   expect(device.listRecords("conflict")).toMatchObject([{ kind: "reassigned" }]);
   expect(await manager.pullRecords("conflict")).toMatchObject([{ kind: "reassigned" }]);
-});
-
-test("failure case 21: a second phone downloads a defect's photo, and reports it when it cannot", async () => {
-  const { device, siteId, manager } = await startFieldWork();
-  const bytes = createPhotoBytes("defect");
-  const defectId = await device.createDefect({ siteId });
-  await device.addPhoto(createDefectOwnerRef(defectId), bytes);
-  await device.sync();
-
-  const secondDevice = await Device.create(manager);
-  const { media } = secondDevice.workspace;
-  const [{ originalUrl }] = secondDevice.getRecord("defect", defectId).photos;
-  secondDevice.transport = failConnection;
-  await expect(media.getUri(originalUrl)).rejects.toMatchObject({ code: "offline" });
-  secondDevice.transport = sendOverHttp;
-  await media.getUri(originalUrl);
-  expect(await secondDevice.files.readFile(media.getPath(originalUrl))).toEqual(bytes);
-});
-
-test("a rejected completion reopens the run, and its correction completes the inspection", async () => {
-  const { device, inspectionId, readInspection } = await startFieldWork();
-  await device.saveResult(inspectionId, ITEM_IDS[0]);
-  await device.completeInspection(inspectionId);
-  await device.sync();
-  expect(device.getRecord("inspection", inspectionId)).toMatchObject({
-    status: "in_progress",
-    completionError: { code: "completion_blocked" },
-  });
-
-  await device.saveResult(inspectionId, ITEM_IDS[1]);
-  await device.completeInspection(inspectionId);
-  await device.sync();
-  expect((await readInspection()).status).toBe("completed");
-  expect(device.listUnsentEntries()).toEqual([]);
-});
-
-test("a result that arrives under a pending edit is not overwritten without a notice", async () => {
-  const { device, inspectionId, manager, readInspection } = await startFieldWork();
-  await device.sync();
-  const managerDevice = await Device.create(manager);
-  await managerDevice.saveResult(inspectionId, ITEM_IDS[0], { note: "From the office" });
-  await device.saveResult(inspectionId, ITEM_IDS[0], { result: "fail" });
-  await device.sync();
-  managerDevice.transport = async (request) =>
-    request.method === "POST" ? createErrorResponse(429) : sendOverHttp(request);
-  await managerDevice.sync();
-  await managerDevice.saveResult(inspectionId, ITEM_IDS[0], { note: "From the office, edited" });
-  managerDevice.transport = sendOverHttp;
-  await managerDevice.sync();
-  expect((await readInspection()).results).toMatchObject([{ result: "fail" }]);
-});
-
-test("a record deleted before the first pull leaves the phone that created it", async () => {
-  const { members, siteId } = await createWorld(server, users);
-  const device = new Device();
-  await device.launch(members.inspector);
-  device.workspace.engine.isActive = false;
-  const defectId = await device.createDefect({ siteId });
-  await device.sync();
-  await members.owner.applyOps([
-    members.owner.createOp("defect", defectId, undefined, { op: "delete" }),
-  ]);
-  device.workspace.engine.isActive = true;
-  await device.sync();
-  expect(device.getRecord("defect", defectId)).toBeUndefined();
 });
