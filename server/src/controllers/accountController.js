@@ -45,8 +45,8 @@ export default [
     summary: "Delete the account",
     access: "user",
     body: signInSchema.pick({ password: true }),
-    async handle({ context, body, request }) {
-      await assertCurrentPassword(context, body.password, request.ip);
+    async handle({ context, body }) {
+      await assertCurrentPassword(context, body.password);
       await deleteAccount(context, context.user);
     },
   },

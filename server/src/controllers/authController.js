@@ -18,7 +18,7 @@ export default [
     status: 201,
     body: createSignUpSchema(z),
     response: sessionSchema,
-    handle: ({ context, body }) => signUp(context, body),
+    handle: ({ context, body, request }) => signUp(context, body, request.ip),
   },
   {
     method: "post",

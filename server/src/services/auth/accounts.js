@@ -5,6 +5,7 @@ import { createOrganisation } from "../organisations/createOrganisation.js";
 import { acceptInvite } from "../team/inviteAcceptance.js";
 import { changeMembershipsOfUser } from "../team/memberships.js";
 import { assertCurrentPassword, requireUserByCredentials } from "./credentials.js";
+import { replaceKnownAddresses, saveKnownAddress } from "./knownAddresses.js";
 import { hashNewPassword } from "./passwords.js";
 import { createSession } from "./sessions.js";
 
@@ -13,7 +14,11 @@ export function serializeUser({ id, email, name, createdAt }) {
 }
 
 /** A refused `invite` creates no account. */
-export async function signUp(context, { name, email, password, organisationName, invite }) {
+export async function signUp(
+  context,
+  { name, email, password, organisationName, invite },
+  ipAddress,
+) {
   const user = {
     id: randomUUID(),
     name,
@@ -35,6 +40,7 @@ export async function signUp(context, { name, email, password, organisationName,
     if (organisationName)
       await createOrganisation(context, manager, { name: organisationName, user });
     if (invite) await acceptInvite(context, manager, invite, user);
+    await saveKnownAddress(context, manager, user, ipAddress);
     return { token: await createSession(context, manager, user.id), user: serializeUser(user) };
   });
 }
@@ -60,12 +66,13 @@ export function renameUser(context, name) {
 
 /** Ends the user's other sessions and any open reset link. */
 export async function changePassword(context, { currentPassword, newPassword }, ipAddress) {
-  await assertCurrentPassword(context, currentPassword, ipAddress);
+  await assertCurrentPassword(context, currentPassword);
   const passwordHash = await hashNewPassword(newPassword);
   const userId = context.user.id;
   await context.dataSource.transaction(async (manager) => {
     await manager.update("user", { id: userId }, { passwordHash });
     await manager.delete("session", { userId, tokenHash: Not(context.session.tokenHash) });
     await manager.delete("passwordReset", { userId });
+    await replaceKnownAddresses(context, manager, context.user, ipAddress);
   });
 }

@@ -1,6 +1,6 @@
 import { LessThan } from "typeorm";
 
-const EXPIRING_ENTITIES = ["session", "passwordReset", "calendarAuthorisation"];
+const EXPIRING_ENTITIES = ["session", "passwordReset", "calendarAuthorisation", "knownAddress"];
 
 export async function removeExpiredCredentials({ dataSource: { manager }, clock }) {
   for (const entity of EXPIRING_ENTITIES)

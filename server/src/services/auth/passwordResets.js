@@ -3,6 +3,7 @@ import { MoreThan } from "typeorm";
 import { ApiError } from "../../errors.js";
 import { createEmailJob } from "../email/emails.js";
 import { clearSignInLimits } from "./credentials.js";
+import { replaceKnownAddresses } from "./knownAddresses.js";
 import { hashNewPassword } from "./passwords.js";
 import { consumeRateLimit } from "./rateLimits.js";
 import { createToken, hashToken } from "./tokens.js";
@@ -63,7 +64,9 @@ export async function resetPassword(context, { token, password }, ipAddress) {
     if (deletedCount === 0) throw createTokenError();
     await manager.update("user", { id: userId }, { passwordHash });
     await manager.delete("session", { userId });
-    return manager.findOneBy("user", { id: userId });
+    const user = await manager.findOneBy("user", { id: userId });
+    await replaceKnownAddresses(context, manager, user, ipAddress);
+    return user;
   });
   await clearSignInLimits(context, email, ipAddress);
 }
