@@ -97,6 +97,7 @@ const ISSUE_DESCRIPTIONS = {
     `${label} was not satisfactory and has no satisfactory re-inspection.`,
   already_superseded: ({ label }) =>
     `The report it corrects has already been replaced by ${label}.`,
+  declaration_missing: ({ label }) => `${label} is a self-check without a signed declaration.`,
   licence_missing: ({ label }) => `${label} has no licence number on their profile.`,
   approval_number_missing: ({ label }) => `${label} has no approval number.`,
   logo_not_uploaded: () => "Your logo has not uploaded yet, so the report will go without it.",

@@ -77,7 +77,7 @@ export default [
     access: "public",
     body: tokenBodySchema,
     response: summarySchema
-      .extend({ organisationName: z.string(), hasAccount: z.boolean() })
+      .extend({ organisationName: z.string(), isPlanLapsed: z.boolean(), hasAccount: z.boolean() })
       .meta({ id: "InvitePreview" }),
     handle: ({ context, params, body }) => previewInvite(context, { ...params, ...body }),
   },

@@ -5,7 +5,7 @@ import { signUp } from "../../dev/apiClient.js";
 import { createAccount, createDefect, createMember, createOwner } from "../support/factories.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
 import {
-  getRefusal,
+  expectError,
   receiveEmail,
   receiveInviteLink,
   requestAcceptance,
@@ -76,8 +76,10 @@ describe("invites", () => {
   test("sign-up with a refused invite creates no account", async () => {
     const account = createAccount({ invite: (await sendInvite(owner)).link });
 
-    expect(await getRefusal(requestAnonymously(server, "post", "/auth/signup").send(account))).toBe(
-      "409 invite_email_mismatch",
+    await expectError(
+      requestAnonymously(server, "post", "/auth/signup").send(account),
+      409,
+      "invite_email_mismatch",
     );
     await requestSignIn(server, { user: account, password: account.password }).expect(401);
   });
@@ -85,15 +87,13 @@ describe("invites", () => {
   test("rejects acceptance with a wrong token", async () => {
     const { user, link } = await inviteUser();
 
-    expect(await getRefusal(requestAcceptance(user, { ...link, token: "wrong" }))).toBe(
-      "404 not_found",
-    );
+    await expectError(requestAcceptance(user, { ...link, token: "wrong" }), 404, "not_found");
   });
 
   test("an invite expires after 7 days, and a resend replaces its link", async () => {
     const { user, invite, link } = await inviteUser();
     server.clock.advance(7 * DAY_MS);
-    expect(await getRefusal(requestAcceptance(user, link))).toBe("409 invite_expired");
+    await expectError(requestAcceptance(user, link), 409, "invite_expired");
     expect((await owner.read("/invites")).items).toMatchObject([{ status: "expired" }]);
 
     await owner.post(`/invites/${invite.id}/resend`).expect(200);
@@ -128,14 +128,18 @@ describe("invites", () => {
   });
 
   test("rejects an invite to a member's email in upper case", async () => {
-    expect(await getRefusal(requestInvite(owner, { email: owner.user.email.toUpperCase() }))).toBe(
-      "409 already_member",
+    await expectError(
+      requestInvite(owner, { email: owner.user.email.toUpperCase() }),
+      409,
+      "already_member",
     );
   });
 
   test("rejects a malformed email", async () => {
-    expect(await getRefusal(requestInvite(owner, { email: "a@example.com, b@example.com" }))).toBe(
-      "400 invalid_input",
+    await expectError(
+      requestInvite(owner, { email: "a@example.com, b@example.com" }),
+      400,
+      "invalid_input",
     );
   });
 
@@ -197,5 +201,31 @@ describe("contractor invites", () => {
     await owner.delete(`/memberships/${invite.membershipId}`).expect(204);
 
     await requestAcceptance(user, link).expect(404);
+  });
+});
+
+describe("an invite to an organisation whose plan has lapsed since", () => {
+  let user, link;
+  beforeEach(async () => {
+    server.clock.advance(29 * DAY_MS);
+    ({ user, link } = await inviteUser());
+    server.clock.advance(2 * DAY_MS);
+  });
+
+  test("is refused until the plan is renewed", async () => {
+    await expectError(requestAcceptance(user, link), 402, "plan_lapsed");
+
+    const purchaseToken = server.fakes.billing.createPurchase({
+      productId: "stringline.starter.monthly",
+      orgId: owner.orgId,
+    });
+    await owner.post("/organisation/purchases", { purchaseToken }).expect(200);
+    await requestAcceptance(user, link).expect(200);
+  });
+
+  test("says so in its preview and on its page", async () => {
+    const { body } = await user.post(`/invites/${link.id}/preview`, link).expect(200);
+    expect(body).toMatchObject({ status: "pending", isPlanLapsed: true });
+    await requestAnonymously(server, "get", `/${createInvitePath(link)}`).expect(200, /has ended/);
   });
 });

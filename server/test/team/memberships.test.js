@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, test } from "vitest";
 import { createMember, createOwner } from "../support/factories.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
-import { getRefusal } from "./support.js";
+import { expectError } from "./support.js";
 
 const server = setUpTestServer();
 let owner;
@@ -66,13 +66,13 @@ describe("memberships", () => {
 
     await owner.delete(getMembershipPath(inspector)).expect(204);
 
-    expect(await getRefusal(inspector.get("/sync"))).toBe("404 membership_not_found");
+    await expectError(inspector.get("/sync"), 404, "membership_not_found");
     expect(await owner.read(getMembershipPath(inspector))).toMatchObject({ name: "Mei Chen" });
   });
 
   test("the owner can leave only after transferring ownership", async () => {
     const successor = await createMember(owner, "inspector");
-    expect(await getRefusal(owner.delete(getMembershipPath(owner)))).toBe("409 owner_required");
+    await expectError(owner.delete(getMembershipPath(owner)), 409, "owner_required");
 
     await owner.post(`${getMembershipPath(successor)}/ownership`).expect(200);
 

@@ -5,7 +5,7 @@ import { afterEach, beforeEach, describe, expect, test } from "vitest";
 import { recordPurchase, refreshPlans } from "../../src/services/billing/plans.js";
 import { createOwner, createSite } from "../support/factories.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
-import { getRefusal, requestInvite } from "./support.js";
+import { expectError, requestInvite } from "./support.js";
 
 const STARTER_PRODUCT_ID = "stringline.starter.monthly";
 
@@ -33,10 +33,12 @@ describe("a lapsed organisation", () => {
     const { projectId } = await createSite(owner);
     server.clock.advance(30 * DAY_MS);
 
-    expect(await getRefusal(owner.patch(`/projects/${projectId}`, { name: "Renamed" }))).toBe(
-      "402 plan_lapsed",
+    await expectError(
+      owner.patch(`/projects/${projectId}`, { name: "Renamed" }),
+      402,
+      "plan_lapsed",
     );
-    expect(await getRefusal(requestInvite(owner))).toBe("402 plan_lapsed");
+    await expectError(requestInvite(owner), 402, "plan_lapsed");
     await owner.get(`/projects/${projectId}`).expect(200);
   });
 
@@ -78,7 +80,7 @@ describe("purchases", () => {
     const purchaseToken = createPurchase();
     server.clock.advance(31 * DAY_MS);
 
-    expect(await getRefusal(requestPurchase(purchaseToken))).toBe("409 purchase_refused");
+    await expectError(requestPurchase(purchaseToken), 409, "purchase_refused");
   });
 
   test("one subscription pays for one organisation", async () => {

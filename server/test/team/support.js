@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { parseInviteLink } from "@stringline/domain/invites";
 import supertest from "supertest";
+import { expect } from "vitest";
 
 export function requestAnonymously(server, method, path) {
   return supertest(server.url)[method](path);
@@ -39,8 +40,11 @@ export function requestAcceptance(client, { id, token }) {
   return client.post(`/invites/${id}/accept`, { token });
 }
 
-/** Returns "409 already_member" or the like. */
-export async function getRefusal(request) {
+/** Sends `request`, and asserts the status and the error code of its response. */
+export async function expectError(request, expectedStatus, expectedCode) {
   const { status, body } = await request;
-  return `${status} ${body.error?.code}`;
+  expect({ status, code: body.error?.code }).toEqual({
+    status: expectedStatus,
+    code: expectedCode,
+  });
 }

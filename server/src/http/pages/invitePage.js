@@ -36,6 +36,16 @@ export async function showInvitePage({ context, params, query, response }) {
         <a class="button" href="stringline://">Open Stringline</a>`,
     );
   }
+  if (invite.isPlanLapsed) {
+    return sendPublicPage(
+      response,
+      "You can't join just yet",
+      html`<p>
+        The Stringline plan of ${invite.organisationName} has ended. Ask them to renew it, then open
+        this link again.
+      </p>`,
+    );
+  }
   const path = createInvitePath(link);
   return sendPublicPage(
     response,

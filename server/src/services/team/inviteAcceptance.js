@@ -1,8 +1,9 @@
 import { getInviteStatus } from "@stringline/domain/invites";
+import { isLapsed } from "@stringline/domain/plan";
 import { ApiError, createNotFoundError } from "../../errors.js";
 import { hashToken } from "../auth/tokens.js";
 import { omitBookkeeping } from "../records/readRecords.js";
-import { writeInTransaction } from "../records/runWriteBatch.js";
+import { assertPlanActive, writeInTransaction } from "../records/runWriteBatch.js";
 import { createMembership, findMembershipOfUser, loadOpenInvites } from "./memberships.js";
 
 async function findInvite(manager, { id, token }) {
@@ -24,6 +25,7 @@ export async function previewInvite({ dataSource: { manager }, clock }, link) {
     role: invite.role,
     invitedByName: invite.invitedByName,
     status: getInviteStatus(invite, clock.now()),
+    isPlanLapsed: isLapsed(organisation, clock.now()),
     hasAccount: await manager.existsBy("user", { email: invite.email }),
   };
 }
@@ -39,6 +41,7 @@ async function stageAcceptance(batch, link, user) {
   const status = getInviteStatus(invite, new Date(batch.now));
   if (status !== "pending")
     throw new ApiError("invite_expired", `status of invite ${invite.id} is ${status}`);
+  assertPlanActive(batch.context);
 
   for (const { id } of await loadOpenInvites(batch, invite.email))
     batch.update("invite", id, { acceptedAt: batch.now });
