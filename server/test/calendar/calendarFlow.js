@@ -1,4 +1,4 @@
-import { expect } from "vitest";
+import assert from "node:assert/strict";
 
 export async function startAuthorisation(client, provider) {
   return (await client.post("/me/calendar/authorisations", { provider }).expect(201)).body.url;
@@ -11,7 +11,7 @@ export async function submitConsent(consentUrl, form) {
     body: new URLSearchParams(form),
     redirect: "manual",
   });
-  expect(response.status).toBe(302);
+  assert.equal(response.status, 302);
   return response.headers.get("Location");
 }
 
@@ -22,7 +22,7 @@ export async function grantAccess(client, provider, form) {
     ...form,
   });
   const appUrl = (await fetch(callbackUrl, { redirect: "manual" })).headers.get("Location");
-  expect(appUrl).toMatch(/^stringline:\/\/calendar\?/);
+  assert.match(appUrl, /^stringline:\/\/calendar\?/);
   return Object.fromEntries(new URL(appUrl).searchParams);
 }
 
