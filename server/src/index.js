@@ -3,12 +3,15 @@ import { createApp } from "./app.js";
 import { readConfig } from "./config.js";
 import { closeDependencies, createDependencies } from "./dependencies.js";
 
+/** Longer than the usual 60 s of a proxy, which would otherwise reuse a connection as it closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 async function startServer() {
   const config = readConfig(process.env);
   const dependencies = await createDependencies(config);
   const server = createApp(dependencies).listen(config.port, config.host);
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server, "listening");
   await dependencies.jobQueue.startWorkers(dependencies);
   dependencies.logger.info({ port: server.address().port }, "server is listening");

@@ -2,6 +2,14 @@ import { formatInteger } from "../labels.js";
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from "../limits.js";
 import { MEDIA_URL_PATTERN } from "../ownerRef.js";
 
+const NORMALISED_INSTANT_PATTERN = /\.\d{3}Z$/;
+
+/** An invalid `value` is returned as it is, for the schema to refuse. */
+function normaliseInstant(value) {
+  if (NORMALISED_INSTANT_PATTERN.test(value) || Number.isNaN(Date.parse(value))) return value;
+  return new Date(value).toISOString();
+}
+
 // Each schema factory takes zod as `z`, so that this package has no dependency while forms and the
 // server share one declaration. Messages are shown to users under the field.
 
@@ -25,9 +33,7 @@ export function createFieldSchemas(z) {
     instant: z.iso
       .datetime({ offset: true, error: "Choose a date and time." })
       .regex(/^(19|2\d)/, "Choose a year from 1900 to 2999.")
-      .overwrite((value) =>
-        Number.isNaN(Date.parse(value)) ? value : new Date(value).toISOString(),
-      ),
+      .overwrite(normaliseInstant),
     date: z.iso.date("Choose a date.").regex(/^(19|2\d)/, "Choose a year from 1900 to 2999."),
     latitude: z.number().min(-90).max(90),
     longitude: z.number().min(-180).max(180),

@@ -21,6 +21,8 @@ export const column = {
   date: { type: "date" },
   instant: { type: "timestamptz", transformer: INSTANT_TRANSFORMER },
   json: { type: "jsonb" },
+  /** For a large value that SQL never looks into: it is stored without being parsed. */
+  opaqueJson: { type: "json" },
 };
 
 export function nullable(options) {

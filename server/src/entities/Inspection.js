@@ -36,7 +36,7 @@ export default defineRecordEntity({
     sectionInstances: column.json,
     declaration: nullable(column.json),
     /** Item results are always read with their inspection, so they share its row. */
-    results: column.json,
+    results: column.opaqueJson,
   },
   references: { projectId: "project", siteId: "site", parentInspectionId: "inspection" },
   indices: [

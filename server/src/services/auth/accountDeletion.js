@@ -33,7 +33,7 @@ async function closeOrganisation(batch) {
 /** Returns false, and deletes nothing, when the organisation has an issued report. */
 async function eraseOrganisation(manager, orgId) {
   if (await manager.existsBy("report", { orgId, state: "issued" })) return false;
-  await manager.delete("appliedOp", { orgId });
+  await manager.delete("opReceipt", { orgId });
   await manager.delete("organisation", { id: orgId });
   return true;
 }

@@ -1,5 +1,6 @@
 import { DAY_MS } from "@stringline/domain/limits";
-import { runPreparedStatement } from "../../database/statements.js";
+import { createRecordExpression } from "../../database/recordLookups.js";
+import { getStatement, runPreparedStatement } from "../../database/statements.js";
 import { createToken, hashToken } from "./tokens.js";
 
 const IDLE_TIMEOUT_MS = 60 * DAY_MS;
@@ -36,22 +37,17 @@ async function extendSession({ dataSource, clock }, session) {
 
 const IDENTITY_ENTITIES = ["session", "user", "membership", "organisation", "syncCounter"];
 
-let identityQuery;
-
 function createIdentityQuery(dataSource) {
-  const columns = IDENTITY_ENTITIES.flatMap((entity) =>
-    dataSource
-      .getMetadata(entity)
-      .columns.map(({ propertyName, databaseName }) => ({ entity, propertyName, databaseName })),
+  const properties = IDENTITY_ENTITIES.map(
+    (entity) => `'${entity}', ${createRecordExpression(dataSource.getMetadata(entity), entity)}`,
   );
-  const text = `SELECT ${columns.map(({ entity, databaseName }) => `"${entity}".${databaseName}`)}
+  return `SELECT json_build_object(${properties})
     FROM sessions "session"
     JOIN users "user" ON "user".id = "session".user_id
     LEFT JOIN memberships membership ON membership.user_id = "user".id AND membership.org_id = $2 AND membership.removed_at IS NULL
     LEFT JOIN organisations organisation ON organisation.id = membership.org_id
     LEFT JOIN sync_counters "syncCounter" ON "syncCounter".org_id = membership.org_id
     WHERE "session".token_hash = $1 AND "session".expires_at > $3`;
-  return { text, columns };
 }
 
 /**
@@ -60,18 +56,14 @@ function createIdentityQuery(dataSource) {
  */
 export async function findSession(dependencies, token, orgId) {
   const { dataSource, clock } = dependencies;
-  identityQuery ??= createIdentityQuery(dataSource);
-  const [row] = await runPreparedStatement(
-    dataSource.manager,
-    identityQuery.text,
-    [hashToken(token), orgId, clock.now()],
-    { rowMode: "array" },
-  );
+  const statement = getStatement("identity", () => createIdentityQuery(dataSource));
+  const [row] = await runPreparedStatement(dataSource.manager, statement, [
+    hashToken(token),
+    orgId,
+    clock.now(),
+  ]);
   if (!row) return null;
-  const identity = Object.fromEntries(IDENTITY_ENTITIES.map((entity) => [entity, {}]));
-  identityQuery.columns.forEach(
-    ({ entity, propertyName }, index) => (identity[entity][propertyName] = row[index]),
-  );
+  const [identity] = row;
   await extendSession(dependencies, identity.session);
   return identity.membership.id ? identity : { session: identity.session, user: identity.user };
 }

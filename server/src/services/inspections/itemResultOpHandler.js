@@ -1,6 +1,5 @@
-import { randomUUID } from "node:crypto";
-import { getEntryKey, RESULT_FIELDS } from "@stringline/domain/checklist";
-import { pickProperties, upsertBy } from "@stringline/domain/collections";
+import { RESULT_FIELDS } from "@stringline/domain/checklist";
+import { pickProperties } from "@stringline/domain/collections";
 import { createItemResultSchema } from "@stringline/domain/schemas/inspection";
 import { z } from "zod";
 import { ApiError } from "../../errors.js";
@@ -8,10 +7,13 @@ import { addConflict } from "../sync/conflicts.js";
 import { loadTemplates, requireTemplate } from "../templates/templateLookup.js";
 import { assertMayRecord, noticeChangedBooking, noticeCompleted } from "./fieldWork.js";
 
-const EMPTY_VALUES = { instanceId: null, note: "", measuredValue: null, retestValue: null };
 const COPY_FIELDS = ["itemId", "instanceId", ...RESULT_FIELDS];
 
 const sectionsByItemIdCache = new WeakMap();
+
+function getResultValues({ itemId, instanceId = null, result, note = "", measuredValue = null, retestValue = null }) {
+  return { itemId, instanceId, result, note, measuredValue, retestValue };
+}
 
 function findSectionOfItem({ sections }, itemId) {
   if (!sectionsByItemIdCache.has(sections)) {
@@ -66,12 +68,14 @@ export default {
     assertMayRecord(batch, inspection);
     if (!inspection.startedAt)
       throw new ApiError("inspection_not_started", `inspection ${inspection.id} has not started`);
-    const values = { ...EMPTY_VALUES, ...op.payload };
+    const values = getResultValues(op.payload);
     assertEntryExists(batch, inspection, values);
 
-    const stored = inspection.results.find(
+    const { results } = inspection;
+    const storedIndex = results.findIndex(
       ({ itemId, instanceId }) => itemId === values.itemId && instanceId === values.instanceId,
     );
+    const stored = storedIndex === -1 ? undefined : results[storedIndex];
     if (stored && RESULT_FIELDS.every((field) => stored[field] === values[field])) return;
     if (inspection.status === "completed") {
       noticeCompleted(batch, op, inspection);
@@ -84,14 +88,14 @@ export default {
 
     const itemResult = {
       ...values,
-      id: stored?.id ?? randomUUID(),
+      id: stored?.id ?? op.id,
       version: (stored?.version ?? 0) + 1,
       userId: batch.userId,
       deviceId: op.deviceId,
       updatedAt: op.updatedAt,
     };
     batch.update("inspection", inspection.id, {
-      results: upsertBy(inspection.results, itemResult, getEntryKey),
+      results: stored ? results.with(storedIndex, itemResult) : [...results, itemResult],
     });
   },
 };

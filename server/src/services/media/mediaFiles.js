@@ -109,7 +109,8 @@ export async function saveUpload(context, { id, kind, sha256 }, file) {
   await context.mediaStore.commitFile(file.path, { orgId: context.organisation.id, id, sha256 });
   const properties = { kind, sha256, contentType, sizeBytes: file.sizeBytes };
   await runWriteBatch(context, (batch) => recordUpload(batch, id, properties), {
-    preload: (batch) => batch.load("media", [id]),
+    lookups: [{ entity: "media", property: "id", values: [id] }],
+    isRepeatable: true,
   });
   return { url: createMediaUrl(id) };
 }

@@ -1,26 +1,25 @@
 import { groupBy } from "@stringline/domain/collections";
-import { createRecordQuery, selectRecords } from "../../database/recordTable.js";
+import { getLookupKey, selectRecords } from "../../database/recordLookups.js";
+import { createRecordQuery } from "../../database/recordTable.js";
 import { createNotFoundError } from "../../errors.js";
+import { RecordCache } from "./RecordCache.js";
 
 /**
  * An identity map over one organisation's records: load in bulk, then read synchronously.
  * It applies no visibility rule; see readRecords.js for that.
  */
 export class RecordSet {
-  #recordsByEntity = new Map();
-  #loadedKeys = new Set();
-
   /** `context` holds the server's dependencies, `organisation` and, in a request, `membership`. */
-  constructor(context, manager = context.dataSource.manager) {
+  constructor(context, manager = context.dataSource.manager, cache = new RecordCache()) {
     this.context = context;
     this.manager = manager;
+    this.cache = cache;
     this.orgId = context.organisation.id;
     this.membership = context.membership;
   }
 
   getRecordMap(entity) {
-    if (!this.#recordsByEntity.has(entity)) this.#recordsByEntity.set(entity, new Map());
-    return this.#recordsByEntity.get(entity);
+    return this.cache.getRecordMap(entity);
   }
 
   createQuery(entity) {
@@ -33,17 +32,27 @@ export class RecordSet {
     for (const record of records) if (!recordMap.has(record.id)) recordMap.set(record.id, record);
   }
 
-  /** Loads the records whose `property` is one of `values`, skipping null and repeated values. */
-  async loadBy(entity, property, values) {
-    const missingValues = [...new Set(values)].filter(
-      (value) => value && !this.#loadedKeys.has(`${entity}.${property}=${value}`),
-    );
-    if (missingValues.length === 0) return;
-    this.addLoaded(
-      entity,
-      await selectRecords(this.manager, entity, this.orgId, property, missingValues),
-    );
-    for (const value of missingValues) this.#loadedKeys.add(`${entity}.${property}=${value}`);
+  /** Runs `lookups` (see recordLookups.js) in one statement, skipping null and repeated values. */
+  async loadAll(lookups) {
+    const missingLookups = [];
+    for (const [key, sameLookups] of groupBy(lookups, getLookupKey)) {
+      const loadedValues = this.cache.getLoadedValues(key);
+      const missingValues = new Set();
+      for (const { values } of sameLookups)
+        for (const value of values) if (value && !loadedValues.has(value)) missingValues.add(value);
+      if (missingValues.size > 0) missingLookups.push({ ...sameLookups[0], values: [...missingValues], loadedValues });
+    }
+    if (missingLookups.length === 0) return;
+    const recordLists = await selectRecords(this.manager, this.orgId, missingLookups);
+    missingLookups.forEach(({ entity, values, loadedValues }, index) => {
+      this.addLoaded(entity, recordLists[index]);
+      for (const value of values) loadedValues.add(value);
+    });
+  }
+
+  /** Loads the records whose `property` is one of `values`. */
+  loadBy(entity, property, values) {
+    return this.loadAll([{ entity, property, values }]);
   }
 
   /** Loads records by id, and returns those that exist, deleted ones included. */

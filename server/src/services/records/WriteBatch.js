@@ -1,41 +1,39 @@
 import { groupBy } from "@stringline/domain/collections";
-import { runPreparedStatement } from "../../database/statements.js";
-import { createNullRecord, setChangeSequence, upsertRecords } from "../../database/recordTable.js";
-import { createNotFoundError } from "../../errors.js";
+import { createNullRecord } from "../../database/recordTable.js";
 import { RecordSet } from "./RecordSet.js";
 import { listChangeListeners } from "./registry.js";
 
-/** The unit of work of one write transaction: changes are staged in memory, then saved in bulk. */
+/** One actor's unit of work in a write transaction: changes are staged in memory, then saved in bulk. */
 export class WriteBatch extends RecordSet {
   /** `{ entity, id, before }` for each put, in order. */
   #journal = [];
   #jobs = [];
-  #statements = [];
+  #touches = [];
+  #transaction;
   #sequenceNumbers;
 
-  constructor(context, manager) {
-    super(context, manager);
+  constructor(context, transaction) {
+    super(context, transaction.manager, transaction.cache);
     this.now = context.clock.now().toISOString();
     this.userId = context.membership?.userId ?? null;
+    this.#transaction = transaction;
+    this.#sequenceNumbers = transaction.counter.sequenceNumbers;
   }
 
-  /** Must resolve before a change is staged. Loads that start after this call see the locked state. */
-  async lockCounter() {
-    [this.counter] = await runPreparedStatement(
-      this.manager,
-      `UPDATE sync_counters SET change_sequence = change_sequence + 1 WHERE org_id = $1
-       RETURNING change_sequence AS "changeSequence", sequence_numbers AS "sequenceNumbers"`,
-      [this.orgId],
-    );
-    if (!this.counter) throw createNotFoundError("organisation", this.orgId);
-    this.#sequenceNumbers = this.counter.sequenceNumbers;
+  /** The query sees the transaction's earlier batches, but not what this batch has staged. */
+  createQuery(entity) {
+    this.#transaction.sendWrites();
+    return super.createQuery(entity);
   }
 
+  /** Stamps and stages `record`, which must be a new object. */
   #put(entity, record) {
-    const stamped = { ...record, changeSequence: this.counter.changeSequence, updatedAt: this.now };
-    this.#journal.push({ entity, id: record.id, before: this.get(entity, record.id) });
-    this.getRecordMap(entity).set(record.id, stamped);
-    return stamped;
+    const recordMap = this.getRecordMap(entity);
+    record.changeSequence = this.#transaction.counter.changeSequence;
+    record.updatedAt = this.now;
+    this.#journal.push({ entity, id: record.id, before: recordMap.get(record.id) });
+    recordMap.set(record.id, record);
+    return record;
   }
 
   /** Omitted nullable properties become null. */
@@ -63,15 +61,7 @@ export class WriteBatch extends RecordSet {
 
   /** Sends records through the feed again without loading them or telling listeners. */
   touch(entity, ids) {
-    if (ids.length > 0)
-      this.addStatement(() =>
-        setChangeSequence(this.manager, entity, this.orgId, ids, this.counter.changeSequence),
-      );
-  }
-
-  /** `startStatement` must start one statement of database/statements.js. It runs when the batch is saved. */
-  addStatement(startStatement) {
-    this.#statements.push(startStatement);
+    if (ids.length > 0) this.#touches.push({ entity, ids });
   }
 
   allocateSequenceNumber(entity) {
@@ -105,12 +95,12 @@ export class WriteBatch extends RecordSet {
 
   /** Returns `{ entity, before, after }` once per record put in a range of the journal. */
   listChanges(startIndex = 0) {
-    const changes = new Map();
+    const changesByRecord = new Map();
     for (const { entity, id, before } of this.#journal.slice(startIndex)) {
-      const key = `${entity}:${id}`;
-      if (!changes.has(key)) changes.set(key, { entity, before, after: this.get(entity, id) });
+      const after = this.get(entity, id);
+      if (!changesByRecord.has(after)) changesByRecord.set(after, { entity, before, after });
     }
-    return [...changes.values()];
+    return [...changesByRecord.values()];
   }
 
   /** Listeners may stage further changes, which are passed to listeners in turn. */
@@ -126,32 +116,16 @@ export class WriteBatch extends RecordSet {
     }
   }
 
-  /**
-   * Saves the batch. `commit`, if given, is sent right behind the writes; PostgreSQL turns it into a
-   * rollback if one of them fails.
-   */
-  async flush(commit) {
+  /** Runs the listeners and queues the jobs. Returns the `{ changes, touches }` left to write. */
+  async finish() {
     await this.#notifyListeners();
-    if (this.#sequenceNumbers !== this.counter.sequenceNumbers) {
-      await this.manager.update(
-        "syncCounter",
-        { orgId: this.orgId },
-        { sequenceNumbers: this.#sequenceNumbers },
-      );
+    const { counter } = this.#transaction;
+    const sequenceNumbers = this.#sequenceNumbers;
+    if (sequenceNumbers !== counter.sequenceNumbers) {
+      await this.manager.update("syncCounter", { orgId: this.orgId }, { sequenceNumbers });
+      counter.sequenceNumbers = sequenceNumbers;
     }
     await this.context.jobQueue.enqueue(this.manager, this.#jobs);
-    const upserts = [...groupBy(this.listChanges(), (change) => change.entity)].map(
-      ([entity, changes]) =>
-        upsertRecords(
-          this.manager,
-          entity,
-          changes.map((change) => change.after),
-        ),
-    );
-    await Promise.all([
-      ...upserts,
-      ...this.#statements.map((startStatement) => startStatement()),
-      commit?.(),
-    ]);
+    return { changes: this.listChanges(), touches: this.#touches };
   }
 }

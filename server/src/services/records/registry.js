@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { importModules } from "../../importModules.js";
 
 // A topic under services/ joins the feed and the write path by file name, without editing a list:
@@ -18,7 +19,7 @@ export async function loadRegistry() {
   const opHandlers = await importDefinitions("services/*/*OpHandler.js");
   registry = {
     recordTypes: new Map(recordTypes.map((recordType) => [recordType.entity, recordType])),
-    opHandlers: new Map(opHandlers.map((handler) => [handler.entity, handler])),
+    opHandlers: new Map(opHandlers.map((handler) => [handler.entity, { ...handler, payloadSchema: z.compile(handler.payloadSchema) }])),
     changeListeners: await importDefinitions("services/*/*Listener.js"),
   };
 }

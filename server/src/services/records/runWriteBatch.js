@@ -1,25 +1,7 @@
 import { isLapsed } from "@stringline/domain/plan";
-import pLimit from "p-limit";
 import { ApiError } from "../../errors.js";
-import { WriteBatch } from "./WriteBatch.js";
-
-/** One transaction holds the counter's lock and one waits for it; the rest hold no connection. */
-const MAX_CONNECTIONS_PER_ORGANISATION = 2;
-
-const limitersByOrgId = new Map();
-
-async function limitByOrganisation(orgId, task) {
-  if (!limitersByOrgId.has(orgId))
-    limitersByOrgId.set(orgId, { limit: pLimit(MAX_CONNECTIONS_PER_ORGANISATION), taskCount: 0 });
-  const limiter = limitersByOrgId.get(orgId);
-  limiter.taskCount += 1;
-  try {
-    return await limiter.limit(task);
-  } finally {
-    limiter.taskCount -= 1;
-    if (limiter.taskCount === 0) limitersByOrgId.delete(orgId);
-  }
-}
+import { enqueueWrite } from "./writeQueue.js";
+import { WriteTransaction } from "./WriteTransaction.js";
 
 export function assertPlanActive({ organisation, clock }) {
   if (isLapsed(organisation, clock.now()))
@@ -27,41 +9,29 @@ export function assertPlanActive({ organisation, clock }) {
 }
 
 /** Runs `stageChanges(batch)` within the open transaction of `manager`, and saves the batch. */
-export async function writeInTransaction(context, manager, stageChanges, { preload, commit } = {}) {
-  const batch = new WriteBatch(context, manager);
-  const [, preloaded] = await Promise.all([batch.lockCounter(), preload?.(batch)]);
-  const result = await stageChanges(batch, preloaded);
-  await batch.flush(commit);
+export async function writeInTransaction(context, manager, stageChanges) {
+  const transaction = new WriteTransaction(context, manager);
+  await transaction.lockCounter();
+  const result = await transaction.runBatch(context, stageChanges);
+  await transaction.save();
   return result;
-}
-
-async function writeInOwnTransaction(context, stageChanges, preload) {
-  const queryRunner = context.dataSource.createQueryRunner();
-  try {
-    await queryRunner.startTransaction();
-    return await writeInTransaction(context, queryRunner.manager, stageChanges, {
-      preload,
-      commit: () => queryRunner.commitTransaction(),
-    });
-  } catch (error) {
-    // The rollback fails if the connection or the transaction has ended; `error` is the cause.
-    await Promise.allSettled([queryRunner.rollbackTransaction()]);
-    throw error;
-  } finally {
-    await queryRunner.release();
-  }
 }
 
 /**
  * The one way to change an organisation's records. The counter row stays locked until commit, so
- * change sequences become visible in order. `stageChanges(batch, preloaded)` must do no file or
- * network I/O. The loads that `preload(batch)` starts share a round trip with the lock.
+ * change sequences become visible in order. `stageChanges(batch)` must do no file or network I/O.
+ *
+ *   lookups       what to load in the lock's round trip; see recordLookups.js
+ *   isRepeatable  lets the batch share a transaction. `stageChanges` must then reach records only
+ *                 through the batch, and have no second effect if it runs again after a commit
  */
-export async function runWriteBatch(context, stageChanges, { allowLapsed = false, preload } = {}) {
+export async function runWriteBatch(
+  context,
+  stageChanges,
+  { allowLapsed = false, lookups = [], isRepeatable = false } = {},
+) {
   if (!allowLapsed) assertPlanActive(context);
-  return limitByOrganisation(context.organisation.id, () =>
-    writeInOwnTransaction(context, stageChanges, preload),
-  );
+  return enqueueWrite({ context, stageChanges, lookups, isRepeatable });
 }
 
 /** Returns the context in which a job acts on an organisation, or null if it no longer exists. */

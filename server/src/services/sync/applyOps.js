@@ -1,22 +1,25 @@
 import { randomUUID } from "node:crypto";
 import { groupBy } from "@stringline/domain/collections";
 import { ApiError } from "../../errors.js";
+import { RecordSet } from "../records/RecordSet.js";
 import { runWriteBatch } from "../records/runWriteBatch.js";
-import { insertAppliedOps, loadAppliedOps } from "./appliedOps.js";
+import { loadAppliedOps, saveAppliedOps } from "./appliedOps.js";
 import { readFeedEntries } from "./feed.js";
 import { parseOps } from "./parseOps.js";
 
-/** Returns the applied ops, having also loaded what nearly every batch from the field needs. */
-async function preloadBatch(batch, ops) {
-  const inspectionIds = ops
-    .filter(({ entity }) => entity === "inspection" || entity === "itemResult")
-    .map((op) => op.recordId);
-  const [appliedOps] = await Promise.all([
-    loadAppliedOps(batch, ops),
-    batch.load("inspection", inspectionIds),
-    batch.loadBy("attachment", "parentId", inspectionIds),
-  ]);
-  return appliedOps;
+const TEMPLATE_SOURCE = { entity: "inspection", property: "templateId" };
+
+/** What nearly every batch from the field needs. */
+function listLookups(ops) {
+  const inspectionIds = new Set(
+    ops.filter(({ entity }) => entity === "inspection" || entity === "itemResult").map((op) => op.recordId),
+  );
+  return [
+    { entity: "opReceipt", property: "recordId", values: ops.map((op) => op.recordId) },
+    { entity: "inspection", property: "id", values: inspectionIds },
+    { entity: "attachment", property: "parentId", values: inspectionIds },
+    { entity: "template", property: "id", source: TEMPLATE_SOURCE, values: inspectionIds },
+  ];
 }
 
 function applyOp(batch, op, appliedOps) {
@@ -25,22 +28,23 @@ function applyOp(batch, op, appliedOps) {
     throw new ApiError("dependency_pending", `op ${pendingId} has not been applied`, {
       opId: pendingId,
     });
+  op.hasConflict = false;
   const output = batch.applyAtomically(() => op.apply(batch, op, appliedOps));
-  return { id: op.id, status: op.hasConflict ? "conflict" : "applied", output };
+  return { status: op.hasConflict ? "conflict" : "applied", output };
 }
 
-async function applyParsedOps(batch, ops, validOps, appliedOps) {
+async function applyParsedOps(batch, ops, validOps) {
+  const appliedOps = await loadAppliedOps(batch, validOps);
   for (const [handler, handlerOps] of groupBy(validOps, (op) => op.handler))
     await handler.load(batch, handlerOps, validOps);
 
-  const newAppliedOps = [];
+  const finishedOps = [];
   const results = ops.map((op) => {
     try {
       if (op.error) throw op.error;
       if (!appliedOps.has(op.id)) {
-        const appliedOp = applyOp(batch, op, appliedOps);
-        appliedOps.set(op.id, appliedOp);
-        newAppliedOps.push(appliedOp);
+        appliedOps.set(op.id, applyOp(batch, op, appliedOps));
+        finishedOps.push(op);
       }
       return { id: op.id, status: appliedOps.get(op.id).status };
     } catch (error) {
@@ -48,7 +52,7 @@ async function applyParsedOps(batch, ops, validOps, appliedOps) {
       return { id: op.id, status: "rejected", error };
     }
   });
-  if (newAppliedOps.length > 0) batch.addStatement(() => insertAppliedOps(batch, newAppliedOps));
+  saveAppliedOps(batch, finishedOps, appliedOps);
   return results;
 }
 
@@ -69,15 +73,12 @@ export async function applyOps(context, request) {
   const validOps = ops.filter((op) => !op.error);
   const { batch, results } = await runWriteBatch(
     context,
-    async (batch, appliedOps) => ({
-      batch,
-      results: await applyParsedOps(batch, ops, validOps, appliedOps),
-    }),
-    { preload: (batch) => preloadBatch(batch, validOps) },
+    async (batch) => ({ batch, results: await applyParsedOps(batch, ops, validOps) }),
+    { lookups: listLookups(validOps), isRepeatable: true },
   );
   // Read after commit, so that the organisation's lock is not held meanwhile.
-  batch.manager = context.dataSource.manager;
-  return { results, records: await readFeedEntries(batch, listTouchedRecords(batch, ops)) };
+  const recordSet = new RecordSet(context, context.dataSource.manager, batch.cache);
+  return { results, records: await readFeedEntries(recordSet, listTouchedRecords(batch, ops)) };
 }
 
 /** Applies the write of a resource route as a batch of one op, and throws its rejection. */

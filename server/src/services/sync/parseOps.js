@@ -9,7 +9,7 @@ const { id, instant } = fieldSchemas;
 const MAX_DEPENDENCY_COUNT = 50_000;
 const EVENT_TIME_FIELDS = ["startedAt", "completedAt", "takenAt"];
 
-export const opSchema = z.object({
+export const opSchema = z.compile(z.object({
   id,
   entity: z.string().regex(/^\w{1,64}$/),
   recordId: id,
@@ -18,16 +18,18 @@ export const opSchema = z.object({
   updatedAt: instant,
   baseVersion: z.int32().min(0).nullish(),
   dependsOn: z.array(id).optional(),
-});
+}));
 
 /** Returns a function that moves a device's instant to the server's clock, and never past `now`. */
 function createClockCorrection(sentAt, now) {
   const skewMs = now.getTime() - Date.parse(sentAt);
   const shiftMs = Math.abs(skewMs) > MINUTE_MS ? skewMs : 0;
-  return (deviceInstant) =>
-    new Date(
-      Math.max(0, Math.min(Date.parse(deviceInstant) + shiftMs, now.getTime())),
-    ).toISOString();
+  const nowInstant = now.toISOString();
+  return (deviceInstant) => {
+    if (shiftMs === 0) return deviceInstant < nowInstant ? deviceInstant : nowInstant;
+    const shiftedMs = Date.parse(deviceInstant) + shiftMs;
+    return new Date(Math.max(0, Math.min(shiftedMs, now.getTime()))).toISOString();
+  };
 }
 
 function parseOp(rawOp, { membership, deviceId, correctInstant }) {
@@ -46,13 +48,19 @@ function parseOp(rawOp, { membership, deviceId, correctInstant }) {
   for (const field of EVENT_TIME_FIELDS)
     if (payload[field]) payload[field] = correctInstant(payload[field]);
   return {
-    ...op,
+    id: op.id,
+    entity: op.entity,
+    recordId: op.recordId,
+    op: op.op,
+    baseVersion: op.baseVersion,
+    dependsOn: op.dependsOn,
     payload,
     updatedAt: correctInstant(op.updatedAt),
     deviceId,
     correctInstant,
     handler,
     apply,
+    hasConflict: false,
   };
 }
 
