@@ -13,10 +13,10 @@ export class StoreOpReceipts1799633100106 {
         CONSTRAINT "PK_184f9a2fd93bd56f6ecb9d443e2" PRIMARY KEY ("org_id", "record_id", "id")
       )
     `);
-    // Every search reads the pending list, and an insert merges it when full, so it is kept short.
+    // The limit, in kB, holds a minute of op ids at 10,000 a second; see indexOpReceiptsJob.js.
     await queryRunner.query(`
       CREATE INDEX "op_receipts_op_ids" ON "op_receipts" USING gin ("op_ids")
-      WITH (gin_pending_list_limit = 512)
+      WITH (gin_pending_list_limit = 16384)
     `);
     // applied_ops has no record id, so its rows serve only as dependencies of later ops.
     await queryRunner.query(`

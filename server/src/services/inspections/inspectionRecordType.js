@@ -4,14 +4,23 @@ import { loadAttachments } from "../attachments/attachmentRecordType.js";
 
 function serializeInspection(inspection, { photos, voiceNotes }) {
   const photosByOwner = groupBy(photos, (photo) => photo.ownerRef);
-  const results = inspection.results.map(({ deviceId, ...itemResult }) => {
+  const results = inspection.results.map((itemResult) => {
     const itemPhotos =
       photos.length > 0
         ? photosByOwner.get(createItemOwnerRef(inspection.id, itemResult))
         : undefined;
     return {
-      ...itemResult,
+      id: itemResult.id,
       inspectionId: inspection.id,
+      itemId: itemResult.itemId,
+      instanceId: itemResult.instanceId,
+      result: itemResult.result,
+      note: itemResult.note,
+      measuredValue: itemResult.measuredValue,
+      retestValue: itemResult.retestValue,
+      version: itemResult.version,
+      userId: itemResult.userId,
+      updatedAt: itemResult.updatedAt,
       photoIds: itemPhotos?.map((photo) => photo.id) ?? [],
     };
   });

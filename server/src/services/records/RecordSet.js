@@ -58,12 +58,10 @@ export class RecordSet {
   /** Loads records by id, and returns those that exist, deleted ones included. */
   async load(entity, ids) {
     const recordMap = this.getRecordMap(entity);
-    await this.loadBy(
-      entity,
-      "id",
-      ids.filter((id) => !recordMap.has(id)),
-    );
-    return [...new Set(ids)].map((id) => recordMap.get(id)).filter(Boolean);
+    const distinctIds = [...new Set(ids)];
+    const missingIds = distinctIds.filter((id) => id && !recordMap.has(id));
+    if (missingIds.length > 0) await this.loadBy(entity, "id", missingIds);
+    return distinctIds.map((id) => recordMap.get(id)).filter(Boolean);
   }
 
   /** Returns a loaded record, which may be deleted, or undefined. */
