@@ -56,14 +56,23 @@ function createSourceValues(dataSource, source, position) {
 function createLookupStatement(dataSource, { entity, property, source }, lookupIndex) {
   const metadata = dataSource.getMetadata(entity);
   const position = lookupIndex + 2;
-  const values = source ? createSourceValues(dataSource, source, position) : createArrayParameter(metadata, property, position);
-  const search = createSearch(metadata, createRecordExpression(metadata, "record"), property, values);
+  const values = source
+    ? createSourceValues(dataSource, source, position)
+    : createArrayParameter(metadata, property, position);
+  const search = createSearch(
+    metadata,
+    createRecordExpression(metadata, "record"),
+    property,
+    values,
+  );
   return `SELECT ${lookupIndex}, value FROM (${search}) search`;
 }
 
 /** Lookups with the same key differ only in their values. */
 export function getLookupKey({ entity, property, source }) {
-  return source ? `${entity}.${property}=${source.entity}.${source.property}` : `${entity}.${property}`;
+  return source
+    ? `${entity}.${property}=${source.entity}.${source.property}`
+    : `${entity}.${property}`;
 }
 
 /** Returns the records of each of `lookups`, from one statement. */
@@ -75,7 +84,10 @@ export async function selectRecords(manager, orgId, lookups) {
   );
   const parameters = lookups.map(({ values }) => values);
   const recordLists = lookups.map(() => []);
-  for (const [index, record] of await runPreparedStatement(manager, statement, [orgId, ...parameters]))
+  for (const [index, record] of await runPreparedStatement(manager, statement, [
+    orgId,
+    ...parameters,
+  ]))
     recordLists[index].push(record);
   return recordLists;
 }

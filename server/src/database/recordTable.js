@@ -33,7 +33,9 @@ function createUpsertStatement({ tableName, columns, primaryColumns }) {
  * manager.upsert binds a parameter per value, which limits the row count of a statement.
  */
 export function upsertRecords(manager, entity, records) {
-  const statement = getStatement(`upsert ${entity}`, () => createUpsertStatement(manager.dataSource.getMetadata(entity)));
+  const statement = getStatement(`upsert ${entity}`, () =>
+    createUpsertStatement(manager.dataSource.getMetadata(entity)),
+  );
   return runPreparedStatement(manager, statement, [JSON.stringify(records)]);
 }
 

@@ -10,7 +10,11 @@ const planExpiriesByClient = new WeakMap();
 /** Returns the statement called `key`. `createText()` runs the first time only. */
 export function getStatement(key, createText) {
   if (!statementsByKey.has(key))
-    statementsByKey.set(key, { name: `statement_${statementsByKey.size}`, text: createText(), rowMode: "array" });
+    statementsByKey.set(key, {
+      name: `statement_${statementsByKey.size}`,
+      text: createText(),
+      rowMode: "array",
+    });
   return statementsByKey.get(key);
 }
 

@@ -6,5 +6,6 @@ export default {
   name: "index-op-receipts",
   cron: "* * * * *",
   queueOptions: { retryLimit: 0, policy: "stately" },
-  handle: ({ dataSource }) => dataSource.query("SELECT gin_clean_pending_list('op_receipts_op_ids')"),
+  handle: ({ dataSource }) =>
+    dataSource.query("SELECT gin_clean_pending_list('op_receipts_op_ids')"),
 };

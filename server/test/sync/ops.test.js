@@ -46,6 +46,13 @@ test("an op is rejected with dependency_pending until its dependency is applied"
   expect(listStatuses(await owner.sendOps([first, second]))).toEqual(["applied", "applied"]);
 });
 
+test("an op may depend on another record's op from an earlier batch", async () => {
+  const project = owner.createOp("project", randomUUID(), { name: "Estate", reference: "E" });
+  await owner.applyOps([project]);
+  const comment = createComment("After", { dependsOn: [project.id] });
+  expect(listStatuses(await owner.sendOps([comment]))).toEqual(["applied"]);
+});
+
 test("a malformed op is rejected without stopping the rest", async () => {
   const malformedOps = [
     null,

@@ -11,7 +11,14 @@ const COPY_FIELDS = ["itemId", "instanceId", ...RESULT_FIELDS];
 
 const sectionsByItemIdCache = new WeakMap();
 
-function getResultValues({ itemId, instanceId = null, result, note = "", measuredValue = null, retestValue = null }) {
+function getResultValues({
+  itemId,
+  instanceId = null,
+  result,
+  note = "",
+  measuredValue = null,
+  retestValue = null,
+}) {
   return { itemId, instanceId, result, note, measuredValue, retestValue };
 }
 

@@ -40,7 +40,8 @@ export class RecordSet {
       const missingValues = new Set();
       for (const { values } of sameLookups)
         for (const value of values) if (value && !loadedValues.has(value)) missingValues.add(value);
-      if (missingValues.size > 0) missingLookups.push({ ...sameLookups[0], values: [...missingValues], loadedValues });
+      if (missingValues.size > 0)
+        missingLookups.push({ ...sameLookups[0], values: [...missingValues], loadedValues });
     }
     if (missingLookups.length === 0) return;
     const recordLists = await selectRecords(this.manager, this.orgId, missingLookups);

@@ -50,14 +50,26 @@ export class WriteTransaction extends RecordSet {
   sendWrites() {
     const { manager, orgId, counter } = this;
     const batches = this.#unsentBatches.splice(0);
-    const changesByEntity = groupBy(batches.flatMap(({ changes }) => changes), getEntity);
-    const touchesByEntity = groupBy(batches.flatMap(({ touches }) => touches), getEntity);
+    const changesByEntity = groupBy(
+      batches.flatMap(({ changes }) => changes),
+      getEntity,
+    );
+    const touchesByEntity = groupBy(
+      batches.flatMap(({ touches }) => touches),
+      getEntity,
+    );
     const upserts = [...changesByEntity].map(([entity, changes]) => {
       const latestRecords = indexBy(changes.map(({ after }) => after));
       return upsertRecords(manager, entity, [...latestRecords.values()]);
     });
     const updates = [...touchesByEntity].map(([entity, touches]) =>
-      setChangeSequence(manager, entity, orgId, touches.flatMap(({ ids }) => ids), counter.changeSequence),
+      setChangeSequence(
+        manager,
+        entity,
+        orgId,
+        touches.flatMap(({ ids }) => ids),
+        counter.changeSequence,
+      ),
     );
     this.#sentWrites.push(Promise.allSettled([...upserts, ...updates]));
   }

@@ -19,7 +19,12 @@ export async function loadRegistry() {
   const opHandlers = await importDefinitions("services/*/*OpHandler.js");
   registry = {
     recordTypes: new Map(recordTypes.map((recordType) => [recordType.entity, recordType])),
-    opHandlers: new Map(opHandlers.map((handler) => [handler.entity, { ...handler, payloadSchema: z.compile(handler.payloadSchema) }])),
+    opHandlers: new Map(
+      opHandlers.map((handler) => [
+        handler.entity,
+        { ...handler, payloadSchema: z.compile(handler.payloadSchema) },
+      ]),
+    ),
     changeListeners: await importDefinitions("services/*/*Listener.js"),
   };
 }

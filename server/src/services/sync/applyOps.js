@@ -12,7 +12,9 @@ const TEMPLATE_SOURCE = { entity: "inspection", property: "templateId" };
 /** What nearly every batch from the field needs. */
 function listLookups(ops) {
   const inspectionIds = new Set(
-    ops.filter(({ entity }) => entity === "inspection" || entity === "itemResult").map((op) => op.recordId),
+    ops
+      .filter(({ entity }) => entity === "inspection" || entity === "itemResult")
+      .map((op) => op.recordId),
   );
   return [
     { entity: "opReceipt", property: "recordId", values: ops.map((op) => op.recordId) },

@@ -9,16 +9,18 @@ const { id, instant } = fieldSchemas;
 const MAX_DEPENDENCY_COUNT = 50_000;
 const EVENT_TIME_FIELDS = ["startedAt", "completedAt", "takenAt"];
 
-export const opSchema = z.compile(z.object({
-  id,
-  entity: z.string().regex(/^\w{1,64}$/),
-  recordId: id,
-  op: z.enum(["upsert", "delete"]),
-  payload: z.unknown().optional(),
-  updatedAt: instant,
-  baseVersion: z.int32().min(0).nullish(),
-  dependsOn: z.array(id).optional(),
-}));
+export const opSchema = z.compile(
+  z.object({
+    id,
+    entity: z.string().regex(/^\w{1,64}$/),
+    recordId: id,
+    op: z.enum(["upsert", "delete"]),
+    payload: z.unknown().optional(),
+    updatedAt: instant,
+    baseVersion: z.int32().min(0).nullish(),
+    dependsOn: z.array(id).optional(),
+  }),
+);
 
 /** Returns a function that moves a device's instant to the server's clock, and never past `now`. */
 function createClockCorrection(sentAt, now) {
