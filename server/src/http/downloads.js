@@ -1,6 +1,7 @@
 import { createReadStream } from "node:fs";
 import { rm } from "node:fs/promises";
 import { pipeline } from "node:stream/promises";
+import { MEGABYTE } from "@stringline/domain/limits";
 
 /** Control and direction characters, and those that a file system reserves. */
 const UNSAFE_CHARACTERS = /[\p{Cc}\p{Bidi_Control}/\\:*?"<>|]/gu;
@@ -29,7 +30,7 @@ export async function sendStream(response, source) {
 export async function sendPdf(response, file, name) {
   try {
     setAttachment(response, name, "pdf").set("Content-Length", file.sizeBytes);
-    await sendStream(response, createReadStream(file.path));
+    await sendStream(response, createReadStream(file.path, { highWaterMark: MEGABYTE }));
   } finally {
     await rm(file.path, { force: true });
   }

@@ -1,11 +1,12 @@
 import { darkenForText } from "@stringline/domain/colour";
 import { formatInteger } from "@stringline/domain/labels";
 import { drawIcon } from "./chips.js";
-import { CELL_PADDING_X, COLOURS, CONTENT_WIDTH, CORNER_RADIUS, TEXT, TONES } from "./theme.js";
+import { COLOURS, CONTENT_WIDTH, CORNER_RADIUS, TEXT, TONES } from "./theme.js";
 
 const TILE_GAP = 8;
 const TILE_HEIGHT = 52;
-const CELL_PADDING_Y = 5;
+/** A longer value takes a row of its own. */
+const MAX_GRID_VALUE_LENGTH = 100;
 
 export function chunkItems(items, size) {
   return Array.from({ length: Math.ceil(items.length / size) }, (value, index) =>
@@ -35,22 +36,31 @@ export function createHeading(text, branding) {
   };
 }
 
-/** `details` are `[label, value]` pairs; one without a value is left out. */
-export function createDetailGrid(details, columnCount = 3) {
-  const cells = details
-    .filter(([, value]) => value)
-    .map(([label, value]) => ({
-      stack: [
-        { text: label, ...TEXT.label },
-        { text: value, ...TEXT.value, margin: [0, 1, 0, 0] },
-      ],
-    }));
-  return chunkItems(cells, columnCount).map((row) => ({
+function createDetailRows(details, columnCount) {
+  const createCell = ([label, value]) => ({
+    stack: [
+      { text: label, ...TEXT.label },
+      { text: value, ...TEXT.value, margin: [0, 1, 0, 0] },
+    ],
+  });
+  return chunkItems(details.map(createCell), columnCount).map((row) => ({
     columns: Array.from({ length: columnCount }, (value, index) => row[index] ?? { text: "" }),
     columnGap: 12,
     margin: [0, 5, 0, 5],
     unbreakable: true,
   }));
+}
+
+/** `details` are `[label, value]` pairs; one without a value is left out. By default, four share a row. */
+export function createDetailGrid(details, columnCount) {
+  const { short = [], long = [] } = Object.groupBy(
+    details.filter(([, value]) => value),
+    ([, value]) => (value.length > MAX_GRID_VALUE_LENGTH ? "long" : "short"),
+  );
+  return [
+    ...createDetailRows(short, columnCount ?? (short.length === 4 ? 4 : 3)),
+    ...createDetailRows(long, 1),
+  ];
 }
 
 /** `tiles` are `{ count, label, tone }`. */
@@ -134,71 +144,5 @@ export function createHeadlineCard({ title, detail, tone, icon }) {
       createCap(0, radius),
     ),
     margin: [0, 0, 0, 8],
-  };
-}
-
-function padRow(cells, columnCount) {
-  return Array.from({ length: columnCount }, (value, index) => cells[index] ?? "");
-}
-
-/**
- * `columns` are `{ label, width?, alignment? }`; one without a width shares what is left. A row is
- * an array of cells, or `{ cells, isContinuation }` to join the row above without a divider.
- * `heading` and the column labels stay with the first row and repeat on each page.
- */
-export function createTable({ heading, columns, rows, paddingY = CELL_PADDING_Y }) {
-  const columnCount = columns.length;
-  const labelRow = columns.map(({ label }) => ({
-    text: label,
-    fontSize: 8,
-    bold: true,
-    color: TONES.grey.text,
-    fillColor: COLOURS.tableHeader,
-    margin: [0, 1, 0, 1],
-  }));
-  const headingRows = heading
-    ? [
-        padRow(
-          [
-            {
-              stack: [heading],
-              colSpan: columnCount,
-              margin: [-CELL_PADDING_X, 0, -CELL_PADDING_X, 0],
-            },
-          ],
-          columnCount,
-        ),
-      ]
-    : [];
-  const headerRowCount = headingRows.length + 1;
-  const alignCells = (cells) =>
-    cells.map((cell, index) =>
-      columns[index].alignment
-        ? { stack: [cell], alignment: columns[index].alignment, fillColor: cell.fillColor }
-        : cell,
-    );
-  const isContinuation = (rowIndex) => Boolean(rows[rowIndex - headerRowCount]?.isContinuation);
-  const getPadding = (rowIndex) => (rowIndex < headingRows.length ? 0 : paddingY);
-  return {
-    table: {
-      widths: columns.map(({ width }) => width ?? "*"),
-      headerRows: headerRowCount,
-      keepWithHeaderRows: 1,
-      dontBreakRows: true,
-      body: [
-        ...headingRows,
-        alignCells(labelRow),
-        ...rows.map((row) => alignCells(padRow(row.cells ?? row, columnCount))),
-      ],
-    },
-    layout: {
-      vLineWidth: () => 0,
-      hLineWidth: (rowIndex) => (rowIndex < headerRowCount || isContinuation(rowIndex) ? 0 : 0.6),
-      hLineColor: () => COLOURS.divider,
-      paddingLeft: () => CELL_PADDING_X,
-      paddingRight: () => CELL_PADDING_X,
-      paddingTop: (rowIndex) => (isContinuation(rowIndex) ? 0 : getPadding(rowIndex)),
-      paddingBottom: getPadding,
-    },
   };
 }

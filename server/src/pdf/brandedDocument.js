@@ -15,6 +15,9 @@ import {
 
 const BAND_HEIGHT = 7;
 const TOP_MARGIN = 68;
+/** Past these lengths, text is set smaller, so that it does not take over the first page. */
+const LONG_NAME_LENGTH = 60;
+const LONG_TITLE_LENGTH = 90;
 const FOOTER_TEXT_WIDTH = CONTENT_WIDTH - 130;
 const FOOTER_TEXT = { fontSize: 7.5, color: COLOURS.secondaryText };
 const RUNNING_TITLE = { fontSize: 9.5, bold: true };
@@ -33,12 +36,16 @@ function createLogoColumns(logo, maxWidth, rowHeight) {
 }
 
 function createMasthead({ branding, reference, dateLine }, logo) {
+  const nameStyle =
+    branding.name.length > LONG_NAME_LENGTH
+      ? { fontSize: 8.5, margin: [0, 5, 0, 0] }
+      : { fontSize: 12.5, margin: [0, 9, 0, 9] };
   return {
     columns: [
       ...createLogoColumns(logo, 170, 36),
-      { text: branding.name, fontSize: 12.5, bold: true, margin: [0, 9, 0, 9] },
+      { text: branding.name, bold: true, ...nameStyle },
       {
-        width: 150,
+        width: 120,
         alignment: "right",
         margin: [0, 5, 0, 0],
         stack: [
@@ -52,11 +59,15 @@ function createMasthead({ branding, reference, dateLine }, logo) {
   };
 }
 
-function createRunningHeader({ title, subtitle }, logo) {
+function createRunningHeader({ title, runningTitle = title, subtitle }, logo) {
   return {
     columns: [
       ...createLogoColumns(logo, 80, 18),
-      { text: truncateText(title, RUNNING_TITLE, 200), ...RUNNING_TITLE, margin: [0, 2, 0, 0] },
+      {
+        text: truncateText(runningTitle, RUNNING_TITLE, 200),
+        ...RUNNING_TITLE,
+        margin: [0, 2, 0, 0],
+      },
       {
         width: 210,
         text: truncateText(subtitle, TEXT.caption, 205),
@@ -80,8 +91,13 @@ function getFooterText({ name, abn, footer }) {
 export function createTitle(title, subtitle) {
   return {
     stack: [
-      { text: title, ...TEXT.title },
-      { text: subtitle, ...TEXT.subtitle, margin: [0, 3, 0, 0] },
+      { text: title, ...TEXT.title, ...(title.length > LONG_TITLE_LENGTH && { fontSize: 15 }) },
+      {
+        text: subtitle,
+        ...TEXT.subtitle,
+        ...(subtitle.length > LONG_TITLE_LENGTH && { fontSize: 9.5 }),
+        margin: [0, 3, 0, 0],
+      },
     ],
     margin: [0, 24, 0, 12],
   };

@@ -1,8 +1,10 @@
 import { pickProperties } from "@stringline/domain/collections";
-import { hasRightToLeftText, orderBidirectionalRuns, splitIntoRuns } from "./textRuns.js";
+import { wrapLatinRuns } from "./latinWrapping.js";
+import { hasComplexScript, wrapComplexRuns } from "./complexWrapping.js";
+import { splitIntoRuns } from "./textRuns.js";
 import { BASE_TEXT_STYLE, CELL_PADDING_X } from "./theme.js";
 
-const INHERITED_PROPERTIES = ["font", "fontSize", "bold"];
+const INHERITED_PROPERTIES = ["font", "fontSize", "bold", "noWrap"];
 
 /** Replaces each "*" with its share. pdfmake would widen such a column past the page for a long word. */
 function resolveWidths(widths, availableWidth) {
@@ -21,7 +23,10 @@ function prepareText(text, width, style) {
         ? splitIntoRuns(span.text, { ...style, ...span })
         : splitIntoRuns(span, style),
     );
-  return hasRightToLeftText(runs) ? orderBidirectionalRuns(runs, width) : runs;
+  if (style.noWrap) return { text: runs };
+  const latinRuns = wrapLatinRuns(runs, width);
+  if (latinRuns) return { text: latinRuns, noWrap: true };
+  return hasComplexScript(runs) ? wrapComplexRuns(runs, width) : { text: runs };
 }
 
 function prepareColumns({ columns, columnGap = 0 }, width, style) {
@@ -76,5 +81,5 @@ export function prepareNode(input, outerWidth, parentStyle = BASE_TEXT_STYLE) {
     };
   if (node.columns) return { ...node, ...prepareColumns(node, width, style) };
   if (node.table) return { ...node, ...prepareTable(node, width, style) };
-  return node.text === undefined ? node : { ...node, text: prepareText(node.text, width, style) };
+  return node.text === undefined ? node : { ...node, ...prepareText(node.text, width, style) };
 }

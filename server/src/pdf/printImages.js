@@ -1,8 +1,24 @@
+import { closeSync, openSync, readSync } from "node:fs";
+import { imageDimensionsFromData } from "image-dimensions";
 import pLimit from "p-limit";
 import sharp from "sharp";
 import { preparePrintImage, UndecodableImageError } from "../integrations/imageCopies.js";
 
 const CONCURRENCY = 4;
+/** A print image has no metadata, so its dimensions are within its first few hundred bytes. */
+const HEADER_BYTES = 1024;
+
+function readDimensions(path) {
+  const header = new Uint8Array(HEADER_BYTES);
+  const descriptor = openSync(path);
+  try {
+    readSync(descriptor, header);
+  } finally {
+    closeSync(descriptor);
+  }
+  const { width, height } = imageDimensionsFromData(header);
+  return { width, height };
+}
 
 /** Maps the key of each source to `{ path, width, height }`, leaving out an undecodable image. */
 export async function loadPrintImages(sources) {
@@ -11,8 +27,7 @@ export async function loadPrintImages(sources) {
   await pLimit(CONCURRENCY).map(sources, async (source) => {
     try {
       const path = await preparePrintImage(source);
-      const { width, height } = await sharp(path).metadata();
-      images.set(source.key, { path, width, height });
+      images.set(source.key, { path, ...readDimensions(path) });
     } catch (error) {
       if (!(error instanceof UndecodableImageError)) throw error;
     }

@@ -1,3 +1,4 @@
+import { devNull } from "node:os";
 import { MEGABYTE, MINUTE_MS } from "@stringline/domain/limits";
 import { createProcessPool } from "../integrations/processPool/createProcessPool.js";
 
@@ -8,3 +9,9 @@ export const renderPool = createProcessPool({
   maxHeapBytes: 1536 * MEGABYTE,
   idleTimeoutMs: 30 * MINUTE_MS,
 });
+
+/** Starts and warms a render process unless one is running, so that the next PDF does not wait for it. */
+export async function warmUpRenderPool() {
+  if (!renderPool.hasProcess())
+    await renderPool.runTask({ layout: "warmUp", imageSources: [], outputPath: devNull });
+}

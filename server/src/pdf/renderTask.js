@@ -1,23 +1,20 @@
 // The task of renderPool.js.
-import pdfmake from "pdfmake";
-import { createMediaStore } from "../integrations/mediaStore.js";
-import { FONT_FAMILIES, listFontPaths } from "./fonts.js";
+import { createWriteStream } from "node:fs";
+import { pipeline } from "node:stream/promises";
+import { MEGABYTE } from "@stringline/domain/limits";
+import { layOutDocument, restrictFileAccess } from "./pdfDocument.js";
 import { loadPrintImages } from "./printImages.js";
 
-pdfmake.setFonts(FONT_FAMILIES);
-pdfmake.setUrlAccessPolicy(() => false);
-
-export default async function renderFile({ layout, data, imageSources, mediaDirectory }) {
+/** Writes the PDF of layouts/<layout>.js to `outputPath`, and returns its size in bytes. */
+export default async function renderFile({ layout, data, imageSources, outputPath }) {
   const [images, { default: createDefinition }] = await Promise.all([
     loadPrintImages(imageSources),
     import(`./layouts/${layout}.js`),
   ]);
-  const readablePaths = new Set([
-    ...listFontPaths(),
-    ...[...images.values()].map(({ path }) => path),
-  ]);
-  pdfmake.setLocalAccessPolicy((path) => readablePaths.has(path));
-  const pdfStream = await pdfmake.createPdf(createDefinition(data, images)).getStream();
+  restrictFileAccess([...images.values()].map(({ path }) => path));
+  const pdfStream = await layOutDocument(await createDefinition(data, images));
+  const destination = createWriteStream(outputPath, { highWaterMark: MEGABYTE });
   pdfStream.end();
-  return createMediaStore(mediaDirectory).writeTemporaryFile(pdfStream);
+  await pipeline(pdfStream, destination);
+  return destination.bytesWritten;
 }

@@ -5,10 +5,11 @@ import pLimit from "p-limit";
 import { ApiError } from "../../errors.js";
 
 const ENTRY_PATH = join(import.meta.dirname, "processEntry.js");
+const YOUNG_GENERATION_OPTIONS = ["--min-semi-space-size=16", "--max-semi-space-size=16"];
 /** Another signal, such as SIGTERM at shutdown, says nothing about the request. */
 const LIMIT_SIGNALS = ["SIGKILL", "SIGABRT", "SIGSEGV"];
 /** A process that has grown past this is not reused, which returns its memory. */
-const MAX_IDLE_RESIDENT_BYTES = 256 * MEGABYTE;
+const MAX_IDLE_RESIDENT_BYTES = 320 * MEGABYTE;
 
 /** A task passed its time or memory limit, or crashed its process. */
 export class ResourceLimitError extends Error {}
@@ -16,7 +17,7 @@ export class ResourceLimitError extends Error {}
 function startProcess({ taskUrl, maxHeapBytes, maxResidentBytes }) {
   const heapOptions = maxHeapBytes ? [`--max-old-space-size=${maxHeapBytes / MEGABYTE}`] : [];
   const child = fork(ENTRY_PATH, [JSON.stringify({ taskUrl, maxResidentBytes })], {
-    execArgv: [...heapOptions, "--max-semi-space-size=16"],
+    execArgv: [...heapOptions, ...YOUNG_GENERATION_OPTIONS],
     // A task may parse an untrusted file, so it gets none of the server's settings.
     env: {},
     stdio: ["ignore", "ignore", "inherit", "ipc"],
@@ -46,7 +47,7 @@ async function exchangeMessage(child, request, { taskUrl, timeoutMs }) {
 }
 
 /**
- * Returns `{ runTask }`. `runTask(request)` calls the default export of the module at `taskUrl` in a
+ * Returns `{ runTask, hasProcess }`. `runTask(request)` calls the default export of the module at `taskUrl` in a
  * child process, off the event loop, and returns its result. Both cross as JSON, and an ApiError
  * crosses as itself. It throws ResourceLimitError past `timeoutMs`, `maxHeapBytes` or
  * `maxResidentBytes`. A process is reused within `idleTimeoutMs`, or else serves one request.
@@ -89,5 +90,9 @@ export function createProcessPool({ maxProcessCount = 2, idleTimeoutMs, ...optio
     return result;
   }
 
-  return { runTask: (request) => limitConcurrency(runInProcess, request) };
+  return {
+    runTask: (request) => limitConcurrency(runInProcess, request),
+    hasProcess: () =>
+      idleTimersByChild.size + limitConcurrency.activeCount + limitConcurrency.pendingCount > 0,
+  };
 }

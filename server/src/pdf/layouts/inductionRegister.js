@@ -1,8 +1,9 @@
 import { formatCount } from "@stringline/domain/labels";
 import { formatDateTime, formatInZone, formatLongDate } from "../../dates.js";
-import { createDetailGrid, createHeading, createTable } from "../blocks.js";
+import { createDetailGrid, createHeading } from "../blocks.js";
 import { createBrandedDocument } from "../brandedDocument.js";
 import { createFittedImage } from "../pictures.js";
+import { createTable } from "../tables.js";
 import { TEXT } from "../theme.js";
 
 const COLUMNS = [

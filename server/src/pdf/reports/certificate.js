@@ -1,41 +1,40 @@
-import {
-  formatCount,
-  formatDefectNumber,
-  OUTCOME_LABELS,
-  STATUS_LABELS,
-} from "@stringline/domain/labels";
-import { describeReportIssue, listMissingSigners } from "@stringline/domain/reportRules";
-import { formatDate } from "../../dates.js";
-import { createDetailGrid, createHeading, createHeadlineCard, createTable } from "../blocks.js";
+import { formatCount } from "@stringline/domain/labels";
+import { describeReportIssue } from "@stringline/domain/reportRules";
+import { createDetailGrid, createHeading, createHeadlineCard } from "../blocks.js";
+import { createTitle } from "../brandedDocument.js";
 import { APPEARANCES } from "../chips.js";
-import { measureText } from "../textRuns.js";
-import { LINE_HEIGHT, TEXT } from "../theme.js";
-import {
-  formatEntryText,
-  formatInspectionName,
-  formatLicences,
-  listProjectDetails,
-  listReferenceDetails,
-} from "./formats.js";
+import { createTable } from "../tables.js";
+import { COLOURS, TEXT } from "../theme.js";
+import { describeFindings, describeScope } from "./certificateLists.js";
+import { listProjectDetails, listReferenceDetails } from "./formats.js";
 import { listFindings } from "./inspectionTables.js";
-import { createSignOff } from "./signOff.js";
+import { createSignatureList, createSignOff } from "./signOff.js";
 
-const MAX_LISTED_BLOCKERS = 12;
-const ROW_TEXT = { fontSize: 8.5 };
-const ROW_PADDING = 3;
+const TITLE = "Inspection certificate";
+const MAX_LISTED_BLOCKERS = 5;
+const ROW_FONT_SIZE = 8.5;
+const ROW_PADDING = 1.75;
+/** More than an otherwise empty page holds. */
+const MAX_ROW_COUNT = 32;
+const MIN_ROW_COUNT = 2;
+/** What else moves to the schedule, in turn, until MIN_ROW_COUNT rows fit. */
+const FALLBACKS = [
+  {},
+  { areSignaturesScheduled: true },
+  { areSignaturesScheduled: true, areDetailsScheduled: true },
+];
 
-// Heights in points. Tables that would push the sign-off off the page go into an attached schedule.
-const MAX_INLINE_HEIGHT = 315;
-const TABLE_HEADER_HEIGHT = 62;
-const SIGNATURE_ROW_HEIGHT = 74;
-const BLOCKER_HEIGHT = 14;
+function describeBlockers(blockers, maxCount) {
+  const lines = blockers.slice(0, maxCount).map(describeReportIssue);
+  const otherCount = blockers.length - lines.length;
+  if (otherCount > 0)
+    lines.push(
+      `The app lists ${formatCount(otherCount, lines.length > 0 ? "more reason" : "reason")}.`,
+    );
+  return { title: "This certificate cannot be issued yet", detail: lines, ...APPEARANCES.fail };
+}
 
-function describeCertification({ content, blockers }, findings) {
-  if (blockers.length > 0) {
-    const lines = blockers.slice(0, MAX_LISTED_BLOCKERS).map(describeReportIssue);
-    if (blockers.length > lines.length) lines.push(`And ${blockers.length - lines.length} more.`);
-    return { title: "This certificate cannot be issued yet", detail: lines, ...APPEARANCES.fail };
-  }
+function describeCertification(content, findings) {
   const failureCount = findings.filter(({ result }) => result === "fail").length;
   const monitorCount = findings.length - failureCount;
   const sentences = [
@@ -53,130 +52,120 @@ function describeCertification({ content, blockers }, findings) {
   };
 }
 
-function formatInspectionLabel({ site }, inspection) {
-  return [formatInspectionName(inspection), !site && inspection.site.name]
-    .filter(Boolean)
-    .join(", ");
+function createDetails(content) {
+  return createDetailGrid([
+    ...listProjectDetails(content),
+    ["NCC edition", content.project.nccEdition],
+    ...listReferenceDetails(content),
+  ]);
 }
 
-function describeScope(content) {
-  return {
-    title: "Scope",
-    columns: [
-      { label: "Inspection", width: 160 },
-      { label: "Date", width: 54 },
-      { label: "Inspector", width: 169 },
-      { label: "Outcome on the day", width: 80 },
-    ],
-    rows: content.inspections.map((inspection) => [
-      formatInspectionLabel(content, inspection),
-      formatDate(inspection.completedAt ?? inspection.scheduledStart, inspection.site.timeZone),
-      [inspection.inspector.name, formatLicences(inspection)].filter(Boolean).join(", "),
-      OUTCOME_LABELS[inspection.outcome] ?? STATUS_LABELS[inspection.status],
-    ]),
-  };
+/** The first `rowCount` rows of `list`, then a summary of any others. */
+function createListTable({ branding }, list, rowCount = list.rows.length) {
+  const { title, columns, rows } = list;
+  if (rows.length === 0) return null;
+  const summary =
+    rowCount < rows.length && `${list.summariseFrom(rowCount)}. See the attached schedule.`;
+  if (rowCount === 0)
+    return { text: [{ text: `${title}: `, bold: true }, summary], margin: [0, 8, 0, 0] };
+  const summaryRow = summary && [
+    {
+      text: `Also ${summary}`,
+      ...TEXT.value,
+      colSpan: columns.length,
+      fillColor: COLOURS.tableHeader,
+    },
+  ];
+  const table = createTable({
+    heading: { ...createHeading(title, branding), margin: [0, 10, 0, 3] },
+    columns,
+    rows: [...rows.slice(0, rowCount), summaryRow].filter(Boolean),
+    paddingY: ROW_PADDING,
+  });
+  return { ...table, fontSize: ROW_FONT_SIZE };
 }
 
-function describeFollowUp({ result, rectification, defects, inspection }) {
-  if (result === "monitor") return "To be monitored";
-  if (!rectification) return "Failed, not rectified";
-  const date = formatDate(rectification.at, inspection.site.timeZone);
-  if (rectification.method === "reinspection") return `Passed re-inspection ${date}`;
-  return `Rectified ${date} (${defects.map(({ sequenceNumber }) => formatDefectNumber(sequenceNumber)).join(", ")})`;
-}
-
-function describeFindings(content, findings) {
-  return {
-    title: "Failed and monitored items",
-    columns: [
-      { label: "Item", width: 250 },
-      { label: "Inspection", width: 93 },
-      { label: "Follow-up", width: 132 },
-    ],
-    rows: findings.map((finding) => [
-      [formatEntryText(finding), finding.result === "monitor" && finding.note]
-        .filter(Boolean)
-        .join(". "),
-      formatInspectionLabel(content, finding.inspection),
-      describeFollowUp(finding),
-    ]),
-  };
-}
-
-function estimateTableHeight({ columns, rows }) {
-  const countLines = (text, index) =>
-    text
-      .split("\n")
-      .reduce(
-        (total, line) =>
-          total +
-          Math.max(1, Math.ceil((1.08 * measureText(line, ROW_TEXT)) / columns[index].width)),
-        0,
-      );
-  const getRowHeight = (row) =>
-    Math.max(...row.map(countLines)) * ROW_TEXT.fontSize * LINE_HEIGHT + 2 * ROW_PADDING + 1;
-  return rows.reduce((height, row) => height + getRowHeight(row), TABLE_HEADER_HEIGHT);
-}
-
-function canFitFirstPage({ signOff, blockers }, tables) {
-  const extraSignatureRowCount = Math.floor(
-    (signOff.signatures.length + listMissingSigners(signOff).length) / 2,
+/** Shares `rowCount` equally between two lists; either takes what the other does not need. */
+function shareRows([first, second], rowCount) {
+  const firstCount = Math.min(
+    first.rows.length,
+    Math.max(Math.ceil(rowCount / 2), rowCount - second.rows.length),
   );
-  const reservedHeight =
-    extraSignatureRowCount * SIGNATURE_ROW_HEIGHT + blockers.length * BLOCKER_HEIGHT;
-  return (
-    tables.reduce((height, table) => height + estimateTableHeight(table), reservedHeight) <=
-    MAX_INLINE_HEIGHT
-  );
+  return [firstCount, rowCount - firstCount];
 }
 
-export function layOutCertificate(report) {
+function createPage(report, { lists, findings }, arrangement) {
+  const { content, blockers } = report;
+  const rowCounts = shareRows(lists, arrangement.rowCount);
+  const headline =
+    blockers.length > 0
+      ? describeBlockers(blockers, arrangement.areDetailsScheduled ? 0 : MAX_LISTED_BLOCKERS)
+      : describeCertification(content, findings);
+  return [
+    arrangement.areDetailsScheduled
+      ? { text: "The project’s details are in the attached schedule.", ...TEXT.secondary }
+      : createDetails(content),
+    { stack: [createHeadlineCard(headline)], margin: [0, 6, 0, -8] },
+    ...lists.map((list, index) => createListTable(content, list, rowCounts[index])),
+    createSignOff(report, arrangement),
+  ];
+}
+
+/** Prints in full each part that the page only summarises. Null if there is none. */
+function createSchedule(report, { lists }, arrangement) {
   const { content } = report;
-  const findings = listFindings(content, ({ result }) => result === "fail" || result === "monitor");
-  const tables = [describeScope(content), describeFindings(content, findings)].filter(
-    ({ rows }) => rows.length > 0,
+  const rowCounts = shareRows(lists, arrangement.rowCount);
+  const parts = [
+    arrangement.areDetailsScheduled && createDetails(content),
+    ...lists.map(
+      (list, index) => rowCounts[index] < list.rows.length && createListTable(content, list),
+    ),
+    arrangement.areSignaturesScheduled && createSignatureList(report),
+  ].filter(Boolean);
+  if (parts.length === 0) return null;
+  const title = createTitle(
+    "Schedule to the certificate",
+    "This schedule forms part of the certificate, and lists in full what page 1 summarises.",
   );
-  const tableNodes = tables.map(({ title, ...table }) => ({
-    ...createTable({
-      ...table,
-      heading: createHeading(title, content.branding),
-      paddingY: ROW_PADDING,
-    }),
-    ...ROW_TEXT,
-  }));
-  const isInline = tables.length === 0 || canFitFirstPage(report, tables);
+  return { stack: [{ ...title, margin: [0, 12, 0, 6] }, ...parts], pageBreak: "before" };
+}
+
+/** Returns the largest integer from 0 to `maximum` that `isAccepted` accepts, by binary search. */
+async function findLargest(maximum, isAccepted) {
+  let [low, high] = [0, maximum];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (await isAccepted(middle)) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+/** Returns the fullest `{ rowCount, areSignaturesScheduled?, areDetailsScheduled? }` that `canFit` accepts. */
+async function findArrangement(totalRowCount, canFit) {
+  const maxRowCount = Math.min(totalRowCount, MAX_ROW_COUNT);
+  for (const fallback of FALLBACKS) {
+    const canFitRows = (rowCount) => canFit({ ...fallback, rowCount });
+    if (await canFitRows(maxRowCount)) return { ...fallback, rowCount: maxRowCount };
+    const rowCount = await findLargest(maxRowCount - 1, canFitRows);
+    if (rowCount >= MIN_ROW_COUNT || fallback === FALLBACKS.at(-1))
+      return { ...fallback, rowCount };
+  }
+}
+
+/** One page, with as many rows as trial layouts show to fit, and a schedule if they are not all. */
+export async function layOutCertificate(report) {
+  const { content, countPages } = report;
+  const findings = listFindings(content, ({ result }) => result === "fail" || result === "monitor");
+  const parts = { findings, lists: [describeScope(content), describeFindings(content, findings)] };
+  const arrangement = await findArrangement(
+    content.inspections.length + findings.length,
+    async (trial) =>
+      (await countPages({ title: TITLE, content: createPage(report, parts, trial) })) === 1,
+  );
   return {
-    title: "Inspection certificate",
-    content: [
-      createDetailGrid([
-        ...listProjectDetails(content),
-        ["NCC edition", content.project.nccEdition],
-        ...listReferenceDetails(content),
-      ]),
-      {
-        stack: [createHeadlineCard(describeCertification(report, findings))],
-        margin: [0, 8, 0, -8],
-      },
-      isInline
-        ? tableNodes
-        : {
-            text: "The inspections that this certificate covers, its monitored items and each rectification are listed in the attached schedule, which forms part of it.",
-            ...TEXT.secondary,
-            margin: [0, 12, 0, 0],
-          },
-      createSignOff(report),
-      !isInline && {
-        stack: [
-          {
-            text: "Schedule to the certificate",
-            ...TEXT.title,
-            fontSize: 16,
-            margin: [0, 12, 0, 0],
-          },
-          ...tableNodes,
-        ],
-        pageBreak: "before",
-      },
-    ],
+    title: TITLE,
+    runningTitle: "Schedule to the certificate",
+    content: [createPage(report, parts, arrangement), createSchedule(report, parts, arrangement)],
   };
 }

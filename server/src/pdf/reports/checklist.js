@@ -1,16 +1,17 @@
 import { formatLimit } from "@stringline/domain/measurement";
 import { formatLocalTime } from "../../dates.js";
-import { chunkItems, createHeading, createTable, keepTogether } from "../blocks.js";
+import { chunkItems, createHeading, keepTogether } from "../blocks.js";
 import { createStatusChip } from "../chips.js";
 import { createPhotoRow } from "../pictures.js";
+import { createContinuationRow, createTable, isLongText, splitLongText } from "../tables.js";
 import { CELL_PADDING_X, CONTENT_WIDTH, TEXT } from "../theme.js";
 import { EMPTY_CELL, formatEntryDefects } from "./formats.js";
 import { formatOptionalReading } from "./selfCheck.js";
 
 const NUMBER_WIDTH = 22;
+const REFERENCE_WIDTH = 104;
+const RESULT_WIDTH = 58;
 const PHOTOS_PER_ROW = 3;
-/** A row moves to the next page whole, so a long note is printed as several rows of about this length. */
-const NOTE_PART_PATTERN = /[^]{1,900}$|[^]{1,900}(?:\n|\.\s)|[^]{1,900}\s|[^]{1,900}/gu;
 const PHOTO_ROW_WIDTH = CONTENT_WIDTH - NUMBER_WIDTH - 4 * CELL_PADDING_X;
 
 function describeReadings({ measurement, measuredValue, retestValue }) {
@@ -26,45 +27,47 @@ function describeReadings({ measurement, measuredValue, retestValue }) {
   );
 }
 
-function createEntryRows(entry, images, timeZone) {
+function createEntryColumns(entry) {
   const readings = describeReadings(entry);
-  const [note, ...noteContinuations] =
-    entry.note
-      .match(NOTE_PART_PATTERN)
-      ?.map((part) => ({ text: part.trim(), ...TEXT.secondary })) ?? [];
-  const pictures = entry.photos.map(({ url, caption, takenAt }) => ({
+  const description = [
+    { text: entry.text, bold: entry.result === "fail" || entry.result === "monitor" },
+    readings && { text: readings, ...TEXT.value },
+    entry.defects.length > 0 && { text: formatEntryDefects(entry), ...TEXT.value },
+    entry.note && !isLongText(entry.note) && { text: entry.note, ...TEXT.secondary },
+  ];
+  return {
+    columns: [
+      { stack: description },
+      { width: REFERENCE_WIDTH, text: entry.codeRef ?? EMPTY_CELL, ...TEXT.secondary },
+      { ...createStatusChip(entry.result), width: RESULT_WIDTH },
+    ],
+    columnGap: 2 * CELL_PADDING_X,
+  };
+}
+
+function createPhotoRows({ number, photos }, images, timeZone) {
+  const pictures = photos.map(({ url, caption, takenAt }) => ({
     image: images.get(url),
-    label: `Item ${entry.number}`,
+    label: `Item ${number}`,
     detail: formatLocalTime(takenAt, timeZone),
     caption,
   }));
+  return chunkItems(pictures, PHOTOS_PER_ROW).map((row) => ({
+    ...createPhotoRow(row, PHOTO_ROW_WIDTH, PHOTOS_PER_ROW),
+    margin: [0, 2, 0, 2],
+  }));
+}
+
+/** The first part of a long note, or else the first photos, share the item's row and so its page. */
+function createEntryRows(entry, images, timeZone) {
+  const [firstPart, ...otherParts] = [
+    ...splitLongText(entry.note, TEXT.secondary),
+    ...createPhotoRows(entry, images, timeZone),
+  ];
+  const stack = [createEntryColumns(entry), firstPart && { ...firstPart, margin: [0, 5, 0, 2] }];
   return [
-    [
-      entry.number,
-      [
-        { text: entry.text, bold: entry.result === "fail" || entry.result === "monitor" },
-        readings && { text: readings, ...TEXT.value },
-        entry.defects.length > 0 && { text: formatEntryDefects(entry), ...TEXT.value },
-        note,
-      ],
-      { text: entry.codeRef ?? EMPTY_CELL, ...TEXT.secondary },
-      createStatusChip(entry.result),
-    ],
-    ...noteContinuations.map((part) => ({
-      isContinuation: true,
-      cells: ["", { ...part, colSpan: 3 }],
-    })),
-    ...chunkItems(pictures, PHOTOS_PER_ROW).map((row) => ({
-      isContinuation: true,
-      cells: [
-        "",
-        {
-          stack: [createPhotoRow(row, PHOTO_ROW_WIDTH, PHOTOS_PER_ROW)],
-          colSpan: 3,
-          margin: [0, 2, 0, 2],
-        },
-      ],
-    })),
+    [entry.number, { stack, colSpan: 3 }],
+    ...otherParts.map((part) => createContinuationRow(part, { columnIndex: 1, colSpan: 3 })),
   ];
 }
 
@@ -78,12 +81,11 @@ export function createChecklist({ content, images }, { sections, site }) {
       columns: [
         { label: "No.", width: NUMBER_WIDTH },
         { label: [section.title, section.instanceName].filter(Boolean).join(": ") },
-        { label: "Reference", width: 104 },
-        { label: "Result", width: 58 },
+        { label: "Reference", width: REFERENCE_WIDTH },
+        { label: "Result", width: RESULT_WIDTH },
       ],
       rows: section.entries.flatMap((entry) => createEntryRows(entry, images, site.timeZone)),
     }),
-
     margin: [0, index === 0 ? 0 : 12, 0, 0],
   }));
 }

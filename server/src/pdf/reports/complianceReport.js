@@ -8,18 +8,13 @@ import {
   RESULT_LABELS,
 } from "@stringline/domain/labels";
 import { formatDateTime } from "../../dates.js";
-import {
-  createDetailGrid,
-  createHeading,
-  createHeadlineCard,
-  createTable,
-  keepTogether,
-} from "../blocks.js";
+import { createDetailGrid, createHeading, createHeadlineCard, keepTogether } from "../blocks.js";
 import { APPEARANCES, createSeverityChip, createStatusChip } from "../chips.js";
+import { createTable } from "../tables.js";
 import { COLOURS, TEXT, TONES } from "../theme.js";
 import { formatDueDate, formatResponsibility } from "./defectBlock.js";
 import { EMPTY_CELL, listEntries, listProjectDetails, listReferenceDetails } from "./formats.js";
-import { createResultTiles } from "./inspectionReport.js";
+import { createResultTiles, NO_INSPECTION_HEADLINE } from "./inspectionReport.js";
 import { createFindingTable, createInspectionTable, listFindings } from "./inspectionTables.js";
 import { createSignOff } from "./signOff.js";
 
@@ -32,7 +27,6 @@ function countByResult(entries) {
 }
 
 function describePosition({ inspections }, failures, openDefects) {
-  const title = "No inspection has been carried out";
   const outstanding = [
     failures.length > 0 && formatCount(failures.length, "failed item"),
     openDefects.length > 0 && formatCount(openDefects.length, "defect"),
@@ -48,8 +42,7 @@ function describePosition({ inspections }, failures, openDefects) {
       tone: failures.length > 0 ? TONES.red : TONES.amber,
       icon: "alert",
     };
-  if (inspections.length === 0)
-    return { title, detail: "There are no results to report yet.", ...APPEARANCES.na };
+  if (inspections.length === 0) return NO_INSPECTION_HEADLINE;
   return { title: "No failed item or defect is outstanding", detail, ...APPEARANCES.pass };
 }
 

@@ -6,11 +6,11 @@ import {
   createDetailGrid,
   createHeading,
   createRule,
-  createTable,
   keepTogether,
 } from "../blocks.js";
 import { createChip, createSeverityChip, createStatusChip } from "../chips.js";
 import { createPhotoRow } from "../pictures.js";
+import { createContinuationRow, createTable, isLongText, splitLongText } from "../tables.js";
 import { CONTENT_WIDTH, TEXT, TONES } from "../theme.js";
 import { countCalendarDays } from "./formats.js";
 
@@ -111,20 +111,26 @@ function describeEvent({ type, to, contractorName }) {
   return type === "comment" ? "Comment" : STATUS_LABELS[to];
 }
 
-function createHistoryTable({ history, site }) {
+function createHistoryTable({ sequenceNumber, history, site }) {
   const table = createTable({
     columns: [
-      { label: "When", width: 104 },
+      { label: `History of ${formatDefectNumber(sequenceNumber)}`, width: 104 },
       { label: "Status", width: 112 },
       { label: "By", width: 78 },
       { label: "Comment" },
     ],
-    rows: history.map((entry) => [
-      formatLocalTime(entry.at, site.timeZone),
-      describeEvent(entry),
-      entry.byName,
-      entry.comment ?? "",
-    ]),
+    rows: history.flatMap((entry) => {
+      const comment = entry.comment ?? "";
+      return [
+        [
+          formatLocalTime(entry.at, site.timeZone),
+          describeEvent(entry),
+          entry.byName,
+          isLongText(comment) ? { text: "See below", ...TEXT.secondary } : comment,
+        ],
+        ...splitLongText(comment).map((part) => createContinuationRow(part, { colSpan: 4 })),
+      ];
+    }),
     paddingY: 4.5,
   });
   return { ...table, fontSize: 9, margin: [0, 10, 0, 0] };

@@ -7,10 +7,10 @@ import {
   createDetailGrid,
   createHeading,
   createHeadlineCard,
-  createTable,
   keepTogether,
 } from "../blocks.js";
 import { APPEARANCES, createSeverityChip } from "../chips.js";
+import { createTable } from "../tables.js";
 import { TEXT, TONES } from "../theme.js";
 import {
   countDaysToClose,
@@ -158,7 +158,9 @@ function describeResolvedDefects({ defects }) {
   const detail =
     longest === 0
       ? "Closed on the day of being raised."
-      : `Time to close: ${formatCount(mean, "day")} on average, ${formatCount(longest, "day")} at most.`;
+      : defects.length === 1
+        ? `Time to close: ${formatCount(longest, "day")}.`
+        : `Time to close: ${formatCount(mean, "day")} on average, ${formatCount(longest, "day")} at most.`;
   return {
     title: `${formatCount(defects.length, "defect")} rectified and closed`,
     detail,

@@ -11,11 +11,11 @@ import {
   createDetailGrid,
   createHeading,
   createHeadlineCard,
-  createTable,
   keepTogether,
 } from "../blocks.js";
 import { createTitle } from "../brandedDocument.js";
 import { APPEARANCES, createStatusChip } from "../chips.js";
+import { createTable, isLongText } from "../tables.js";
 import { TEXT, TONES } from "../theme.js";
 import { createChecklist } from "./checklist.js";
 import { createDefectRecords } from "./defectBlock.js";
@@ -34,7 +34,11 @@ import {
 import { createDeclaration, createTestSchedule, listSetupDetails } from "./selfCheck.js";
 import { createSignOff } from "./signOff.js";
 
-const MAX_SUMMARY_NOTE_LENGTH = 280;
+export const NO_INSPECTION_HEADLINE = {
+  title: "No inspection has been carried out",
+  detail: "There are no results to report yet.",
+  ...APPEARANCES.na,
+};
 
 function getTitle(inspection) {
   const name = formatInspectionName(inspection);
@@ -145,8 +149,7 @@ function createAttentionTable({ branding }, inspection) {
     listEntries(inspection).filter((entry) => entry.result === result),
   );
   if (entries.length === 0) return null;
-  const summariseNote = (note) =>
-    note.length > MAX_SUMMARY_NOTE_LENGTH ? "See the note in the checklist." : note;
+  const summariseNote = (note) => (isLongText(note) ? "See the note in the checklist." : note);
   return createTable({
     heading: createHeading(
       entries.every(({ rectification }) => rectification)
@@ -198,7 +201,12 @@ export function layOutInspectionReport(report) {
   if (inspections.length === 0)
     return {
       title: "Inspection report",
-      content: ["No inspection has been carried out here yet.", createSignOff(report)],
+      content: [
+        createDetailGrid(listProjectDetails(report.content)),
+        createHeading("Outcome", report.content.branding),
+        createHeadlineCard(NO_INSPECTION_HEADLINE),
+        createSignOff(report),
+      ],
     };
   return {
     title: inspections.length === 1 ? getTitle(inspections[0]) : "Inspection report",

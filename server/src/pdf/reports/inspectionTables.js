@@ -1,7 +1,8 @@
 import { DISCIPLINE_LABELS } from "@stringline/domain/labels";
 import { formatDate } from "../../dates.js";
-import { createHeading, createTable } from "../blocks.js";
+import { createHeading } from "../blocks.js";
 import { createStatusChip } from "../chips.js";
+import { createContinuationRow, createTable, isLongText, splitLongText } from "../tables.js";
 import { TEXT } from "../theme.js";
 import {
   formatEntryDefects,
@@ -49,30 +50,36 @@ export function createInspectionTable(content) {
   });
 }
 
+function createFindingRows({ site }, finding) {
+  const { inspection, note } = finding;
+  const source = [
+    `${formatInspectionName(inspection)}, item ${finding.number}`,
+    !site && inspection.site.name,
+    finding.codeRef,
+  ];
+  return [
+    [
+      [
+        { text: formatEntryText(finding), ...TEXT.value },
+        { text: source.filter(Boolean).join(" · "), ...TEXT.caption },
+        note && !isLongText(note) && { text: note, ...TEXT.secondary },
+      ],
+      createStatusChip(finding.result),
+      formatEntryDefects(finding),
+    ],
+    ...splitLongText(note, TEXT.secondary).map((part) =>
+      createContinuationRow(part, { colSpan: 3 }),
+    ),
+  ];
+}
+
 /** `findings` come from listFindings. */
 export function createFindingTable(content, title, findings) {
   if (findings.length === 0) return null;
   return createTable({
     heading: createHeading(title, content.branding),
     columns: [{ label: "Item" }, { label: "Result", width: 60 }, { label: "Defect", width: 104 }],
-    rows: findings.map((finding) => [
-      [
-        { text: formatEntryText(finding), ...TEXT.value },
-        {
-          text: [
-            `${formatInspectionName(finding.inspection)}, item ${finding.number}`,
-            !content.site && finding.inspection.site.name,
-            finding.codeRef,
-          ]
-            .filter(Boolean)
-            .join(" · "),
-          ...TEXT.caption,
-        },
-        finding.note && { text: finding.note, ...TEXT.secondary },
-      ],
-      createStatusChip(finding.result),
-      formatEntryDefects(finding),
-    ]),
+    rows: findings.flatMap((finding) => createFindingRows(content, finding)),
     paddingY: 4,
   });
 }

@@ -1,3 +1,4 @@
+import { formatCount } from "@stringline/domain/labels";
 import {
   CONTACT_ROLE_LABELS,
   listMissingSigners,
@@ -32,10 +33,9 @@ export function createSignatureBlock({ image, markText = " ", name, role, detail
   };
 }
 
-function listBlocks({ content, signOff, images }) {
-  const { signatures, approval } = signOff;
+function listSignerBlocks({ content, signOff, images }) {
   return [
-    ...signatures.map(({ name, role, imageUrl, at }) => ({
+    ...signOff.signatures.map(({ name, role, imageUrl, at }) => ({
       image: images.get(imageUrl),
       markText: "Signed electronically",
       name,
@@ -47,15 +47,27 @@ function listBlocks({ content, signOff, images }) {
       role,
       detail: "Not signed yet",
     })),
-    approval
-      ? {
-          markText: "Report approved for issue by",
-          name: approval.name,
-          role: approval.role,
-          detail: formatDateTime(approval.at, content.timeZone),
-        }
-      : { name: "Approver", detail: "Not approved yet" },
-  ].map(createSignatureBlock);
+  ];
+}
+
+function summariseSigners({ signOff }) {
+  const missingCount = listMissingSigners(signOff).length;
+  return {
+    markText: `Signed by ${formatCount(signOff.signatures.length, "person", "people")}`,
+    name: "See the attached schedule",
+    detail: missingCount > 0 ? `${formatCount(missingCount, "has", "have")} not signed yet` : "",
+  };
+}
+
+function describeApproval({ content, signOff: { approval } }) {
+  return approval
+    ? {
+        markText: "Report approved for issue by",
+        name: approval.name,
+        role: approval.role,
+        detail: formatDateTime(approval.at, content.timeZone),
+      }
+    : { name: "Approver", detail: "Not approved yet" };
 }
 
 function createQrColumn(verificationUrl) {
@@ -75,18 +87,35 @@ function createQrColumn(verificationUrl) {
   };
 }
 
-/** The signatures, the approval, the QR code and the statement that the report is not statutory. */
-export function createSignOff(report) {
-  const { content, signOff } = report;
-  const rows = chunkItems(listBlocks(report), 2).map((blocks, index) => ({
+function createBlockRows(blocks, verificationUrl) {
+  return chunkItems(blocks.map(createSignatureBlock), 2).map(([left, right], index) => ({
     columns: [
-      blocks[0],
-      blocks[1] ?? { width: BLOCK_WIDTH, text: "" },
-      ...(index === 0 && signOff.verificationUrl ? [createQrColumn(signOff.verificationUrl)] : []),
+      left,
+      right ?? { width: BLOCK_WIDTH, text: "" },
+      ...(index === 0 && verificationUrl ? [createQrColumn(verificationUrl)] : []),
     ],
     columnGap: GAP,
     margin: [0, 0, 0, 8],
+    unbreakable: true,
   }));
+}
+
+/** The signatures that createSignOff leaves out with `areSignaturesScheduled`. */
+export function createSignatureList(report) {
+  const [firstRow, ...otherRows] = createBlockRows(listSignerBlocks(report));
+  return [keepTogether(createHeading("Signatures", report.content.branding), firstRow), otherRows];
+}
+
+/** The signatures, the approval, the QR code and the statement that the report is not statutory. */
+export function createSignOff(report, { areSignaturesScheduled } = {}) {
+  const { content, signOff } = report;
+  const signerBlocks = areSignaturesScheduled
+    ? [summariseSigners(report)]
+    : listSignerBlocks(report);
+  const rows = createBlockRows(
+    [...signerBlocks, describeApproval(report)],
+    signOff.verificationUrl,
+  );
   const declarations = [
     ...new Set(
       signOff.signatures

@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { getMediaId } from "@stringline/domain/ownerRef";
 import { canCreateReport, isInReview } from "@stringline/domain/reportRules";
 import { ApiError, assertAllowed } from "../../errors.js";
+import { warmUpRenderPool } from "../../pdf/renderPool.js";
 import { readRecord } from "../records/readRecords.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { runWriteBatch } from "../records/runWriteBatch.js";
@@ -128,6 +129,11 @@ export function submitReport(context, reportId) {
 export async function readReadiness(context, reportId) {
   const recordSet = new RecordSet(context);
   const report = await loadVisibleReport(recordSet, reportId);
+  // The app asks this when it opens a report, moments before a preview or an issue.
+  if (report.state !== "issued")
+    warmUpRenderPool().catch((error) =>
+      context.logger.warn({ err: error }, "render process did not warm up"),
+    );
   if (report.state === "draft") {
     const { scope, content, derived } = await evaluateDraft(recordSet, report);
     return {

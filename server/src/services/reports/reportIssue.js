@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { createReadStream } from "node:fs";
 import { rm } from "node:fs/promises";
 import { createMediaUrl } from "@stringline/domain/ownerRef";
 import { getIssueGate, isIssuing } from "@stringline/domain/reportRules";
@@ -72,6 +73,16 @@ async function recordIssue(batch, report, { id, sha256, sizeBytes }) {
     batch.update("report", original.id, { supersededByReportId: report.id });
 }
 
+/** Returns a temporary file of the media store that, unlike a preview, is hashed and flushed. */
+async function renderFinalFile(context, report, content) {
+  const { path } = await renderReport(context, report, content, { isFinal: true });
+  try {
+    return await context.mediaStore.writeTemporaryFile(createReadStream(path));
+  } finally {
+    await rm(path, { force: true });
+  }
+}
+
 /**
  * Renders and stores the PDF of an issue request. Any number of runs leave one PDF: the first to
  * commit wins, and rendering is deterministic, so the others write the same path.
@@ -90,12 +101,8 @@ export async function issueReport(
   const [report] = await recordSet.load("report", [reportId]);
   if (!isIssuing(report)) return;
   try {
-    const { path, ...file } = await renderReport(
-      context,
-      report,
-      await loadSnapshotContent(recordSet, reportId),
-      { isFinal: true },
-    );
+    const content = await loadSnapshotContent(recordSet, reportId);
+    const { path, ...file } = await renderFinalFile(context, report, content);
     const media = { orgId, id: deriveUuid(reportId, report.verificationToken), ...file };
     await context.mediaStore.commitFile(path, media);
     const settled = await settleIssueRequest(context, report, (batch, current) =>
