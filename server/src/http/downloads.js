@@ -30,7 +30,7 @@ export async function sendStream(response, source) {
 export async function sendPdf(response, file, name) {
   try {
     setAttachment(response, name, "pdf").set("Content-Length", file.sizeBytes);
-    await sendStream(response, createReadStream(file.path, { highWaterMark: MEGABYTE }));
+    await sendStream(response, createReadStream(file.path, { highWaterMark: MEGABYTE / 4 }));
   } finally {
     await rm(file.path, { force: true });
   }

@@ -24,6 +24,8 @@ function readDimensions(path) {
 export async function loadPrintImages(sources) {
   const images = new Map();
   sharp.cache(false);
+  // One thread for each of the images that are resized at once.
+  sharp.concurrency(1);
   await pLimit(CONCURRENCY).map(sources, async (source) => {
     try {
       const path = await preparePrintImage(source);

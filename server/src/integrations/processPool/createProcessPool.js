@@ -5,7 +5,7 @@ import pLimit from "p-limit";
 import { ApiError } from "../../errors.js";
 
 const ENTRY_PATH = join(import.meta.dirname, "processEntry.js");
-const YOUNG_GENERATION_OPTIONS = ["--min-semi-space-size=16", "--max-semi-space-size=16"];
+const YOUNG_GENERATION_OPTIONS = ["--min-semi-space-size=8", "--max-semi-space-size=8"];
 /** Another signal, such as SIGTERM at shutdown, says nothing about the request. */
 const LIMIT_SIGNALS = ["SIGKILL", "SIGABRT", "SIGSEGV"];
 /** A process that has grown past this is not reused, which returns its memory. */
@@ -18,8 +18,9 @@ function startProcess({ taskUrl, maxHeapBytes, maxResidentBytes }) {
   const heapOptions = maxHeapBytes ? [`--max-old-space-size=${maxHeapBytes / MEGABYTE}`] : [];
   const child = fork(ENTRY_PATH, [JSON.stringify({ taskUrl, maxResidentBytes })], {
     execArgv: [...heapOptions, ...YOUNG_GENERATION_OPTIONS],
-    // A task may parse an untrusted file, so it gets none of the server's settings.
-    env: {},
+    // A task may parse an untrusted file, so it gets none of the server's settings. This one limits
+    // the fragmentation of glibc's allocator, as sharp advises.
+    env: { MALLOC_ARENA_MAX: "2" },
     stdio: ["ignore", "ignore", "inherit", "ipc"],
   });
   // Only the timer of a task in progress keeps this process alive. The child exits when it does.
