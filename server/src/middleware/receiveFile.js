@@ -22,18 +22,19 @@ function createStorageEngine(mediaStore) {
   };
 }
 
+function createTooLargeError(maxBytes) {
+  return new ApiError("too_large", `file size exceeds the limit of ${maxBytes} bytes`, {
+    maxBytes,
+  });
+}
+
 /**
  * Streams the multipart field "file" to a temporary file, and returns `{ path, sha256, sizeBytes,
  * originalname }`. The caller removes the file.
  */
 export async function receiveFile({ mediaStore }, request, response, maxBytes) {
-  const tooLargeError = new ApiError(
-    "too_large",
-    `file size exceeds the limit of ${maxBytes} bytes`,
-    { maxBytes },
-  );
   if (Number(request.get("Content-Length")) > maxBytes + MULTIPART_OVERHEAD_BYTES)
-    throw tooLargeError;
+    throw createTooLargeError(maxBytes);
   // The parser may flag a file on reaching fileSize, so the exact limit is checked afterwards.
   const limits = { fileSize: maxBytes + 1, files: 1, fields: 10, fieldSize: 1024 };
   const parseBody = multer({
@@ -44,14 +45,14 @@ export async function receiveFile({ mediaStore }, request, response, maxBytes) {
   try {
     await promisify(parseBody)(request, response);
   } catch (error) {
-    if (error.code === "LIMIT_FILE_SIZE") throw tooLargeError;
+    if (error.code === "LIMIT_FILE_SIZE") throw createTooLargeError(maxBytes);
     if (error.syscall && error.path) throw error;
     throw new ApiError("invalid_input", `multipart body is invalid: ${error.message}`);
   }
   if (!request.file) throw new ApiError("invalid_input", "multipart field file is required");
   if (request.file.sizeBytes > maxBytes) {
     await rm(request.file.path);
-    throw tooLargeError;
+    throw createTooLargeError(maxBytes);
   }
   return request.file;
 }

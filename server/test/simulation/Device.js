@@ -73,7 +73,10 @@ export class Device {
       gateways: {
         storage: this.#createStorage(appProcess),
         files: { ...this.files, ...createTransfers(this.files, transport) },
-        clock: { now: () => new Date(server.clock.now().getTime() + this.clockOffsetMs) },
+        clock: {
+          now: () => new Date(server.clock.now().getTime() + this.clockOffsetMs),
+          getAdjustmentMs: () => this.clockOffsetMs,
+        },
         createId: randomUUID,
       },
     }).open();

@@ -32,8 +32,10 @@ async function loadCompletionInputs(batch, ops, allOps) {
       failedIds.has(id) ||
       batch.get("inspection", id)?.results.some(({ result }) => result === "fail"),
   );
-  await batch.loadBy("defect", "inspectionId", idsWithFailure);
-  await loadReinspections(batch, idsWithFailure);
+  await Promise.all([
+    batch.loadBy("defect", "inspectionId", idsWithFailure),
+    loadReinspections(batch, idsWithFailure),
+  ]);
 }
 
 export default {

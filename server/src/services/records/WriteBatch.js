@@ -10,14 +10,12 @@ export class WriteBatch extends RecordSet {
   #jobs = [];
   #touches = [];
   #transaction;
-  #sequenceNumbers;
 
   constructor(context, transaction) {
     super(context, transaction.manager, transaction.cache);
     this.now = context.clock.now().toISOString();
     this.userId = context.membership?.userId ?? null;
     this.#transaction = transaction;
-    this.#sequenceNumbers = transaction.counter.sequenceNumbers;
   }
 
   /** The query sees the transaction's earlier batches, but not what this batch has staged. */
@@ -65,8 +63,9 @@ export class WriteBatch extends RecordSet {
   }
 
   allocateSequenceNumber(entity) {
-    const sequenceNumber = (this.#sequenceNumbers[entity] ?? 0) + 1;
-    this.#sequenceNumbers = { ...this.#sequenceNumbers, [entity]: sequenceNumber };
+    const { counter } = this.#transaction;
+    const sequenceNumber = (counter.sequenceNumbers[entity] ?? 0) + 1;
+    counter.sequenceNumbers = { ...counter.sequenceNumbers, [entity]: sequenceNumber };
     return sequenceNumber;
   }
 
@@ -79,7 +78,7 @@ export class WriteBatch extends RecordSet {
   applyAtomically(applyChanges) {
     const journalLength = this.#journal.length;
     const jobCount = this.#jobs.length;
-    const sequenceNumbers = this.#sequenceNumbers;
+    const { sequenceNumbers } = this.#transaction.counter;
     try {
       return applyChanges();
     } catch (error) {
@@ -88,7 +87,7 @@ export class WriteBatch extends RecordSet {
         else this.getRecordMap(entity).delete(id);
       }
       this.#jobs.length = jobCount;
-      this.#sequenceNumbers = sequenceNumbers;
+      this.#transaction.counter.sequenceNumbers = sequenceNumbers;
       throw error;
     }
   }
@@ -119,12 +118,6 @@ export class WriteBatch extends RecordSet {
   /** Runs the listeners and queues the jobs. Returns the `{ changes, touches }` left to write. */
   async finish() {
     await this.#notifyListeners();
-    const { counter } = this.#transaction;
-    const sequenceNumbers = this.#sequenceNumbers;
-    if (sequenceNumbers !== counter.sequenceNumbers) {
-      await this.manager.update("syncCounter", { orgId: this.orgId }, { sequenceNumbers });
-      counter.sequenceNumbers = sequenceNumbers;
-    }
     await this.context.jobQueue.enqueue(this.manager, this.#jobs);
     return { changes: this.listChanges(), touches: this.#touches };
   }

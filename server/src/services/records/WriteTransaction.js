@@ -11,6 +11,11 @@ const LOCK_STATEMENT = getStatement(
     RETURNING change_sequence, sequence_numbers`,
 );
 
+const SEQUENCE_NUMBERS_STATEMENT = getStatement(
+  "saveSequenceNumbers",
+  () => "UPDATE sync_counters SET sequence_numbers = $2 WHERE org_id = $1",
+);
+
 const getEntity = ({ entity }) => entity;
 
 /**
@@ -20,6 +25,7 @@ const getEntity = ({ entity }) => entity;
 export class WriteTransaction extends RecordSet {
   /** The locked `{ changeSequence, sequenceNumbers }`. */
   counter;
+  #storedSequenceNumbers;
   #unsentBatches = [];
   /** Promises of the settled results of the statements that have been sent. */
   #sentWrites = [];
@@ -36,6 +42,7 @@ export class WriteTransaction extends RecordSet {
     if (!row) throw createNotFoundError("organisation", this.orgId);
     const [changeSequence, sequenceNumbers] = row;
     this.counter = { changeSequence: Number(changeSequence), sequenceNumbers };
+    this.#storedSequenceNumbers = sequenceNumbers;
   }
 
   /** Returns the result of `stageChanges(batch)`, for a batch that acts as the member of `context`. */
@@ -71,12 +78,24 @@ export class WriteTransaction extends RecordSet {
         counter.changeSequence,
       ),
     );
-    this.#sentWrites.push(Promise.allSettled([...upserts, ...updates]));
+    this.#trackWrites([...upserts, ...updates]);
+  }
+
+  #trackWrites(writes) {
+    this.#sentWrites.push(Promise.allSettled(writes));
   }
 
   /** Writes every finished batch, or throws the first failure. */
   async save() {
     this.sendWrites();
+    const { sequenceNumbers } = this.counter;
+    if (sequenceNumbers !== this.#storedSequenceNumbers)
+      this.#trackWrites([
+        runPreparedStatement(this.manager, SEQUENCE_NUMBERS_STATEMENT, [
+          this.orgId,
+          sequenceNumbers,
+        ]),
+      ]);
     const outcomes = (await Promise.all(this.#sentWrites)).flat();
     const failure = outcomes.find(({ status }) => status === "rejected");
     if (failure) throw failure.reason;
