@@ -25,6 +25,7 @@ function prepareText(text, width, style) {
     );
   if (style.noWrap) return { text: runs };
   const latinRuns = wrapLatinRuns(runs, width);
+  if (latinRuns?.length === 1) return { ...latinRuns[0], noWrap: true };
   if (latinRuns) return { text: latinRuns, noWrap: true };
   return hasComplexScript(runs) ? wrapComplexRuns(runs, width) : { text: runs };
 }

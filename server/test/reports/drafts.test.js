@@ -4,10 +4,12 @@ import { describe, expect, test } from "vitest";
 import { createReport } from "../../dev/reportWorkflow.js";
 import { drawSitePhoto } from "../../dev/sitePhotos.js";
 import {
+  FRAME_ITEM_IDS,
+  answerFrameItems,
   attachPhoto,
+  completeInspection,
   createDefect,
   createSite,
-  FRAME_ITEM_IDS,
   scheduleInspection,
   startInspection,
 } from "../support/factories.js";
@@ -76,6 +78,18 @@ describe("creation", () => {
       "licence_missing",
       "approval_number_missing",
     ]);
+  });
+
+  test("warns of a completed self-check without a declaration", async () => {
+    const inspectionId = await scheduleInspection(team.owner, { selfCheck: true });
+    await startInspection(team.owner, inspectionId);
+    await answerFrameItems(team.owner, inspectionId);
+    await completeInspection(team.owner, inspectionId);
+    const reportId = await createReport(team.owner, "inspection", { inspectionId });
+
+    const { warnings } = await team.owner.read(`/reports/${reportId}/readiness`);
+
+    expect(warnings.map(({ reason }) => reason)).toContain("declaration_missing");
   });
 
   test("narrows a defect report by discipline", async () => {

@@ -9,7 +9,7 @@ import { drawSitePhoto } from "../../dev/sitePhotos.js";
 import preparePrintImagesJob from "../../src/jobs/preparePrintImagesJob.js";
 import { renderPool } from "../../src/pdf/renderPool.js";
 import { PAGE_MARGIN, PAGE_WIDTH } from "../../src/pdf/theme.js";
-import { attachPhoto, createDefect, createOwner } from "../support/factories.js";
+import { attachPhoto, createDefect, createOwner, FRAME_ITEM_IDS } from "../support/factories.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
 import {
   closeDefect,
@@ -187,6 +187,12 @@ test("compliance report lists results by code reference and what is outstanding"
     "Cracked tile",
   ])
     expect(text).toContain(expected);
+});
+
+test("compliance report counts the passed items", async () => {
+  expect((await previewSiteReport("compliance")).text).toMatch(
+    new RegExp(`${FRAME_ITEM_IDS.length - 2} ?Pass`),
+  );
 });
 
 test("self-check report has the set-up values, a row per circuit and the declaration", async () => {

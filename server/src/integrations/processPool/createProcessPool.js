@@ -5,7 +5,7 @@ import pLimit from "p-limit";
 import { ApiError } from "../../errors.js";
 
 const ENTRY_PATH = join(import.meta.dirname, "processEntry.js");
-const YOUNG_GENERATION_OPTIONS = ["--min-semi-space-size=8", "--max-semi-space-size=8"];
+const YOUNG_GENERATION_OPTIONS = ["--min-semi-space-size=16", "--max-semi-space-size=16"];
 /** Another signal, such as SIGTERM at shutdown, says nothing about the request. */
 const LIMIT_SIGNALS = ["SIGKILL", "SIGABRT", "SIGSEGV"];
 /** A process that has grown past this is not reused, which returns its memory. */

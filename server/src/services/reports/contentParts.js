@@ -1,5 +1,5 @@
 import { pickProperties } from "@stringline/domain/collections";
-import { getContractorName, listTransitions } from "@stringline/domain/defectRules";
+import { findClosure, getContractorName } from "@stringline/domain/defectRules";
 import { parseOwnerRef } from "@stringline/domain/ownerRef";
 
 const DEFECT_PROPERTIES = [
@@ -45,9 +45,8 @@ export function describePhoto(recordSet, photo) {
 
 /** Returns `{ at, byName }` of the transition that closed a defect, or null if it is not closed. */
 export function getClosure(defect) {
-  return defect.status === "closed"
-    ? pickProperties(listTransitions(defect).at(-1), ["at", "byName"])
-    : null;
+  const closure = findClosure(defect);
+  return closure ? pickProperties(closure, ["at", "byName"]) : null;
 }
 
 /** `photos` are those to print. */

@@ -61,8 +61,11 @@ function groupEntries(entries, describeEntry) {
   });
 }
 
-/** `ruleInput` is `{ inspection, defects, reinspections }`; `photos` are those to print. */
-export function describeInspection(recordSet, ruleInput, photos) {
+/**
+ * `ruleInput` is `{ inspection, defects, reinspections }`; `photos` are those to print. With
+ * `isSummary`, an entry that neither failed nor is monitored keeps only what a count needs.
+ */
+export function describeInspection(recordSet, ruleInput, { photos, isSummary }) {
   const { inspection, defects, reinspections } = ruleInput;
   const template = requireTemplate(recordSet, inspection);
   const entries = listChecklistEntries(template, inspection);
@@ -79,6 +82,8 @@ export function describeInspection(recordSet, ruleInput, photos) {
       measuredValue = null,
       retestValue = null,
     } = resultsByKey.get(key) ?? {};
+    if (isSummary && result !== "fail" && result !== "monitor")
+      return { result, codeRef: item.codeRef ?? null };
     const entryDefects = defectsByKey.get(key) ?? [];
     return {
       number: entry.number,

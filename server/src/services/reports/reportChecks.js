@@ -125,6 +125,10 @@ export function listWarnings(recordSet, report, { project }, content) {
       target: { entity: "user", id: userId },
     }),
   );
+  for (const { id, selfCheck, status, declaration } of content.inspections) {
+    if (selfCheck && status === "completed" && !declaration)
+      warnings.push({ reason: "declaration_missing", ...identifyInspection(recordSet, id) });
+  }
   if (!isDefectReport(report) && !project.holdsSelfChecks && project.approvalNumbers.length === 0) {
     warnings.push({
       reason: "approval_number_missing",

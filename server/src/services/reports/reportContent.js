@@ -8,12 +8,13 @@ import { describeDefect, describePerson, describeSite } from "./contentParts.js"
 import { describeInspection } from "./inspectionContent.js";
 import { getBranding } from "./renderPdfFile.js";
 
-const TYPES_WITHOUT_PHOTOS = ["certificate", "compliance"];
+/** These print neither photos nor whole checklists. */
+const SUMMARY_TYPES = ["certificate", "compliance"];
 /** For a project that has no site yet. */
 const DEFAULT_TIME_ZONE = "Australia/Sydney";
 
 async function loadPhotos(recordSet, report, parents) {
-  if (TYPES_WITHOUT_PHOTOS.includes(report.type)) return () => [];
+  if (SUMMARY_TYPES.includes(report.type)) return () => [];
   const getAttachments = await loadAttachments(recordSet, parents);
   return (parent) => getAttachments(parent.id).photos;
 }
@@ -60,7 +61,10 @@ export async function buildContent(recordSet, report, scope) {
       DISCIPLINE_LABELS[report.scope.discipline],
     ].filter(Boolean),
     inspections: inspections.map((inspection) =>
-      describeInspection(recordSet, scope.getRuleInput(inspection), listPhotos(inspection)),
+      describeInspection(recordSet, scope.getRuleInput(inspection), {
+        photos: listPhotos(inspection),
+        isSummary: SUMMARY_TYPES.includes(report.type),
+      }),
     ),
     upcomingInspections: scope.upcomingInspections.map((inspection) => ({
       ...pickProperties(inspection, ["templateName", "discipline", "scheduledStart"]),
@@ -73,7 +77,7 @@ export async function buildContent(recordSet, report, scope) {
 export function listContentPhotos({ inspections, defects }) {
   return [
     ...inspections.flatMap(({ sections }) =>
-      sections.flatMap(({ entries }) => entries.flatMap(({ photos }) => photos)),
+      sections.flatMap(({ entries }) => entries.flatMap(({ photos = [] }) => photos)),
     ),
     ...defects.flatMap(({ foundPhotos, evidencePhotos }) => [...foundPhotos, ...evidencePhotos]),
   ];
@@ -83,7 +87,7 @@ export function listContentPhotos({ inspections, defects }) {
 export function listContentUrls(content) {
   return [
     content.branding.logoUrl,
-    ...(TYPES_WITHOUT_PHOTOS.includes(content.type)
+    ...(SUMMARY_TYPES.includes(content.type)
       ? []
       : content.defects.map(({ planPosition }) => planPosition?.cropUrl)),
     ...content.inspections.map(({ declaration }) => declaration?.signatureUrl),
