@@ -84,10 +84,18 @@ export class MediaFiles {
   /** Returns the URI of the photo itself if it is here, or else of the server's small copy. */
   async getThumbnailUri(mediaUrl) {
     const path = this.getPath(mediaUrl);
-    return (
-      (await this.files.getUri(path)) ??
-      this.#ensureFile({ route: `${mediaUrl}?size=thumbnail`, path: `${path}-thumbnail` })
-    );
+    const localUri = await this.files.getUri(path);
+    if (localUri) return localUri;
+    try {
+      return await this.#ensureFile({
+        route: `${mediaUrl}?size=thumbnail`,
+        path: `${path}-thumbnail`,
+      });
+    } catch (error) {
+      // The phone may display a format that the server cannot decode.
+      if (error.status !== 415) throw error;
+      return this.getUri(mediaUrl);
+    }
   }
 
   async #ensureFile({ route, path, onProgress }) {

@@ -131,6 +131,13 @@ describe("getThumbnailUri", () => {
     expect([await media.getThumbnailUri(MEDIA_URL), routes]).toEqual([fullUri, [MEDIA_URL]]);
   });
 
+  test("downloads the full file when the server cannot decode it", async () => {
+    const { media, files, routes } = await openWithDownloads();
+    jest.spyOn(files, "downloadFile").mockResolvedValueOnce({ status: 415 });
+    await media.getThumbnailUri(MEDIA_URL);
+    expect(routes).toEqual([MEDIA_URL]);
+  });
+
   test("its file is evicted like any other", async () => {
     const { media, files } = await openWithDownloads();
     await media.getThumbnailUri(MEDIA_URL);
