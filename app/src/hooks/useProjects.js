@@ -11,17 +11,29 @@ export function sortByText(records, property) {
   return [...records].sort((left, right) => collator.compare(left[property], right[property]));
 }
 
+/** The latest index of each list of projects, which every page that is open shares. */
+const indexesByProjectList = new WeakMap();
+
+function getProjectIndex(allProjects, sites) {
+  if (indexesByProjectList.get(allProjects)?.sites !== sites) {
+    const sitesByProjectId = groupBy(sites, (site) => site.projectId);
+    for (const [projectId, projectSites] of sitesByProjectId)
+      sitesByProjectId.set(projectId, sortByText(projectSites, "name"));
+    const projects = sortByText(
+      allProjects.filter(({ id, holdsSelfChecks }) => !holdsSelfChecks || sitesByProjectId.has(id)),
+      "name",
+    );
+    indexesByProjectList.set(allProjects, { sites, projects, sitesByProjectId });
+  }
+  return indexesByProjectList.get(allProjects);
+}
+
 /** Returns `{ projects, sitesByProjectId, isLoading, error }` in name order, archived ones included. */
 export function useProjects() {
-  const { records: projects, isLoading, error } = useRecords("project");
+  const { records: allProjects, isLoading, error } = useRecords("project");
   const { records: sites } = useRecords("site");
-  return useMemo(() => {
-    const sitesByProjectId = groupBy(sortByText(sites, "name"), (site) => site.projectId);
-    const visibleProjects = projects.filter(
-      (project) => !project.holdsSelfChecks || sitesByProjectId.has(project.id),
-    );
-    return { projects: sortByText(visibleProjects, "name"), sitesByProjectId, isLoading, error };
-  }, [projects, sites, isLoading, error]);
+  const { projects, sitesByProjectId } = getProjectIndex(allProjects, sites);
+  return { projects, sitesByProjectId, isLoading, error };
 }
 
 /** Whether the member can change projects, sites and documents now. */
