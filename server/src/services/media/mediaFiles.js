@@ -6,6 +6,7 @@ import sharp from "sharp";
 import { ApiError, assertAllowed, createNotFoundError } from "../../errors.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { assertPlanActive, runWriteBatch } from "../records/runWriteBatch.js";
+import { assertAudioDuration } from "./audioDuration.js";
 import { canReadMedia } from "./mediaReferences.js";
 
 const IMAGE_TYPES = ["image/jpeg", "image/png", "image/webp"];
@@ -74,6 +75,7 @@ async function validateFile(kind, { path, sizeBytes }) {
       `content type ${contentType} of a ${kind} is not one of ${contentTypes.join(", ")}`,
     );
   }
+  if (kind === "audio") await assertAudioDuration(path);
   return contentType;
 }
 
