@@ -18,6 +18,8 @@ async function receiveJsonBody(request, response) {
       "too_large",
       `body size ${contentLength} exceeds MAX_JSON_BYTES ${MAX_JSON_BYTES}`,
     );
+  if (contentLength !== 0 && request.is("json") === false)
+    throw new ApiError("unsupported_media_type", "Content-Type must be application/json");
   await parseJsonBody(request, response);
 }
 

@@ -19,3 +19,9 @@ test("refuses a longer recording, and names the limit", async () => {
   expect(status).toBe(413);
   expect(body.error.message).toContain("MAX_VOICE_NOTE_SECONDS 300");
 });
+
+test("keeps a recording whose duration cannot be read", async () => {
+  const owner = await createOwner(server);
+  const truncatedAudio = createSilentAudio(1).subarray(0, 24);
+  await owner.requestUpload(truncatedAudio, { kind: "audio" }).expect(201);
+});

@@ -215,3 +215,7 @@ test("dismissing a notice removes it for the sender only", async () => {
   ]);
   expect(await manager.pullRecords("conflict")).toHaveLength(1);
 });
+
+test("a body that is not JSON is refused with 415", async () => {
+  await owner.post("/sync/ops").type("form").send({ deviceId: "phone" }).expect(415);
+});

@@ -4,13 +4,16 @@ import { ApiError } from "../../errors.js";
 /** A recorder stops a moment after its timer. */
 const TOLERANCE_SECONDS = 10;
 
-/** Refuses a recording over MAX_VOICE_NOTE_SECONDS. A file that states no duration has only its size limit. */
+/**
+ * Refuses a recording over MAX_VOICE_NOTE_SECONDS.
+ * A file whose duration cannot be read is still field work, and has only its size limit.
+ */
 export async function assertAudioDuration(path) {
   // Loaded on first use, since most processes never receive a voice note.
   const { parseFile } = await import("music-metadata");
   const { format } = await parseFile(path, { duration: true, skipCovers: true }).catch((error) => {
     if (error.syscall) throw error;
-    throw new ApiError("unsupported_media_type", `file is not readable audio: ${error.name}`);
+    return { format: {} };
   });
   if (format.duration > MAX_VOICE_NOTE_SECONDS + TOLERANCE_SECONDS) {
     throw new ApiError(
