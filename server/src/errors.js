@@ -31,6 +31,7 @@ const ERROR_CODES = {
     "outcome_blocked",
     "owner_required",
     "purchase_refused",
+    "record_in_use",
     "report_blocked",
     "unknown_item",
   ],

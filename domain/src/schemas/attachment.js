@@ -1,7 +1,11 @@
 import { MAX_VOICE_NOTE_SECONDS } from "../limits.js";
-import { OWNER_REF_PATTERN } from "../ownerRef.js";
+import { normaliseOwnerRef, OWNER_REF_PATTERN } from "../ownerRef.js";
 import { createFieldSchemas } from "./fields.js";
 import { HEX_COLOUR_PATTERN } from "./organisation.js";
+
+function createOwnerRefSchema(z) {
+  return z.string().overwrite(normaliseOwnerRef).regex(OWNER_REF_PATTERN);
+}
 
 /** Coordinates are pixels of the upright original image. */
 function createMarkupSchema(z) {
@@ -19,7 +23,7 @@ export function createPhotoSchema(z) {
   const { instant, mediaUrl, shortText, latitude, longitude, positiveInteger } =
     createFieldSchemas(z);
   return z.object({
-    ownerRef: z.string().regex(OWNER_REF_PATTERN),
+    ownerRef: createOwnerRefSchema(z),
     originalUrl: mediaUrl,
     takenAt: instant,
     annotatedUrl: mediaUrl.nullish(),
@@ -35,7 +39,7 @@ export function createPhotoSchema(z) {
 export function createVoiceNoteSchema(z) {
   const { instant, mediaUrl } = createFieldSchemas(z);
   return z.object({
-    ownerRef: z.string().regex(OWNER_REF_PATTERN),
+    ownerRef: createOwnerRefSchema(z),
     audioUrl: mediaUrl,
     durationSeconds: z
       .number()

@@ -27,10 +27,13 @@ export function createSiteSchema(z) {
   });
 }
 
+/** Intl also accepts offsets and abbreviations, which PostgreSQL refuses or reads differently. */
+const IANA_NAME_PATTERN = /^(UTC|GMT|[A-Za-z]+\/.+)$/;
 const validTimeZones = new Set();
 
 function isTimeZone(timeZone) {
   if (validTimeZones.has(timeZone)) return true;
+  if (!IANA_NAME_PATTERN.test(timeZone)) return false;
   try {
     validTimeZones.add(new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone);
     return true;

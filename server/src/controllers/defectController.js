@@ -1,8 +1,8 @@
 import { DEFECT_STATUSES, DISCIPLINES, SEVERITIES } from "@stringline/domain/enums";
-import { createDefectSchema } from "@stringline/domain/schemas/defect";
 import { z } from "zod";
 import { sendStream, setAttachment } from "../http/downloads.js";
 import { createRecordSchema, createResourceRoutes } from "../http/resourceRoutes.js";
+import { defectSchema as payloadSchema } from "../services/defects/defectOpHandler.js";
 import { exportDefectRegister } from "../services/defects/defectRegister.js";
 import { resolveSearchFilter } from "../services/defects/defectSearch.js";
 import { SPREADSHEET_FORMATS } from "../services/spreadsheets/createSpreadsheetStream.js";
@@ -10,7 +10,6 @@ import { fieldSchemas } from "../validation.js";
 import { attachmentListsShape } from "./inspectionController.js";
 
 const { id, instant } = fieldSchemas;
-const payloadSchema = createDefectSchema(z);
 const statusSchema = z.enum(DEFECT_STATUSES);
 
 const historyEntrySchema = z.object({
@@ -64,7 +63,6 @@ export default [
     filterShape,
     resolveFilters: resolveSearchFilter,
     readAccess: "anyMember",
-    actions: ["list", "read", "create", "update", "delete"],
   }),
   {
     method: "get",

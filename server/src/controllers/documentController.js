@@ -42,7 +42,6 @@ export default [
       versions: z.array(versionSchema),
     }),
     filterShape: { projectId: id, kind: z.enum(DOCUMENT_KINDS) },
-    actions: ["list", "read", "create", "update", "delete"],
   }),
   ...createResourceRoutes({
     entity: "documentLink",

@@ -19,7 +19,6 @@ export default [
       attendees: z.array(createAttendeeSchema(z).extend({ collectedByUserId: id })),
     }),
     filterShape: { projectId: id, siteId: id },
-    actions: ["list", "read", "create", "update", "delete"],
   }),
   {
     method: "get",

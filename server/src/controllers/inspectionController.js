@@ -5,7 +5,9 @@ import {
   createItemResultSchema,
 } from "@stringline/domain/schemas/inspection";
 import { z } from "zod";
+import { ApiError } from "../errors.js";
 import { createRecordSchema, createResourceRoutes } from "../http/resourceRoutes.js";
+import { readRecord } from "../services/records/readRecords.js";
 import { fieldSchemas } from "../validation.js";
 
 const { id, instant } = fieldSchemas;
@@ -21,7 +23,7 @@ const itemResultSchema = createItemResultSchema(z)
   .extend({ id, inspectionId: id, version: z.int(), userId: id, photoIds: z.array(id) })
   .meta({ id: "ItemResult" });
 
-export default createResourceRoutes({
+const resourceRoutes = createResourceRoutes({
   entity: "inspection",
   path: "/inspections",
   payloadSchema,
@@ -45,4 +47,18 @@ export default createResourceRoutes({
     from: instant,
     to: instant,
   },
+  actions: ["list", "read", "create", "update"],
 });
+
+export default [
+  ...resourceRoutes,
+  {
+    method: "delete",
+    path: "/inspections/{id}",
+    summary: "Always answers 409: an inspection is cancelled, never deleted",
+    async handle({ context, params }) {
+      await readRecord(context, "inspection", params.id);
+      throw new ApiError("invalid_transition", `inspection ${params.id} cannot be deleted; set status to cancelled`);
+    },
+  },
+];

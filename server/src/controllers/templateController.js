@@ -39,6 +39,11 @@ async function saveTemplate(context, templateId, { baseVersion, ...payload }, op
   return readTemplate(context, { templateId });
 }
 
+async function changeTemplate(context, templateId, changes) {
+  await readTemplate(context, { templateId });
+  return saveTemplate(context, templateId, changes);
+}
+
 export default [
   {
     method: "get",
@@ -73,10 +78,13 @@ export default [
     summary: "Save the next version of a template, or archive it",
     body: payloadSchema.partial().extend({ baseVersion: positiveInteger.optional() }),
     response: templateSchema,
-    async handle({ context, params, body }) {
-      await readTemplate(context, { templateId: params.id });
-      return saveTemplate(context, params.id, body);
-    },
+    handle: ({ context, params, body }) => changeTemplate(context, params.id, body),
+  },
+  {
+    method: "delete",
+    path: "/templates/{id}",
+    summary: "Archive a template; its versions stay readable for their inspections",
+    handle: ({ context, params }) => changeTemplate(context, params.id, { archived: true }),
   },
   {
     method: "get",

@@ -47,7 +47,7 @@ export function createResourceRoutes({
   filterShape = {},
   resolveFilters = (context, query) => query,
   readAccess = "member",
-  actions = ["list", "read", "create", "update"],
+  actions = ["list", "read", "create", "update", "delete"],
 }) {
   const itemPath = `${path}/{id}`;
   async function upsertRecord(context, recordId, payload, opId) {

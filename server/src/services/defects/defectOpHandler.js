@@ -10,7 +10,9 @@ import { mergeFields } from "../sync/mergeFields.js";
 import { createHistoryEvent, findWritableDefect } from "./defectAccess.js";
 import { createSearchProperties } from "./defectSearch.js";
 
-const defectSchema = createDefectSchema(z);
+export const defectSchema = createDefectSchema(z).extend({
+  status: z.never("status changes through defectTransition").optional(),
+});
 
 function requireContractor(batch, membershipId) {
   const contractor = batch.require("membership", membershipId);
@@ -40,6 +42,7 @@ function createDefect(batch, op) {
   const inspection = values.inspectionId && batch.require("inspection", values.inspectionId);
   if (inspection && inspection.siteId !== site.id)
     throw new ApiError("invalid_input", `inspection ${inspection.id} is not at site ${site.id}`);
+  if (values.itemId && !inspection) throw new ApiError("invalid_input", `itemId ${values.itemId} needs an inspectionId`);
   const sequenceNumber = batch.allocateSequenceNumber("defect");
   const defect = batch.create("defect", {
     id: op.recordId,
@@ -75,9 +78,7 @@ function updateDefect(batch, op) {
 
 export default {
   entity: "defect",
-  payloadSchema: defectSchema
-    .partial()
-    .extend({ status: z.never("status changes through defectTransition").optional() }),
+  payloadSchema: defectSchema.partial(),
   async load(batch, ops) {
     await loadReportedDefects(batch, ops);
     const payloads = ops.map((op) => op.payload);

@@ -4,8 +4,10 @@ import { canChangeSite } from "@stringline/domain/siteRules";
 import { z } from "zod";
 import { ApiError, assertAllowed } from "../../errors.js";
 import { parseInput } from "../../validation.js";
+import { addConflict } from "../sync/conflicts.js";
 import { assertFieldsUnchanged } from "../sync/immutableFields.js";
 import { mergeFields } from "../sync/mergeFields.js";
+import { deleteUnusedRecord, loadDependents } from "./unusedRecords.js";
 
 const siteSchema = createSiteSchema(z);
 const FIELD_GROUPS = { lat: "coordinates", lng: "coordinates" };
@@ -27,11 +29,12 @@ function createSite(batch, op) {
 
 function updateSite(batch, op, site) {
   assertAllowed(
-    canChangeSite(batch.membership, site, batch.require("project", site.projectId)),
+    canChangeSite(batch.membership, site, batch.get("project", site.projectId)),
     "change this site",
   );
   assertFieldsUnchanged(site, op.payload, ["projectId"]);
-  mergeFields(batch, op, { entity: "site", values: op.payload, fieldGroups: FIELD_GROUPS });
+  if (site.deleted) addConflict(batch, op, { kind: "deleted" });
+  else mergeFields(batch, op, { entity: "site", values: op.payload, fieldGroups: FIELD_GROUPS });
 }
 
 export default {
@@ -46,6 +49,7 @@ export default {
       "project",
       [...sites, ...ops.map((op) => op.payload)].map(({ projectId }) => projectId),
     );
+    await loadDependents(batch, "site", ops);
   },
   applyUpsert(batch, op) {
     assertCoordinatesPaired(op.payload);
@@ -53,4 +57,5 @@ export default {
     if (site) updateSite(batch, op, site);
     else createSite(batch, op);
   },
+  applyDelete: (batch, op) => deleteUnusedRecord(batch, "site", op.recordId),
 };

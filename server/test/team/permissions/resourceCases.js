@@ -20,14 +20,14 @@ const RESOURCES = [
   {
     entity: "project",
     path: "/projects",
-    rules: { create: STAFF, update: STAFF },
+    rules: { create: STAFF, update: STAFF, delete: STAFF },
     createPayload: () => ({ name: "Project", reference: "" }),
     createChanges: () => ({ name: randomUUID() }),
   },
   {
     entity: "site",
     path: "/sites",
-    rules: { create: STAFF, update: STAFF },
+    rules: { create: STAFF, update: STAFF, delete: STAFF },
     createPayload: ({ site }) => ({
       projectId: site.projectId,
       name: "Lot 1",
@@ -105,10 +105,13 @@ const RESOURCES = [
   },
 ];
 
+async function createResource(world, entity) {
+  const { createPayload } = RESOURCES.find((resource) => resource.entity === entity);
+  return { id: await world.author.createRecord(entity, await createPayload(world)) };
+}
+
 function createCases({ entity, path, rules, createPayload, createChanges }) {
-  const prepareRecord = async (world) => ({
-    id: await world.author.createRecord(entity, await createPayload(world)),
-  });
+  const prepareRecord = (world) => createResource(world, entity);
   const prepareCreation = async (world) => ({
     body: { id: randomUUID(), ...(await createPayload(world)) },
   });
@@ -130,6 +133,8 @@ function createCases({ entity, path, rules, createPayload, createChanges }) {
 
 export const RESOURCE_CASES = [
   ...RESOURCES.flatMap(createCases),
+  { target: "DELETE /templates/{id}", rule: holds("editTemplates"), prepare: (world) => createResource(world, "template") },
+  { target: "DELETE /inspections/{id}", rule: MEMBERS, prepare: (world) => createResource(world, "inspection"), allowedStatus: 409 },
   {
     target: "GET /sites/{id}/induction-register",
     rule: MEMBERS,
