@@ -7,7 +7,10 @@ export const MEDIA_URL_PATTERN = new RegExp(`^/media/${UUID}$`);
 
 /** Returns `ownerRef` with its record ids in lower case. An item id is case-sensitive. */
 export function normaliseOwnerRef(ownerRef) {
-  return ownerRef.split(":").map((part, index) => (index === 2 ? part : part.toLowerCase())).join(":");
+  return ownerRef
+    .split(":")
+    .map((part, index) => (index === 2 ? part : part.toLowerCase()))
+    .join(":");
 }
 
 export function createItemOwnerRef(inspectionId, { itemId, instanceId }) {

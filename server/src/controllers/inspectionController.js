@@ -58,7 +58,10 @@ export default [
     summary: "Always answers 409: an inspection is cancelled, never deleted",
     async handle({ context, params }) {
       await readRecord(context, "inspection", params.id);
-      throw new ApiError("invalid_transition", `inspection ${params.id} cannot be deleted; set status to cancelled`);
+      throw new ApiError(
+        "invalid_transition",
+        `inspection ${params.id} cannot be deleted; set status to cancelled`,
+      );
     },
   },
 ];

@@ -105,7 +105,10 @@ export default [
     async handle(call) {
       const { format } = call.query;
       const template = await readRequestedVersion(call);
-      await sendStream(setAttachment(call.response, template.name, format), exportTemplate(template, format));
+      await sendStream(
+        setAttachment(call.response, template.name, format),
+        exportTemplate(template, format),
+      );
     },
   },
   {

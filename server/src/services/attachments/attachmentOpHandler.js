@@ -97,16 +97,18 @@ function createAttachmentHandler(kind, schema, defaults) {
         ops.map((op) => op.recordId),
       );
       const targets = ops.map((op) => getTarget(batch, op)).filter(Boolean);
-      for (const entity of ["inspection", "defect"]) {
-        await batch.load(
-          entity,
-          targets.filter((target) => target.entity === entity).map(({ id }) => id),
-        );
-      }
-      await loadMedia(
-        batch,
-        [...attachments, ...ops.map((op) => op.payload)].flatMap(listAttachmentUrls),
-      );
+      await Promise.all([
+        ...["inspection", "defect"].map((entity) =>
+          batch.load(
+            entity,
+            targets.filter((target) => target.entity === entity).map(({ id }) => id),
+          ),
+        ),
+        loadMedia(
+          batch,
+          [...attachments, ...ops.map((op) => op.payload)].flatMap(listAttachmentUrls),
+        ),
+      ]);
     },
     applyUpsert(batch, op) {
       const attachment = batch.get("attachment", op.recordId);

@@ -4,7 +4,8 @@ import { formatCount, formatDefectNumber } from "@stringline/domain/labels";
 import { isContractor } from "@stringline/domain/permissions";
 import { isLapsed } from "@stringline/domain/plan";
 import { notifyMember } from "../notifications/notifyMember.js";
-import { createSystemContext, runWriteBatch } from "../records/runWriteBatch.js";
+import { runWriteBatch } from "../records/runWriteBatch.js";
+import { sweepOrganisations } from "../scheduling/sweepOrganisations.js";
 import { DUE_INSTANT_SQL } from "./defectFilters.js";
 import {
   createDefectListBlocks,
@@ -82,18 +83,14 @@ async function stageDeadlineAlerts(batch) {
 }
 
 /** Alerts each defect's contractor and assigner once, 48 hours before 17:00 site time on its due date. */
-export async function sendDeadlineAlerts(dependencies) {
+export function sendDeadlineAlerts(dependencies) {
   const { dataSource, clock } = dependencies;
-  const rows = await selectUnalertedDefects(
+  const query = selectUnalertedDefects(
     dataSource.createQueryBuilder("defect", "record"),
     clock.now(),
-  )
-    .select("record.orgId", "orgId")
-    .distinct()
-    .getRawMany();
-  for (const { orgId } of rows) {
-    const context = await createSystemContext(dependencies, orgId);
-    if (context && !isLapsed(context.organisation, clock.now()))
+  );
+  return sweepOrganisations(dependencies, query, async (context) => {
+    if (!isLapsed(context.organisation, clock.now()))
       await runWriteBatch(context, stageDeadlineAlerts);
-  }
+  });
 }

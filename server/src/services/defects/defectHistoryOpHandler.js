@@ -46,16 +46,18 @@ const transitionHandler = {
   async load(batch, ops) {
     const ids = ops.map((op) => op.recordId);
     const defects = await batch.load("defect", ids);
-    await batch.load(
-      "inspection",
-      defects.map(({ inspectionId }) => inspectionId),
-    );
-    await batch.loadBy("attachment", "parentId", ids);
-    await batch.loadBy(
-      "membership",
-      "userId",
-      defects.map((defect) => listTransitions(defect).at(-1)?.byUserId),
-    );
+    await Promise.all([
+      batch.load(
+        "inspection",
+        defects.map(({ inspectionId }) => inspectionId),
+      ),
+      batch.loadBy("attachment", "parentId", ids),
+      batch.loadBy(
+        "membership",
+        "userId",
+        defects.map((defect) => listTransitions(defect).at(-1)?.byUserId),
+      ),
+    ]);
   },
   applyUpsert(batch, op) {
     const storedDefect = findWritableDefect(batch, op);

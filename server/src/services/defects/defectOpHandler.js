@@ -42,7 +42,8 @@ function createDefect(batch, op) {
   const inspection = values.inspectionId && batch.require("inspection", values.inspectionId);
   if (inspection && inspection.siteId !== site.id)
     throw new ApiError("invalid_input", `inspection ${inspection.id} is not at site ${site.id}`);
-  if (values.itemId && !inspection) throw new ApiError("invalid_input", `itemId ${values.itemId} needs an inspectionId`);
+  if (values.itemId && !inspection)
+    throw new ApiError("invalid_input", `itemId ${values.itemId} needs an inspectionId`);
   const sequenceNumber = batch.allocateSequenceNumber("defect");
   const defect = batch.create("defect", {
     id: op.recordId,
@@ -80,24 +81,26 @@ export default {
   entity: "defect",
   payloadSchema: defectSchema.partial(),
   async load(batch, ops) {
-    await loadReportedDefects(batch, ops);
     const payloads = ops.map((op) => op.payload);
-    await batch.load(
-      "defect",
-      ops.map((op) => op.recordId),
-    );
-    await batch.load(
-      "site",
-      payloads.map(({ siteId }) => siteId),
-    );
-    await batch.load(
-      "inspection",
-      payloads.map(({ inspectionId }) => inspectionId),
-    );
-    await batch.load(
-      "membership",
-      payloads.map(({ contractorMembershipId }) => contractorMembershipId),
-    );
+    await Promise.all([
+      loadReportedDefects(batch, ops),
+      batch.load(
+        "defect",
+        ops.map((op) => op.recordId),
+      ),
+      batch.load(
+        "site",
+        payloads.map(({ siteId }) => siteId),
+      ),
+      batch.load(
+        "inspection",
+        payloads.map(({ inspectionId }) => inspectionId),
+      ),
+      batch.load(
+        "membership",
+        payloads.map(({ contractorMembershipId }) => contractorMembershipId),
+      ),
+    ]);
   },
   applyUpsert(batch, op) {
     if (batch.get("defect", op.recordId)) updateDefect(batch, op);

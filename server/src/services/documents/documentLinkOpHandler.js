@@ -25,15 +25,17 @@ export default {
   payloadSchema: createDocumentLinkSchema(z),
   async load(batch, ops) {
     const payloads = ops.map((op) => op.payload);
-    await batch.load(
-      "documentLink",
-      ops.map((op) => op.recordId),
-    );
-    await batch.load(
-      "document",
-      payloads.map(({ documentId }) => documentId),
-    );
-    await loadTemplates(batch, payloads);
+    await Promise.all([
+      batch.load(
+        "documentLink",
+        ops.map((op) => op.recordId),
+      ),
+      batch.load(
+        "document",
+        payloads.map(({ documentId }) => documentId),
+      ),
+      loadTemplates(batch, payloads),
+    ]);
   },
   applyUpsert(batch, op) {
     assertAllowed(canMaintainProjects(batch.membership), "link documents");

@@ -32,18 +32,20 @@ export default {
   entity: "document",
   payloadSchema: documentSchema.partial(),
   async load(batch, ops) {
-    await batch.load(
-      "document",
-      ops.map((op) => op.recordId),
-    );
-    await batch.load(
-      "project",
-      ops.map((op) => op.payload.projectId),
-    );
-    await loadMedia(
-      batch,
-      ops.flatMap((op) => op.payload.versions ?? []).map(({ fileUrl }) => fileUrl),
-    );
+    await Promise.all([
+      batch.load(
+        "document",
+        ops.map((op) => op.recordId),
+      ),
+      batch.load(
+        "project",
+        ops.map((op) => op.payload.projectId),
+      ),
+      loadMedia(
+        batch,
+        ops.flatMap((op) => op.payload.versions ?? []).map(({ fileUrl }) => fileUrl),
+      ),
+    ]);
   },
   applyUpsert(batch, op) {
     assertAllowed(canMaintainProjects(batch.membership), "change documents");

@@ -73,18 +73,20 @@ export default {
   entity: "induction",
   payloadSchema: inductionSchema.partial(),
   async load(batch, ops) {
-    await batch.load(
-      "induction",
-      ops.map((op) => op.recordId),
-    );
-    await batch.load(
-      "site",
-      ops.map((op) => op.payload.siteId),
-    );
-    await loadMedia(
-      batch,
-      ops.flatMap((op) => op.payload.attendees ?? []).map(({ signatureUrl }) => signatureUrl),
-    );
+    await Promise.all([
+      batch.load(
+        "induction",
+        ops.map((op) => op.recordId),
+      ),
+      batch.load(
+        "site",
+        ops.map((op) => op.payload.siteId),
+      ),
+      loadMedia(
+        batch,
+        ops.flatMap((op) => op.payload.attendees ?? []).map(({ signatureUrl }) => signatureUrl),
+      ),
+    ]);
   },
   applyUpsert(batch, op) {
     const { attendees = [] } = op.payload;

@@ -10,14 +10,18 @@ import { deleteUnusedRecord, loadDependents } from "./unusedRecords.js";
 const projectSchema = createProjectSchema(z);
 
 function assertNotSelfChecksProject(project, action) {
-  if (project?.holdsSelfChecks) throw new ApiError("immutable_field", `the self-checks project cannot be ${action}`);
+  if (project?.holdsSelfChecks)
+    throw new ApiError("immutable_field", `the self-checks project cannot be ${action}`);
 }
 
 export default {
   entity: "project",
   payloadSchema: projectSchema.partial(),
   async load(batch, ops) {
-    await batch.load("project", ops.map((op) => op.recordId));
+    await batch.load(
+      "project",
+      ops.map((op) => op.recordId),
+    );
     await loadDependents(batch, "project", ops);
   },
   applyUpsert(batch, op) {

@@ -1,5 +1,6 @@
 import { groupBy } from "@stringline/domain/collections";
-import { createSystemContext, runWriteBatch } from "../records/runWriteBatch.js";
+import { runWriteBatch } from "../records/runWriteBatch.js";
+import { sweepOrganisations } from "./sweepOrganisations.js";
 import { loadVisitReferences, notifyOfVisit } from "./visitNotifications.js";
 
 const DUE_CONDITION = "NOT record.sent AND NOT record.deleted AND record.sendAt <= :now";
@@ -36,21 +37,13 @@ async function stageDueReminders(batch) {
   }
 }
 
-/** Sends every reminder that is due at `clock.now()`. One organisation's failure does not stop the rest. */
-export async function sendDueReminders(dependencies) {
-  const { dataSource, clock, logger } = dependencies;
-  const rows = await dataSource
+/** Sends every reminder that is due at `clock.now()`. */
+export function sendDueReminders(dependencies) {
+  const { dataSource, clock } = dependencies;
+  const query = dataSource
     .createQueryBuilder("reminder", "record")
-    .select("record.orgId", "orgId")
-    .distinct()
-    .where(DUE_CONDITION, { now: clock.now().toISOString() })
-    .getRawMany();
-  for (const { orgId } of rows) {
-    try {
-      const context = await createSystemContext(dependencies, orgId);
-      if (context) await runWriteBatch(context, stageDueReminders, { allowLapsed: true });
-    } catch (error) {
-      logger.error({ err: error, orgId }, "due reminders remain queued for the next sweep");
-    }
-  }
+    .where(DUE_CONDITION, { now: clock.now().toISOString() });
+  return sweepOrganisations(dependencies, query, (context) =>
+    runWriteBatch(context, stageDueReminders, { allowLapsed: true }),
+  );
 }

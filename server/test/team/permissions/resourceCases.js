@@ -133,8 +133,17 @@ function createCases({ entity, path, rules, createPayload, createChanges }) {
 
 export const RESOURCE_CASES = [
   ...RESOURCES.flatMap(createCases),
-  { target: "DELETE /templates/{id}", rule: holds("editTemplates"), prepare: (world) => createResource(world, "template") },
-  { target: "DELETE /inspections/{id}", rule: MEMBERS, prepare: (world) => createResource(world, "inspection"), allowedStatus: 409 },
+  {
+    target: "DELETE /templates/{id}",
+    rule: holds("editTemplates"),
+    prepare: (world) => createResource(world, "template"),
+  },
+  {
+    target: "DELETE /inspections/{id}",
+    rule: MEMBERS,
+    prepare: (world) => createResource(world, "inspection"),
+    allowedStatus: 409,
+  },
   {
     target: "GET /sites/{id}/induction-register",
     rule: MEMBERS,
