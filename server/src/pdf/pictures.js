@@ -84,8 +84,7 @@ export function createPhotoRow(pictures, rowWidth, columnCount) {
     {
       text: [
         label && { text: label, bold: true, color: COLOURS.text },
-        label && detail && " · ",
-        detail,
+        label && detail ? ` · ${detail}` : detail,
       ].filter(Boolean),
       ...TEXT.caption,
       margin: [0, 3, 0, 0],

@@ -4,7 +4,7 @@ import { COLOURS } from "../theme.js";
 // Loads the modules of every report type.
 import "./report.js";
 
-const ENTRY_COUNT = 150;
+const ENTRY_COUNT = 400;
 const TIME_ZONE = "Australia/Sydney";
 
 /** A checklist that nobody sees. Rendering it compiles the code that a report runs. */
