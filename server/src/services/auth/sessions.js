@@ -1,6 +1,5 @@
 import { DAY_MS } from "@stringline/domain/limits";
-import { createRecordExpression } from "../../database/recordLookups.js";
-import { getStatement, runPreparedStatement } from "../../database/statements.js";
+import { loadIdentity } from "./identities.js";
 import { createToken, hashToken } from "./tokens.js";
 
 const IDLE_TIMEOUT_MS = 60 * DAY_MS;
@@ -35,35 +34,14 @@ async function extendSession({ dataSource, clock }, session) {
   await dataSource.manager.update("session", { tokenHash: session.tokenHash }, { expiresAt });
 }
 
-const IDENTITY_ENTITIES = ["session", "user", "membership", "organisation", "syncCounter"];
-
-function createIdentityQuery(dataSource) {
-  const properties = IDENTITY_ENTITIES.map(
-    (entity) => `'${entity}', ${createRecordExpression(dataSource.getMetadata(entity), entity)}`,
-  );
-  return `SELECT json_build_object(${properties})
-    FROM sessions "session"
-    JOIN users "user" ON "user".id = "session".user_id
-    LEFT JOIN memberships membership ON membership.user_id = "user".id AND membership.org_id = $2 AND membership.removed_at IS NULL
-    LEFT JOIN organisations organisation ON organisation.id = membership.org_id
-    LEFT JOIN sync_counters "syncCounter" ON "syncCounter".org_id = membership.org_id
-    WHERE "session".token_hash = $1 AND "session".expires_at > $3`;
-}
-
 /**
- * Returns `{ session, user, membership, organisation, syncCounter }` from one query, or null for an
+ * Returns `{ session, user, membership, organisation, syncCounter }`, or null for an
  * unknown or expired token. The last three are absent unless the user is a member of `orgId`.
  */
 export async function findSession(dependencies, token, orgId) {
   const { dataSource, clock } = dependencies;
-  const statement = getStatement("identity", () => createIdentityQuery(dataSource));
-  const [row] = await runPreparedStatement(dataSource.manager, statement, [
-    hashToken(token),
-    orgId,
-    clock.now(),
-  ]);
-  if (!row) return null;
-  const [identity] = row;
+  const identity = await loadIdentity(dataSource, hashToken(token), orgId);
+  if (!identity || identity.session.expiresAt <= clock.now().toISOString()) return null;
   await extendSession(dependencies, identity.session);
   return identity.membership.id ? identity : { session: identity.session, user: identity.user };
 }
