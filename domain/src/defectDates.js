@@ -15,8 +15,17 @@ const DEFAULTS_BY_SEVERITY = {
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const siteTimesByZone = new Map();
 
-/** Returns `{ date, hour }` in `timeZone`. Memoised per quarter hour, because Intl is slow on a phone. */
+function getLocalTime(now) {
+  const shifted = new Date(now.getTime() - now.getTimezoneOffset() * MINUTE_MS);
+  return { date: shifted.toISOString().slice(0, 10), hour: now.getHours() };
+}
+
+/**
+ * Returns `{ date, hour }` in `timeZone`, or without one in the runtime's own zone. Intl is slow on a
+ * phone, so only the former uses it, memoised per quarter hour.
+ */
 export function getSiteTime(now, timeZone) {
+  if (!timeZone) return getLocalTime(now);
   const quarterHour = Math.floor(now.getTime() / QUARTER_HOUR_MS);
   if (siteTimesByZone.get(timeZone)?.quarterHour !== quarterHour) {
     const parts = new Intl.DateTimeFormat("en-AU", {

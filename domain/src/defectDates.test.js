@@ -1,4 +1,9 @@
-import { countDaysUntilDue, getSeverityDefaults, isDefectOverdue } from "./defectDates.js";
+import {
+  countDaysUntilDue,
+  getSeverityDefaults,
+  getSiteTime,
+  isDefectOverdue,
+} from "./defectDates.js";
 
 const DEFECT = { status: "open", dueDate: "2027-03-15" };
 
@@ -34,4 +39,8 @@ test.each([
   expect(
     getSeverityDefaults(severity, new Date("2027-12-30T22:00:00Z"), "Australia/Sydney"),
   ).toEqual(expected);
+});
+
+test("uses the runtime's own zone when there is no time zone", () => {
+  expect(getSiteTime(new Date(2027, 2, 15, 23, 30))).toEqual({ date: "2027-03-15", hour: 23 });
 });
