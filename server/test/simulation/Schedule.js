@@ -22,6 +22,7 @@ const ACTIONS = [
   { weight: 14, run: (schedule) => schedule.stepNetwork() },
   { weight: 1, run: (schedule, device) => schedule.reconnect(device) },
   { weight: 1, run: (schedule, device) => schedule.planCrash(device) },
+  { weight: 1, run: (schedule, device) => schedule.setClock(device) },
 ];
 
 /** One seeded run of three devices. The seed decides every edit, fault and delivery order. */
@@ -99,6 +100,17 @@ export class Schedule {
 
   planCrash(device) {
     device.keysUntilCrash = this.random.drawInteger(6);
+  }
+
+  /** A phone that is killed before its next edit or sync cannot know of the change, so this one syncs. */
+  setClock(device) {
+    if (this.isRealTime || !this.network.isIdle) return;
+    this.events.push("clockChange");
+    Object.assign(device, {
+      clockOffsetMs: this.random.pick(CLOCK_OFFSETS_MS),
+      keysUntilCrash: Infinity,
+    });
+    device.sync();
   }
 
   async #relaunchCrashedDevices() {
