@@ -35,7 +35,7 @@ export function createMemoryFiles(bytesByPath = new Map()) {
 }
 
 /** What a Workspace needs. */
-export function createMemoryGateways(overrides) {
+export function createMemoryGateways({ clock, ...overrides } = {}) {
   return {
     storage: createMemoryStorage(),
     files: createMemoryFiles(),
@@ -43,6 +43,7 @@ export function createMemoryGateways(overrides) {
       now: () => new Date(),
       getTimeZone: () => "Australia/Sydney",
       getAdjustmentMs: () => 0,
+      ...clock,
     },
     createId: randomUUID,
     ...overrides,

@@ -21,7 +21,7 @@ export class SyncEngine {
 
   constructor(workspace) {
     this.workspace = workspace;
-    this.#clockAdjustmentMs = workspace.clock.getAdjustmentMs?.() ?? 0;
+    this.#clockAdjustmentMs = workspace.clock.getAdjustmentMs();
   }
 
   #setStatus(changes) {
@@ -36,7 +36,7 @@ export class SyncEngine {
   /** If the phone's clock was set since the last call, adds that step to each op's `clockShiftMs`. */
   recordClockAdjustment() {
     const { clock, opQueue } = this.workspace;
-    const stepMs = (clock.getAdjustmentMs?.() ?? 0) - this.#clockAdjustmentMs;
+    const stepMs = clock.getAdjustmentMs() - this.#clockAdjustmentMs;
     if (stepMs === 0) return;
     this.#clockAdjustmentMs += stepMs;
     opQueue

@@ -39,11 +39,12 @@ test.each([DAY_MS, -DAY_MS])(
 );
 
 test("an adjustment that was seen offline still applies after a relaunch", async () => {
-  const gateways = createMemoryGateways({ clock: createClock() });
+  const clock = createClock();
+  const gateways = createMemoryGateways({ clock });
   const workspace = await openWorkspace(gateways);
   workspace.client.post.mockRejectedValue(new AppError("offline", "no response"));
   await workspace.createRecord("project", { name: "Before" });
-  gateways.clock.adjustmentMs = -DAY_MS;
+  clock.adjustmentMs = -DAY_MS;
   await workspace.engine.sync();
 
   const relaunched = await openWorkspace({

@@ -51,6 +51,10 @@ const MODES = {
   },
 };
 
+export function describeLapsedInvite({ organisationName }) {
+  return `The Stringline plan of ${organisationName} has ended. Ask them to renew it, then open this link again.`;
+}
+
 /** `mode` is a key of MODES, `link` is `{ id, token }` and `invite` is its preview. */
 export default function InviteAcceptanceForm({ mode, link, invite }) {
   const navigation = useNavigation();
@@ -65,6 +69,7 @@ export default function InviteAcceptanceForm({ mode, link, invite }) {
     messagesByCode: {
       invalid_credentials: "That isn't the password for this email.",
       invite_expired: "This invite is no longer valid. Ask for a new one.",
+      plan_lapsed: describeLapsedInvite(invite),
       not_found: "This invite was withdrawn or replaced. Ask for a new one.",
     },
     async onSubmit(values) {

@@ -1,7 +1,9 @@
 import { DEFECT_STATUSES } from "@stringline/domain/enums";
 import { SEVERITY_LABELS, STATUS_LABELS } from "@stringline/domain/labels";
+import { memo } from "react";
 import { useDialogs } from "../../context/DialogContext";
 import { useContractorOptions } from "../../hooks/useContractorOptions";
+import { useDefectSortKey } from "../../hooks/useDefects";
 import { useProjects } from "../../hooks/useProjects";
 import { ALL_STATUSES, NO_CONTRACTOR, NOT_CLOSED } from "../../utils/Defects/selectDefects";
 import { createOptions } from "../../utils/Options/createOptions";
@@ -22,16 +24,9 @@ const SORT_LABELS = {
 };
 
 /** `onChange` receives the filters that changed. Without `onSelect` there is no Select button. */
-export default function DefectFilterBar({
-  filters,
-  onChange,
-  disciplinePillProps,
-  showsProject,
-  sortKey,
-  onSortChange,
-  onSelect,
-}) {
+function DefectFilterBar({ filters, onChange, disciplinePillProps, showsProject, onSelect }) {
   const { chooseOption } = useDialogs();
+  const [sortKey, saveSortKey] = useDefectSortKey();
   const { projects } = useProjects();
   const contractorOptions = useContractorOptions();
   const bindFilter = (name) => ({
@@ -45,7 +40,7 @@ export default function DefectFilterBar({
       options: createOptions(SORT_LABELS),
       selectedValue: sortKey,
     });
-    if (option) onSortChange(option.value);
+    if (option) saveSortKey(option.value);
   }
 
   // The discipline filter is on without being asked for, so it leads where it cannot be missed.
@@ -92,3 +87,5 @@ export default function DefectFilterBar({
     </PillBar>
   );
 }
+
+export default memo(DefectFilterBar);

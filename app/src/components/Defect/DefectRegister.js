@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import { useDefects } from "../../hooks/useDefects";
+import { useDefects, useDefectSortKey } from "../../hooks/useDefects";
 import { useIsReadOnly } from "../../hooks/useMembership";
-import { usePreference } from "../../hooks/usePreference";
 import { spacing } from "../../styles/tokens";
 import { NOT_CLOSED } from "../../utils/Defects/selectDefects";
 import Screen from "../Screen/Screen";
@@ -17,7 +16,11 @@ import RegisterHeader from "./RegisterHeader";
 
 /** Each search keystroke replaces every drawn card, so only about one is drawn beyond the screen. */
 const DRAW_DISTANCE = 130;
-const DEFAULT_FILTERS = { status: NOT_CLOSED, overdue: false, search: "" };
+const DEFAULT_FILTERS = { status: NOT_CLOSED, overdue: false };
+
+function scrollToTop({ current: list }) {
+  if (list?.getAbsoluteLastScrollOffset() > 0) list.scrollToOffset({ offset: 0, animated: false });
+}
 
 /**
  * The filterable list behind the Defects tab and DefectList. `scope` holds the `projectId` or `siteId`
@@ -34,25 +37,39 @@ export default function DefectRegister({
   const listRef = useRef(null);
   const isReadOnly = useIsReadOnly();
   const [chosenFilters, setChosenFilters] = useState({ ...DEFAULT_FILTERS, ...initialFilters });
-  const [sortKey, saveSortKey] = usePreference("defects.sort", "dueDate");
+  const [search, setSearch] = useState("");
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [sortKey] = useDefectSortKey();
   /** Null outside selection mode. */
   const [selectedIds, setSelectedIds] = useState(null);
   const { disciplines, pillProps } = disciplineFilter;
-  const filters = { ...chosenFilters, ...scope, disciplines };
-  const { matches, counts, totalCount, isLoading, error, loadMore } = useDefects(filters, sortKey);
+  const filters = { ...chosenFilters, ...scope, disciplines, search };
+  const { matches, counts, totalCount, isLoading, error, loadMore } = useDefects(
+    filters,
+    sortKey,
+    isSearchOpen,
+  );
 
   const isSelectable = (defect) => !isReadOnly && defect.status !== "closed";
-  const selectableDefects = matches.filter(isSelectable);
-  const selectedDefects = selectedIds && selectableDefects.filter(({ id }) => selectedIds.has(id));
-  const isEverythingSelected = selectedDefects?.length === selectableDefects.length;
+  const selectableDefects = selectedIds && matches.filter(isSelectable);
+  const selectedDefects = selectableDefects?.filter(({ id }) => selectedIds.has(id));
+  const isEverythingSelected = selectedDefects?.length === selectableDefects?.length;
 
-  function handleFilterChange(changes) {
-    setChosenFilters({ ...chosenFilters, ...changes });
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  const handleFilterChange = useCallback((changes) => {
+    setChosenFilters((current) => ({ ...current, ...changes }));
+    scrollToTop(listRef);
+  }, []);
+
+  function handleSearchChange(text) {
+    setSearch(text);
+    scrollToTop(listRef);
   }
+
+  const handleStartSelection = useCallback(() => setSelectedIds(new Set()), []);
 
   function handleClearFilters() {
     setChosenFilters(DEFAULT_FILTERS);
+    setSearch("");
     pillProps.onChange(null);
   }
 
@@ -66,20 +83,21 @@ export default function DefectRegister({
     [],
   );
 
-  function handleRaise(draftPhotos) {
-    const defaults = {
-      projectId: filters.projectId,
-      siteId: filters.siteId,
-      discipline: disciplines?.[0],
-    };
-    navigation.navigate("DefectForm", { defaults, draftPhotos });
-  }
+  const { projectId, siteId } = filters;
+  const discipline = disciplines?.[0];
+  const handleRaise = useCallback(
+    (draftPhotos) =>
+      navigation.navigate("DefectForm", {
+        defaults: { projectId, siteId, discipline },
+        draftPhotos,
+      }),
+    [navigation, projectId, siteId, discipline],
+  );
 
   const footer = selectedDefects && (
     <BulkActions
       defects={selectedDefects}
       isEverythingSelected={isEverythingSelected}
-
       onToggleAll={() =>
         setSelectedIds(new Set(isEverythingSelected ? [] : selectableDefects.map(({ id }) => id)))
       }
@@ -94,21 +112,20 @@ export default function DefectRegister({
           subtitle={subtitle}
           filters={filters}
           counts={isLoading || (error && totalCount === 0) ? {} : counts}
+          isSearchOpen={isSearchOpen}
+          onSearchOpenChange={setIsSearchOpen}
+          onSearchChange={handleSearchChange}
           onChange={handleFilterChange}
         />
       }
       footer={footer}
     >
       <DefectFilterBar
-        filters={filters}
+        filters={chosenFilters}
         onChange={handleFilterChange}
         disciplinePillProps={pillProps}
         showsProject={!scope}
-        sortKey={sortKey}
-        onSortChange={saveSortKey}
-        onSelect={
-          selectableDefects.length > 0 && !selectedIds ? () => setSelectedIds(new Set()) : undefined
-        }
+        onSelect={!selectedIds && matches.some(isSelectable) ? handleStartSelection : undefined}
       />
       <RecordList
         ref={listRef}
@@ -120,7 +137,7 @@ export default function DefectRegister({
         contentContainerStyle={styles.list}
         emptyState={
           <RegisterEmptyState
-            filters={{ ...chosenFilters, disciplines }}
+            filters={{ ...chosenFilters, disciplines, search }}
             hasDefects={totalCount > 0}
             onChange={handleFilterChange}
             onClear={handleClearFilters}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useBottomInset } from "../../hooks/useBottomInset";
 import { usePhotos } from "../../hooks/usePhotos";
@@ -6,7 +7,7 @@ import Fab, { FAB_CLEARANCE } from "../ui/Fab";
 import IconButton from "../ui/IconButton";
 
 /** The floating buttons of a defect list. `onRaise` receives the photos taken first, if any. */
-export default function RaiseDefectButtons({ onRaise }) {
+function RaiseDefectButtons({ onRaise }) {
   const marginBottom = useBottomInset();
   const { captureDrafts } = usePhotos();
 
@@ -27,6 +28,8 @@ export default function RaiseDefectButtons({ onRaise }) {
     </>
   );
 }
+
+export default memo(RaiseDefectButtons);
 
 const styles = StyleSheet.create({
   camera: {

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { getDefectExportRoute } from "../../api/defects";
 import { useGateways } from "../../context/GatewayContext";
@@ -31,8 +30,16 @@ const TILES = [
 ];
 
 /** Fills `Header`, a TabHeader or StackHeader, with the counts, search and export of a defect list. */
-export default function RegisterHeader({ Header, subtitle, filters, counts, onChange }) {
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
+export default function RegisterHeader({
+  Header,
+  subtitle,
+  filters,
+  counts,
+  isSearchOpen,
+  onSearchOpenChange,
+  onSearchChange,
+  onChange,
+}) {
   const { clock } = useGateways();
   const [exportRegister, isExporting] = useSpreadsheetExport({
     title: "Export these defects",
@@ -41,8 +48,8 @@ export default function RegisterHeader({ Header, subtitle, filters, counts, onCh
   });
 
   function handleToggleSearch() {
-    if (isSearchOpen) onChange({ search: "" });
-    setIsSearchOpen(!isSearchOpen);
+    if (isSearchOpen) onSearchChange("");
+    onSearchOpenChange(!isSearchOpen);
   }
 
   const actions = (
@@ -73,7 +80,7 @@ export default function RegisterHeader({ Header, subtitle, filters, counts, onCh
           autoFocus
           maxLength={MAX_SEARCH_LENGTH}
           value={filters.search}
-          onChangeText={(search) => onChange({ search })}
+          onChangeText={onSearchChange}
         />
       )}
       <CountTiles tiles={tiles} />

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useRecords } from "../../hooks/useRecords";
 import { colours, radii, spacing } from "../../styles/tokens";
@@ -7,7 +8,7 @@ import IconButton from "../ui/IconButton";
 
 const MAX_SHOWN_COUNT = 99;
 
-export default function NotificationBell() {
+function NotificationBell() {
   const navigation = useNavigation();
   const unreadCount = useRecords("notification").records.filter(({ read }) => !read).length;
   return (
@@ -33,6 +34,8 @@ export default function NotificationBell() {
     </IconButton>
   );
 }
+
+export default memo(NotificationBell);
 
 const styles = StyleSheet.create({
   badge: {

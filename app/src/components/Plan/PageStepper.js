@@ -5,8 +5,17 @@ import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import TextButton from "../ui/TextButton";
 
-/** `pageNumber` is 1-based. `describePage(pageNumber)` adds a line to the list of pages. */
-export default function PageStepper({ pageNumber, pageCount, describePage, onChange }) {
+/**
+ * `pageNumber` is 1-based. `filePageCount` exceeds `pageCount` when the file's later pages were not
+ * rendered. `describePage(pageNumber)` adds a line to the list of pages.
+ */
+export default function PageStepper({
+  pageNumber,
+  pageCount,
+  filePageCount,
+  describePage,
+  onChange,
+}) {
   const { chooseOption } = useDialogs();
   if (pageCount < 2) return null;
 
@@ -16,7 +25,9 @@ export default function PageStepper({ pageNumber, pageCount, describePage, onCha
       label: `Page ${index + 1}`,
       description: describePage?.(index + 1),
     }));
-    const choice = await chooseOption({ title: "Go to page", options, selectedValue: pageNumber });
+    const title =
+      filePageCount > pageCount ? `First ${pageCount} of ${filePageCount} pages` : "Go to page";
+    const choice = await chooseOption({ title, options, selectedValue: pageNumber });
     if (choice) onChange(choice.value);
   }
 

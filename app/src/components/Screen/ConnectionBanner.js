@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatInteger } from "@stringline/domain/labels";
 import { isContractor } from "@stringline/domain/permissions";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useIsReadOnly, useMembership } from "../../hooks/useMembership";
 import { useIsOnline, useUnsentCount } from "../../hooks/useSyncStatus";
@@ -42,7 +43,7 @@ function OfflineBanner({ onPress }) {
 }
 
 /** Shown under every header while the phone is offline or the plan has lapsed. */
-export default function ConnectionBanner() {
+function ConnectionBanner() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isReadOnly = useIsReadOnly();
@@ -69,6 +70,8 @@ export default function ConnectionBanner() {
     />
   );
 }
+
+export default memo(ConnectionBanner);
 
 const styles = StyleSheet.create({
   banner: {

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatCount, formatInteger } from "@stringline/domain/labels";
 import { getTrialDaysLeft } from "@stringline/domain/plan";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useGateways } from "../../context/GatewayContext";
 import { useWorkspaceValue } from "../../context/WorkspaceContext";
@@ -47,7 +48,7 @@ function useChipState() {
   return { label: "Synced", icon: "cloud-done", tone: "green" };
 }
 
-export default function SyncChip() {
+function SyncChip() {
   const navigation = useNavigation();
   const { routeName = "SyncStatus", ...chip } = useChipState();
   return (
@@ -60,6 +61,8 @@ export default function SyncChip() {
     </Touchable>
   );
 }
+
+export default memo(SyncChip);
 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },

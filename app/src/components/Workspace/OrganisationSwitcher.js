@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useOrganisation } from "../../hooks/useMembership";
 import { MIN_TOUCH_SIZE, spacing } from "../../styles/tokens";
@@ -6,7 +7,7 @@ import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
 
-export default function OrganisationSwitcher() {
+function OrganisationSwitcher() {
   const navigation = useNavigation();
   const { name } = useOrganisation();
   return (
@@ -28,6 +29,8 @@ export default function OrganisationSwitcher() {
     </Touchable>
   );
 }
+
+export default memo(OrganisationSwitcher);
 
 const styles = StyleSheet.create({
   switcher: {

@@ -1,10 +1,11 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { colours, radii, spacing, tones } from "../../styles/tokens";
 import AppText from "./AppText";
 import Icon from "./Icon";
 
 /** `appearance` is tinted, outlined or solid. */
-export default function Chip({ label, icon, tone = "grey", appearance = "tinted", style }) {
+function Chip({ label, icon, tone = "grey", appearance = "tinted", style }) {
   const { text, tint } = tones[tone];
   const backgroundColor = { tinted: tint, outlined: colours.surface, solid: text }[appearance];
   const colour = appearance === "solid" ? "inverseText" : tone;
@@ -23,6 +24,8 @@ export default function Chip({ label, icon, tone = "grey", appearance = "tinted"
     </View>
   );
 }
+
+export default memo(Chip);
 
 const styles = StyleSheet.create({
   chip: {

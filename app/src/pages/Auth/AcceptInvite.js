@@ -1,6 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import { fetchInvitePreview } from "../../api/team";
-import InviteAcceptanceForm from "../../components/Auth/InviteAcceptanceForm";
+import InviteAcceptanceForm, {
+  describeLapsedInvite,
+} from "../../components/Auth/InviteAcceptanceForm";
 import Screen from "../../components/Screen/Screen";
 import StackHeader from "../../components/Screen/StackHeader";
 import Button from "../../components/ui/Button";
@@ -33,6 +35,12 @@ function describeRefusal({ invite, error, user }) {
       message: `${invite.email} has joined ${invite.organisationName}. Sign in with that email to open it.`,
     };
   }
+  if (invite?.isPlanLapsed)
+    return {
+      icon: "lock-closed-outline",
+      title: "You can't join just yet",
+      message: describeLapsedInvite(invite),
+    };
   if (invite && user && invite.email !== user.email) {
     return {
       icon: "swap-horizontal-outline",

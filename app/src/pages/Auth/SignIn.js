@@ -19,6 +19,9 @@ export default function SignIn({ navigation }) {
   const form = useAppForm({
     schema,
     defaultValues: { email: "", password: "" },
+    messagesByCode: {
+      rate_limited: "Too many attempts. Wait a few minutes, or reset your password to get in now.",
+    },
     onSubmit: async (credentials) =>
       session.begin(await postSignIn(session.createClient(), credentials)),
   });

@@ -60,7 +60,12 @@ export default function PlanPinPicker({ navigation, route }) {
         onTap={handlePlace}
         onLongPress={handlePlace}
       />
-      <PageStepper pageNumber={pageNumber} pageCount={pages.length} onChange={setPageNumber} />
+      <PageStepper
+        pageNumber={pageNumber}
+        pageCount={pages.length}
+        filePageCount={version.rendering.pageCount}
+        onChange={setPageNumber}
+      />
     </Screen>
   );
 }

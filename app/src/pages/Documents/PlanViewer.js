@@ -131,6 +131,7 @@ function PlanContent({ navigation, document, version, initialPageNumber }) {
       <PageStepper
         pageNumber={pageNumber}
         pageCount={pages.length}
+        filePageCount={version.rendering.pageCount}
         describePage={(number) => formatCount(listPageDefects(number).length, "pin")}
         onChange={setPageNumber}
       />

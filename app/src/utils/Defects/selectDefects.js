@@ -1,7 +1,8 @@
 import { compareValues, indexBy } from "@stringline/domain/collections";
 import { isDefectOverdue } from "@stringline/domain/defectDates";
 import { SEVERITIES } from "@stringline/domain/enums";
-import { createSearchText, createWordMatcher } from "../Search/matchesSearch";
+import { createSearchText } from "@stringline/domain/search";
+import { createWordMatcher } from "../Search/matchesSearch";
 import { formatDefectReference } from "./defectText";
 
 // Filters are `{ status, overdue, severity, projectId, siteId, contractorMembershipId, disciplines,
@@ -39,17 +40,17 @@ export const DEFECT_COMPARATORS = {
     compareNewest(left, right),
 };
 
-/** Returns what selectDefects looks up. The search text of each defect is built once. */
-export function createDefectLookups(sites, memberships) {
+/** Returns a function that gives the search text of a defect, building each once. */
+export function createSearchTextCache(sites, memberships) {
   const sitesById = indexBy(sites);
   const membershipsById = indexBy(memberships);
   const textsByDefect = new WeakMap();
 
-  function getSearchText(defect) {
+  return function getSearchText(defect) {
     if (!textsByDefect.has(defect)) {
       const site = sitesById.get(defect.siteId);
       const contractor = membershipsById.get(defect.contractorMembershipId);
-      const texts = [
+      const text = createSearchText(
         formatDefectReference(defect),
         defect.title,
         defect.description,
@@ -60,25 +61,28 @@ export function createDefectLookups(sites, memberships) {
         site?.address,
         contractor?.name,
         contractor?.company,
-      ];
-      textsByDefect.set(defect, createSearchText(...texts));
+      );
+      textsByDefect.set(defect, text);
     }
     return textsByDefect.get(defect);
-  }
-  return { sitesById, getSearchText };
+  };
 }
 
-function createScopeMatcher(filters, { getSearchText }) {
-  const { severity, projectId, siteId, contractorMembershipId, disciplines, search = "" } = filters;
-  const matchesSearch = createWordMatcher(search);
+/** Returns whether each of `defects` is overdue at `now`. */
+export function listOverdueFlags(defects, sites, now) {
+  const zonesBySiteId = new Map(sites.map(({ id, timeZone }) => [id, timeZone]));
+  return defects.map((defect) => isDefectOverdue(defect, now, zonesBySiteId.get(defect.siteId)));
+}
+
+function createScopeMatcher(filters) {
+  const { severity, projectId, siteId, contractorMembershipId, disciplines } = filters;
   return (defect) =>
     (!severity || defect.severity === severity) &&
     (!projectId || defect.projectId === projectId) &&
     (!siteId || defect.siteId === siteId) &&
     (!contractorMembershipId ||
       (defect.contractorMembershipId ?? NO_CONTRACTOR) === contractorMembershipId) &&
-    (!disciplines || disciplines.includes(defect.discipline)) &&
-    (!search || matchesSearch(getSearchText(defect)));
+    (!disciplines || disciplines.includes(defect.discipline));
 }
 
 function matchesStatus(defect, status) {
@@ -88,23 +92,23 @@ function matchesStatus(defect, status) {
 
 /**
  * Returns `{ matches, counts }`, keeping the order of `defects`. The counts honour every filter but
- * status and overdue, which they stand for. `context` is the lookups and `now`.
+ * status and overdue, which they stand for. `overdueFlags` and, with a search, `searchTexts` hold a
+ * value for each defect.
  */
-export function selectDefects(defects, filters, context) {
+export function selectDefects({ defects, overdueFlags, searchTexts }, filters) {
   const matches = [];
   const counts = { notClosed: 0, overdue: 0, toReview: 0 };
-  for (const defect of defects.filter(createScopeMatcher(filters, context))) {
-    const isOverdue = isDefectOverdue(
-      defect,
-      context.now,
-      context.sitesById.get(defect.siteId)?.timeZone,
-    );
+  const isInScope = createScopeMatcher(filters);
+  const matchesSearch = filters.search && createWordMatcher(filters.search);
+  defects.forEach((defect, index) => {
+    if (!isInScope(defect) || (matchesSearch && !matchesSearch(searchTexts[index]))) return;
+    const isOverdue = overdueFlags[index];
     if (!isClosed(defect)) counts.notClosed += 1;
     if (defect.status === "pending_review") counts.toReview += 1;
     if (isOverdue) counts.overdue += 1;
     if (matchesStatus(defect, filters.status) && (!filters.overdue || isOverdue))
       matches.push(defect);
-  }
+  });
   return { matches, counts };
 }
 

@@ -1,15 +1,8 @@
-/** Folds case and diacritics. */
-export function createSearchText(...texts) {
-  return texts
-    .join(" ")
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-}
+import { createSearchText, listSearchWords } from "@stringline/domain/search";
 
 /** Returns a predicate over a result of createSearchText: true when it holds every word of `query`. */
 export function createWordMatcher(query) {
-  const words = createSearchText(query).split(/\s+/).filter(Boolean);
+  const words = listSearchWords(query);
   return (searchText) => words.every((word) => searchText.includes(word));
 }
 
