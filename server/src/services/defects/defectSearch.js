@@ -2,8 +2,10 @@ import { formatDefectNumber } from "@stringline/domain/labels";
 import { createSearchText, listSearchWords } from "@stringline/domain/search";
 import { RecordSet } from "../records/RecordSet.js";
 
-// A search matches substrings, as the app's does. A trigram index of searchText serves a word of
-// three characters or more, and an index of searchFragments a shorter one.
+// A search matches substrings, as the app's does. A trigram index of searchText serves a word with
+// three letters or digits in a row, and an index of searchFragments serves any other.
+
+const TRIGRAM_PATTERN = /[a-z\d]{3}/;
 
 /** Returns the distinct substrings of one and two characters in the words of `searchText`. */
 function listFragments(searchText) {
@@ -65,19 +67,22 @@ export async function resolveSearchFilter(context, { search = "", ...filterValue
 }
 
 function createTermCondition({ word, siteIds, contractorIds }, index) {
+  const textConditions = [
+    !TRIGRAM_PATTERN.test(word) &&
+      `string_to_array(record.searchFragments, ' ') @> :fragments${index}`,
+    [...word].length > 2 && `record.searchText LIKE :pattern${index}`,
+  ];
   const conditions = [
     siteIds.length > 0 && `record.siteId = ANY(:siteIds${index})`,
     contractorIds.length > 0 && `record.contractorMembershipId = ANY(:contractorIds${index})`,
-    [...word].length <= 2
-      ? `string_to_array(record.searchFragments, ' ') @> :fragments${index}`
-      : `record.searchText LIKE :pattern${index}`,
+    textConditions.filter(Boolean).join(" AND "),
   ];
   return {
     sql: `(${conditions.filter(Boolean).join(" OR ")})`,
     parameters: {
       [`siteIds${index}`]: siteIds,
       [`contractorIds${index}`]: contractorIds,
-      [`fragments${index}`]: [word],
+      [`fragments${index}`]: listFragments(word),
       [`pattern${index}`]: `%${word.replace(/[\\%_]/g, "\\$&")}%`,
     },
   };
