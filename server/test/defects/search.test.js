@@ -91,6 +91,23 @@ test("finds the defects whose folded text includes every word, as the app does",
   await fc.assert(property);
 });
 
+test("a phrase that many defects share finds those and no other", async () => {
+  const author = await createOwner(server);
+  const { siteId } = await createSite(author);
+  const numbers = Array.from({ length: 40 }, (value, index) => index + 1);
+  for (const number of numbers)
+    await createDefect(author, {
+      siteId,
+      description: number % 2 ? "Not as per the drawings" : "As per the quote",
+    });
+
+  const matches = await searchNumbers(author, "as per drawings");
+
+  expect(matches.toSorted((left, right) => left - right)).toEqual(
+    numbers.filter((number) => number % 2),
+  );
+});
+
 test("a contractor finds only their own defects", async () => {
   expect(await searchNumbers(contractor, "d-")).toEqual([2]);
 });

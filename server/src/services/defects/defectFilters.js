@@ -1,5 +1,4 @@
 import { DUE_HOUR } from "@stringline/domain/defectDates";
-import { createSearchCondition } from "./defectSearch.js";
 
 /** The instant at which the defect "record" falls due, given its site under the alias "sites". */
 export const DUE_INSTANT_SQL = `((record.dueDate + time '${DUE_HOUR}:00') AT TIME ZONE sites.time_zone)`;
@@ -18,5 +17,6 @@ export const defectFilters = {
       SELECT FROM sites WHERE sites.org_id = record.orgId AND sites.id = record.siteId AND ${DUE_INSTANT_SQL} <= :now))`,
     parameters: { now: clock.now() },
   }),
-  searchTerms: createSearchCondition,
+  /** From resolveSearchFilter. */
+  searchCondition: (condition) => condition,
 };

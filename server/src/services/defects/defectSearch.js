@@ -6,6 +6,8 @@ import { RecordSet } from "../records/RecordSet.js";
 // three letters or digits in a row, and an index of searchFragments serves any other.
 
 const TRIGRAM_PATTERN = /[a-z\d]{3}/;
+const SAMPLE_SIZE = 200;
+const MIN_COMMON_MATCH_COUNT = 15;
 
 /** Returns the distinct substrings of one and two characters in the words of `searchText`. */
 function listFragments(searchText) {
@@ -46,26 +48,6 @@ async function loadIdFinder(recordSet, entity, properties) {
     entries.filter(({ searchText }) => searchText.includes(word)).map(({ id }) => id);
 }
 
-/**
- * Replaces the text `search` of `filterValues` with its terms, `{ word, siteIds, contractorIds }`
- * each. The longest word comes first, since it is likely to rule out the most rows.
- */
-export async function resolveSearchFilter(context, { search = "", ...filterValues }) {
-  const words = listSearchWords(search).sort((left, right) => right.length - left.length);
-  if (words.length === 0) return filterValues;
-  const recordSet = new RecordSet(context);
-  const [findSiteIds, findContractorIds] = await Promise.all([
-    loadIdFinder(recordSet, "site", ["name", "address"]),
-    loadIdFinder(recordSet, "membership", ["name", "company"]),
-  ]);
-  const searchTerms = words.map((word) => ({
-    word,
-    siteIds: findSiteIds(word),
-    contractorIds: findContractorIds(word),
-  }));
-  return { ...filterValues, searchTerms };
-}
-
 function createTermCondition({ word, siteIds, contractorIds }, index) {
   const textConditions = [
     !TRIGRAM_PATTERN.test(word) &&
@@ -88,10 +70,45 @@ function createTermCondition({ word, siteIds, contractorIds }, index) {
   };
 }
 
-export function createSearchCondition(searchTerms) {
-  const conditions = searchTerms.map(createTermCondition);
+async function createSearchCondition(recordSet, words) {
+  const [findSiteIds, findContractorIds] = await Promise.all([
+    loadIdFinder(recordSet, "site", ["name", "address"]),
+    loadIdFinder(recordSet, "membership", ["name", "company"]),
+  ]);
+  const conditions = words.map((word, index) =>
+    createTermCondition(
+      { word, siteIds: findSiteIds(word), contractorIds: findContractorIds(word) },
+      index,
+    ),
+  );
   return {
     sql: conditions.map(({ sql }) => sql).join(" AND "),
     parameters: Object.assign({}, ...conditions.map(({ parameters }) => parameters)),
   };
+}
+
+/** Tries `condition` on a sample of the defects: those with the lowest ids, which are random. */
+async function isCommon(recordSet, { sql, parameters }) {
+  const rows = await recordSet
+    .createQuery("defect")
+    .select(`(${sql})`, "isMatch")
+    .setParameters(parameters)
+    .orderBy("record.id")
+    .limit(SAMPLE_SIZE)
+    .getRawMany();
+  return rows.filter(({ isMatch }) => isMatch).length >= MIN_COMMON_MATCH_COUNT;
+}
+
+/** Replaces the text `search` of `filterValues` with `searchCondition`, `{ sql, parameters }`. */
+export async function resolveSearchFilter(context, { search = "", ...filterValues }) {
+  // The longest word is likely to rule out the most rows.
+  const words = listSearchWords(search).sort((left, right) => right.length - left.length);
+  if (words.length === 0) return filterValues;
+  const recordSet = new RecordSet(context);
+  const searchCondition = await createSearchCondition(recordSet, words);
+  // PostgreSQL takes the words of a stock phrase to be independent, so it expects few matches and
+  // fetches them all through the index. CASE makes it read in list order until the page is full.
+  if (await isCommon(recordSet, searchCondition))
+    searchCondition.sql = `CASE WHEN ${searchCondition.sql} THEN true ELSE false END`;
+  return { ...filterValues, searchCondition };
 }
