@@ -5,6 +5,7 @@ import { useRef } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useGateways } from "../../context/GatewayContext";
 import { useCachedRecord } from "../../hooks/useRecords";
+import { omitDeviceZone } from "../../utils/Date/dates";
 import { createOptions, createTextOptions } from "../../utils/Options/createOptions";
 import DateField from "../Form/DateField";
 import SegmentedField from "../Form/SegmentedField";
@@ -28,7 +29,8 @@ export default function DefectFields({ defect }) {
 
   /** In a new defect, the priority and due date follow the severity until they are set by hand. */
   function handleSeverityChange(severity) {
-    const getDefaults = (value) => getSeverityDefaults(value, clock.now(), site?.timeZone);
+    const getDefaults = (value) =>
+      getSeverityDefaults(value, clock.now(), omitDeviceZone(site?.timeZone));
     const previousDefaults = getDefaults(previousSeverityRef.current);
     previousSeverityRef.current = severity;
     for (const [name, value] of Object.entries(getDefaults(severity)))

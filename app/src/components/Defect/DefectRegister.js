@@ -130,6 +130,7 @@ export default function DefectRegister({
       <RecordList
         ref={listRef}
         data={matches}
+        retainsRows
         drawDistance={DRAW_DISTANCE}
         extraData={selectedIds}
         isLoading={isLoading}

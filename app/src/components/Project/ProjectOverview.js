@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { isDefectOverdue } from "@stringline/domain/defectDates";
 import { useGateways } from "../../context/GatewayContext";
 import {
   useCanMaintainProjects,
@@ -7,6 +6,7 @@ import {
   useOpenDefects,
   useProjectInspections,
 } from "../../hooks/useProjects";
+import { listOverdueFlags } from "../../utils/Defects/selectDefects";
 import { summariseDisciplines, summariseRecords } from "../../utils/Sites/summariseProject";
 import ScrollBody from "../Screen/ScrollBody";
 import Card from "../ui/Card";
@@ -24,10 +24,8 @@ export default function ProjectOverview({ project, sites }) {
   const hasCurrentSite = sites.some(({ archived }) => !archived);
   const query = useProjectInspections(project.id);
   const openDefects = useOpenDefects().filter((defect) => defect.projectId === project.id);
-  const timeZonesBySiteId = new Map(sites.map((site) => [site.id, site.timeZone]));
-  const overdueDefects = openDefects.filter((defect) =>
-    isDefectOverdue(defect, clock.now(), timeZonesBySiteId.get(defect.siteId)),
-  );
+  const overdueFlags = listOverdueFlags(openDefects, sites, clock.now());
+  const overdueDefects = openDefects.filter((defect, index) => overdueFlags[index]);
   const records = { inspections: query.inspections, openDefects, overdueDefects };
   const summaries = summariseDisciplines(records);
   const details = [

@@ -163,6 +163,18 @@ describe("Defects", () => {
     expect(listTitles()).toEqual(["Fault 2"]);
   });
 
+  test("hides the rows while a search has no matches, and shows the next matches", async () => {
+    await renderWithDefects(Defects, DEFECTS);
+    await pressButton("Search");
+
+    await userEvent.paste(screen.getByLabelText("Search defects"), "absent");
+    expect(screen.getByText("No matches")).toBeOnTheScreen();
+    expect(screen.queryByText(/^Fault /)).toBeNull();
+    await userEvent.paste(screen.getByLabelText("Search defects"), "D-0004");
+
+    expect(listTitles()).toEqual(["Fault 4"]);
+  });
+
   test("finds a defect by its number", async () => {
     await renderWithDefects(Defects, DEFECTS);
 

@@ -19,6 +19,14 @@ function isDeviceZone(timeZone) {
   return timeZone === deviceZone.name;
 }
 
+/**
+ * Returns undefined for the device's own zone, which the domain's date rules then read from Date.
+ * The Intl polyfill that they need for another zone is slow on first use.
+ */
+export function omitDeviceZone(timeZone) {
+  return isDeviceZone(timeZone) ? undefined : timeZone;
+}
+
 function getOffsetAtDayStart(timeZone, dayIndex) {
   const key = `${timeZone}:${dayIndex}`;
   if (!offsetsByDay.has(key))

@@ -1,4 +1,5 @@
 import { getSeverityDefaults } from "@stringline/domain/defectDates";
+import { omitDeviceZone } from "../Date/dates";
 
 const TRADES_BY_DISCIPLINE = {
   plumbing: "Plumber",
@@ -52,7 +53,7 @@ export function createInitialValues(defaults, { view, membership, now }) {
   const severityDefaults = getSeverityDefaults(
     values.severity,
     now,
-    view.getRecord("site", values.siteId)?.timeZone,
+    omitDeviceZone(view.getRecord("site", values.siteId)?.timeZone),
   );
   return {
     ...values,

@@ -1,6 +1,6 @@
 import { countDaysUntilDue, isDefectOverdue } from "@stringline/domain/defectDates";
 import { formatCount, formatDefectNumber } from "@stringline/domain/labels";
-import { formatCalendarDate } from "../Date/dates";
+import { formatCalendarDate, omitDeviceZone } from "../Date/dates";
 
 const DAYS_SHOWN_AS_WEEKDAY = 6;
 
@@ -10,8 +10,9 @@ export function formatDefectReference({ sequenceNumber }) {
 }
 
 /** Returns `{ label, isOverdue }`, or null when no deadline applies. */
-export function describeDueDate(defect, now, timeZone) {
+export function describeDueDate(defect, now, siteTimeZone) {
   if (!defect.dueDate || defect.status === "closed") return null;
+  const timeZone = omitDeviceZone(siteTimeZone);
   const dayCount = countDaysUntilDue(defect, now, timeZone);
   if (isDefectOverdue(defect, now, timeZone))
     return {

@@ -2,6 +2,7 @@ import { compareValues, indexBy } from "@stringline/domain/collections";
 import { isDefectOverdue } from "@stringline/domain/defectDates";
 import { SEVERITIES } from "@stringline/domain/enums";
 import { createSearchText } from "@stringline/domain/search";
+import { omitDeviceZone } from "../Date/dates";
 import { createWordMatcher } from "../Search/matchesSearch";
 import { formatDefectReference } from "./defectText";
 
@@ -70,7 +71,7 @@ export function createSearchTextCache(sites, memberships) {
 
 /** Returns whether each of `defects` is overdue at `now`. */
 export function listOverdueFlags(defects, sites, now) {
-  const zonesBySiteId = new Map(sites.map(({ id, timeZone }) => [id, timeZone]));
+  const zonesBySiteId = new Map(sites.map(({ id, timeZone }) => [id, omitDeviceZone(timeZone)]));
   return defects.map((defect) => isDefectOverdue(defect, now, zonesBySiteId.get(defect.siteId)));
 }
 
