@@ -1,7 +1,7 @@
 import { createAccount } from "../../server/test/support/factories.js";
 import { chooseChecklist, getSydneyDate } from "../support/bookingSteps.js";
 import { expect, test } from "../support/fixtures.js";
-import { pasteInviteLink, waitForEmailedUrl } from "../support/invites.js";
+import { acceptEmailedInvite } from "../support/invites.js";
 import {
   addItemPhotos,
   answerItem,
@@ -32,14 +32,6 @@ async function inviteInspector(phone, { email }) {
   await phone.fill("Email", email);
   await phone.choose("Role", "Inspector");
   await phone.tap("Send invite");
-}
-
-async function acceptInvite(phone, server, { name, email, password }) {
-  await pasteInviteLink(phone, await waitForEmailedUrl(server, email));
-  await phone.fill("Your name", name);
-  await phone.fill("Choose a password", password);
-  await phone.tap("Create account and join");
-  await phone.expectText("You joined Harbourline Certifiers");
 }
 
 async function bookFirstVisit(phone, inspector) {
@@ -105,41 +97,60 @@ test("a new organisation takes a failure from booking to a satisfactory re-inspe
     openPhone(),
   ]);
 
-  await signUpBusiness(managerPhone, createAccount());
-  await inviteInspector(managerPhone, inspector);
-  await acceptInvite(inspectorPhone, server, inspector);
-  await managerPhone.restart();
-  await bookFirstVisit(managerPhone, inspector);
+  await test.step("the owner signs up and an inspector joins", async () => {
+    await signUpBusiness(managerPhone, createAccount());
+    await inviteInspector(managerPhone, inspector);
+    await acceptEmailedInvite(inspectorPhone, server, inspector);
+  });
 
-  await inspectorPhone.tap("Open");
-  await inspectorPhone.expectText("Start inspection");
-  await inspectorPhone.setOffline(true);
-  await inspectorPhone.tap("Start inspection");
-  await recordFailure(inspectorPhone);
-  await passItems(inspectorPhone, 2, ITEM_COUNT);
-  await completeRun(inspectorPhone, "Not satisfactory");
-  await inspectorPhone.restart();
-  await inspectorPhone.setOffline(false);
-  await inspectorPhone.waitUntilSynced();
+  await test.step("the owner books a first visit", async () => {
+    await managerPhone.restart();
+    await bookFirstVisit(managerPhone, inspector);
+  });
 
-  await managerPhone.restart();
-  await managerPhone.openTab("Defects");
-  await managerPhone.tapText(/^D-0001/);
-  await assignNewContractor(managerPhone, contractor);
-  await acceptInvite(contractorPhone, server, contractor);
-  await fixDefect(contractorPhone);
-  await managerPhone.tap("Close defect");
-  await contractorPhone.expectText("Closed by Grace Holloway");
+  await test.step("the inspector records a failure offline, restarts and syncs", async () => {
+    await inspectorPhone.tap("Open");
+    await inspectorPhone.expectText("Start inspection");
+    await inspectorPhone.setOffline(true);
+    await inspectorPhone.tap("Start inspection");
+    await recordFailure(inspectorPhone);
+    await passItems(inspectorPhone, 2, ITEM_COUNT);
+    await completeRun(inspectorPhone, "Not satisfactory");
+    await inspectorPhone.restart();
+    await inspectorPhone.setOffline(false);
+    await inspectorPhone.waitUntilSynced();
+  });
 
-  await inspectorPhone.restart();
-  await inspectorPhone.tapText(CHECKLIST);
-  await inspectorPhone.tap(/^Re-inspect/);
-  await inspectorPhone.tapOption("Start now");
-  await expect(getItemCard(inspectorPhone, 1)).toContainText(NOTE);
-  await expect(getItemCard(inspectorPhone, 1)).toContainText("Closed");
-  await answerItem(inspectorPhone, 1, "Pass");
-  await completeRun(inspectorPhone, "Satisfactory");
+  await test.step("the owner assigns the defect to a new contractor", async () => {
+    await managerPhone.restart();
+    await managerPhone.openTab("Defects");
+    await managerPhone.tapText(/^D-0001/);
+    await assignNewContractor(managerPhone, contractor);
+  });
 
-  await managerPhone.restart();
-  await managerPhone.expectText(/^Satisfactory$/);
+  await test.step("the contractor joins and sends the fix for review", async () => {
+    await acceptEmailedInvite(contractorPhone, server, contractor);
+    await fixDefect(contractorPhone);
+  });
+
+  await test.step("the owner closes the defect", async () => {
+    await managerPhone.tap("Close defect");
+    await contractorPhone.expectText("Closed by Grace Holloway");
+  });
+
+  await test.step("the inspector passes the re-inspection", async () => {
+    await inspectorPhone.restart();
+    await inspectorPhone.tapText(CHECKLIST);
+    await inspectorPhone.tap(/^Re-inspect/);
+    await inspectorPhone.tapOption("Start now");
+    await expect(getItemCard(inspectorPhone, 1)).toContainText(NOTE);
+    await expect(getItemCard(inspectorPhone, 1)).toContainText("Closed");
+    await answerItem(inspectorPhone, 1, "Pass");
+    await completeRun(inspectorPhone, "Satisfactory");
+  });
+
+  await test.step("the owner sees the satisfactory outcome", async () => {
+    await managerPhone.restart();
+    await managerPhone.expectText(/^Satisfactory$/);
+  });
 });

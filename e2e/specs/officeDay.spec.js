@@ -2,7 +2,7 @@ import { drawLogo } from "../../server/dev/reportWorkflow.js";
 import { drawLetterPdf } from "../../server/dev/siteDrawings.js";
 import { createAccount } from "../../server/test/support/factories.js";
 import { expect, test } from "../support/fixtures.js";
-import { pasteInviteLink, waitForEmailedUrl } from "../support/invites.js";
+import { acceptEmailedInvite } from "../support/invites.js";
 import { openProject, providePdf } from "../support/siteSteps.js";
 import { chooseMenuOption, openTemplates } from "../support/templates.js";
 
@@ -39,23 +39,14 @@ async function createTemplate(phone) {
   await phone.getControl("Template options").waitFor();
 }
 
-/** Starts on the Team page. Returns the invited email. */
-async function sendInvite(phone, role, contractorName) {
-  const { email } = createAccount();
+/** Starts on the Team page. */
+async function sendInvite(phone, { name, email }, role) {
   await phone.tap("Invite by email");
   await phone.fill("Email", email);
   await phone.choose("Role", role);
-  if (contractorName) await phone.fill("Name", contractorName);
+  if (role === "Contractor") await phone.fill("Name", name);
   await phone.tap("Send invite");
   await phone.expectText(`Invite sent to ${email}`);
-  return email;
-}
-
-async function acceptInvite(phone, url, name) {
-  await pasteInviteLink(phone, url);
-  await phone.fill("Your name", name);
-  await phone.fill("Choose a password", createAccount().password);
-  await phone.tap("Create account and join");
 }
 
 async function createProjectAndSite(phone) {
@@ -114,56 +105,79 @@ test("a new owner, staff member and admin take an empty organisation to an issue
   openPhone,
   server,
 }) => {
-  const ownerPhone = await openPhone();
-  await signUp(ownerPhone);
-  await saveBranding(ownerPhone);
-  await createTemplate(ownerPhone);
-  await goBack(ownerPhone, 2);
-  await ownerPhone.tap(/^Team/);
-  const staffEmail = await sendInvite(ownerPhone, "Staff");
-  const adminEmail = await sendInvite(ownerPhone, "Admin");
-  await sendInvite(ownerPhone, "Contractor", "Dan Ruiz");
-  await sendInvite(ownerPhone, "Contractor", "Kiri Walker");
+  const staff = createAccount({ name: "Leo Marino" });
+  const admin = createAccount({ name: "Mei Chen" });
+  const [ownerPhone, staffPhone, adminPhone] = await Promise.all([
+    openPhone(),
+    openPhone(),
+    openPhone(),
+  ]);
 
-  const staffPhone = await openPhone();
-  await acceptInvite(staffPhone, await waitForEmailedUrl(server, staffEmail), "Leo Marino");
-  await createProjectAndSite(staffPhone);
-  await uploadTwoVersions(staffPhone);
-  await goBack(staffPhone, 2);
-  await linkDocumentFromTemplate(staffPhone);
-  await goBack(staffPhone, 2);
-  await raiseDefect(staffPhone, "Dan Ruiz");
-  await staffPhone.expectText("D-0001");
+  await test.step("the owner signs up, and saves branding and a template", async () => {
+    await signUp(ownerPhone);
+    await saveBranding(ownerPhone);
+    await createTemplate(ownerPhone);
+    await goBack(ownerPhone, 2);
+  });
 
-  const adminPhone = await openPhone();
-  await acceptInvite(adminPhone, await waitForEmailedUrl(server, adminEmail), "Mei Chen");
-  await openProject(adminPhone, PROJECT_NAME, "Documents");
-  await adminPhone.tapText(/Version 2/);
-  await adminPhone.expectText("Deck, item 1");
-  await goBack(adminPhone, 2);
-  await adminPhone.openTab("More");
-  await adminPhone.tap(/^Team/);
-  await adminPhone.tap(/^Dan Ruiz/);
-  await adminPhone.expectText("1 open defect");
-  await adminPhone.tap("Remove from team");
-  await adminPhone.tapOption("Kiri Walker");
-  await adminPhone.tap("Remove");
-  await adminPhone.expectText("Dan Ruiz was removed");
-  await goBack(adminPhone);
+  await test.step("the owner invites staff, an admin and two contractors", async () => {
+    await ownerPhone.tap(/^Team/);
+    await sendInvite(ownerPhone, staff, "Staff");
+    await sendInvite(ownerPhone, admin, "Admin");
+    await sendInvite(ownerPhone, createAccount({ name: "Dan Ruiz" }), "Contractor");
+    await sendInvite(ownerPhone, createAccount({ name: "Kiri Walker" }), "Contractor");
+  });
 
-  await adminPhone.openTab("Reports");
-  await adminPhone.tap("Create a report");
-  await adminPhone.tap("Open defects", "radio");
+  await test.step("staff join, and add a project and a site", async () => {
+    await acceptEmailedInvite(staffPhone, server, staff);
+    await createProjectAndSite(staffPhone);
+  });
 
-  await adminPhone.choose("Contractor", "Kiri Walker");
-  await adminPhone.tap("Create draft");
-  await adminPhone.expectText("1 open defect");
-  await adminPhone.tap("Lock and sign");
-  await adminPhone.drawSignature();
-  await adminPhone.tap("Sign");
-  await adminPhone.tap("Approve");
-  await adminPhone.tap("Issue");
-  const { fileName } = await adminPhone.receiveFile(() => adminPhone.tap("Share the PDF"));
+  await test.step("staff upload two versions of a document and link it to the template", async () => {
+    await uploadTwoVersions(staffPhone);
+    await goBack(staffPhone, 2);
+    await linkDocumentFromTemplate(staffPhone);
+    await goBack(staffPhone, 2);
+  });
 
-  expect(fileName).toMatch(/^R-0001 Open defects.*\.pdf$/);
+  await test.step("staff raise a defect for a contractor", async () => {
+    await raiseDefect(staffPhone, "Dan Ruiz");
+    await staffPhone.expectText("D-0001");
+  });
+
+  await test.step("the admin joins and sees the linked document", async () => {
+    await acceptEmailedInvite(adminPhone, server, admin);
+    await openProject(adminPhone, PROJECT_NAME, "Documents");
+    await adminPhone.tapText(/Version 2/);
+    await adminPhone.expectText("Deck, item 1");
+    await goBack(adminPhone, 2);
+  });
+
+  await test.step("the admin removes the contractor and reassigns the defect", async () => {
+    await adminPhone.openTab("More");
+    await adminPhone.tap(/^Team/);
+    await adminPhone.tap(/^Dan Ruiz/);
+    await adminPhone.expectText("1 open defect");
+    await adminPhone.tap("Remove from team");
+    await adminPhone.tapOption("Kiri Walker");
+    await adminPhone.tap("Remove");
+    await adminPhone.expectText("Dan Ruiz was removed");
+    await goBack(adminPhone);
+  });
+
+  await test.step("the admin signs, approves, issues and shares a report", async () => {
+    await adminPhone.openTab("Reports");
+    await adminPhone.tap("Create a report");
+    await adminPhone.tap("Open defects", "radio");
+    await adminPhone.choose("Contractor", "Kiri Walker");
+    await adminPhone.tap("Create draft");
+    await adminPhone.expectText("1 open defect");
+    await adminPhone.tap("Lock and sign");
+    await adminPhone.drawSignature();
+    await adminPhone.tap("Sign");
+    await adminPhone.tap("Approve");
+    await adminPhone.tap("Issue");
+    const { fileName } = await adminPhone.receiveFile(() => adminPhone.tap("Share the PDF"));
+    expect(fileName).toMatch(/^R-0001 Open defects.*\.pdf$/);
+  });
 });

@@ -18,3 +18,12 @@ export async function pasteInviteLink(phone, url) {
   await phone.fill("Invite link", url);
   await phone.tap("Continue");
 }
+
+/** From Sign in: creates the invited person's account through the link emailed to them. */
+export async function acceptEmailedInvite(phone, server, { name, email, password }) {
+  await pasteInviteLink(phone, await waitForEmailedUrl(server, email));
+  await phone.fill("Your name", name);
+  await phone.fill("Choose a password", password);
+  await phone.tap("Create account and join");
+  await phone.expectText(/^You joined /);
+}
