@@ -16,6 +16,12 @@ test("projects, sites and the map", async ({ openPhone, demo }) => {
   await phone.tapText("Wattle Rise, stage 2");
   await phone.expectText("Structural");
   await phone.capture("project-overview");
+  await phone.tap(/^All disciplines, inspections done/);
+  await phone.capture("project-inspection-list");
+  await phone.tap("Back");
+  await phone.tap(/^All disciplines, open defects/);
+  await phone.capture("project-defect-list");
+  await phone.tap("Back");
   await phone.openTab("Inspections");
   await phone.capture("project-inspections");
   await phone.openTab("Sites");

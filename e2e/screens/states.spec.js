@@ -101,3 +101,35 @@ test("saving", async ({ openPhone, server }) => {
   await phone.tap("Send invite");
   await phone.capture("state-saving");
 });
+
+test("notifications denied", async ({ openPhone, server }) => {
+  const owner = await createOwner(server);
+  const scheduledStart = new Date(server.clock.now().getTime() + 2 * DAY_MS).toISOString();
+  await scheduleInspection(owner, { scheduledStart });
+  const phone = await openPhone();
+  await phone.page.evaluate(() => (globalThis.isNotificationPermissionDenied = true));
+  await phone.signIn(owner);
+  await phone.tap("Notifications");
+  await phone.capture("state-notifications-denied-inbox");
+  await phone.tap("Back");
+  await phone.tapText(/^Frame$/);
+  await phone.getText("1 hour before").scrollIntoViewIfNeeded();
+  await phone.capture("state-notifications-denied-visit");
+});
+
+test("closing a sheet with typed text", async ({ openPhone, server }) => {
+  const owner = await createOwner(server);
+  await scheduleInspection(owner, { scheduledStart: server.clock.now().toISOString() });
+  const phone = await openPhone(owner);
+  await phone.tapText(/^Frame$/);
+  await phone.tap(/^Cancel/);
+  await phone.fill("Reason", "The frame is not ready");
+  await phone.tap("Close");
+  await phone.capture("state-discard-sheet");
+  await phone.tap("Keep editing");
+  await expect(phone.getControl("Reason", "textbox")).toHaveValue("The frame is not ready");
+  await expect(phone.page.getByRole("dialog")).toHaveCount(1);
+  await phone.tap("Close");
+  await phone.tap("Discard");
+  await phone.waitForSheetToClose();
+});

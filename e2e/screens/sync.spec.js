@@ -1,10 +1,11 @@
-import { HOUR_MS } from "../../domain/src/limits.js";
+import { DAY_MS, HOUR_MS } from "../../domain/src/limits.js";
 import {
   attachPhoto,
   answerFrameItems,
   completeInspection,
   createDefect,
   createMember,
+  createOwner,
   FRAME_ITEM_IDS,
   scheduleInspection,
   startInspection,
@@ -117,4 +118,75 @@ test("every kind of conflict", async ({ openPhone, server }) => {
   await openSyncStatus(phone);
   await phone.expectText("This inspection was cancelled");
   await captureScrolled(phone, "sync-conflicts", 3);
+});
+
+test("a template conflict", async ({ openPhone, server }) => {
+  const { owner } = await createFieldScene(server);
+  const admin = await createMember(owner, "admin", { name: "Leo Marino" });
+  const createContent = (text) => ({
+    name: "Deck",
+    inspectionType: "Deck",
+    sections: [{ id: "framing", title: "Framing", items: [{ id: "joists", text, risk: "high" }] }],
+  });
+  const templateId = await owner.createRecord("template", createContent("Joists match the plan"));
+  await owner.sendOp("template", templateId, createContent("Joists are at 450 mm"), {
+    baseVersion: 1,
+  });
+  await admin.sendOp("template", templateId, createContent("Joists are treated"), {
+    baseVersion: 1,
+  });
+
+  const phone = await openPhone(admin);
+  await openSyncStatus(phone);
+  await phone.expectText("Two people edited this template");
+  await phone.capture("sync-template-conflict");
+});
+
+test("work that waits for a lapsed plan", async ({ openPhone, server }) => {
+  const { inspector } = await createFieldScene(server);
+  const phone = await openPhone(inspector);
+  await phone.tapText(/^Frame$/);
+  await phone.setOffline(true);
+  await passItems(phone, 1, 3);
+  await phone.tapText("Offline. Saved on this phone.");
+  await server.dependencies.dataSource.manager.update(
+    "organisation",
+    { id: inspector.orgId },
+    { trialEndsAt: new Date(server.clock.now().getTime() - DAY_MS) },
+  );
+  await phone.setOffline(false);
+  await phone.expectText("Waiting for an active plan");
+  await phone.capture("sync-lapsed");
+});
+
+test("out of space", async ({ openPhone, server }) => {
+  const { inspector } = await createFieldScene(server);
+  const phone = await openPhone(inspector);
+  await openSyncStatus(phone);
+  await phone.expectText(/^1 visit/);
+  await phone.page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException("storage is full", "QuotaExceededError");
+    };
+  });
+  await phone.tap("Sync now");
+  await phone.expectText("This phone is out of space");
+  await phone.capture("sync-out-of-space");
+});
+
+test("a contractor's unsent work", async ({ openPhone, server }) => {
+  const owner = await createOwner(server);
+  const contractor = await createMember(owner, "contractor", { name: "Dan Ruiz" });
+  await createDefect(owner, { contractorMembershipId: contractor.membership.id });
+  const phone = await openPhone(contractor);
+  await openSyncStatus(phone);
+  await phone.expectText("1 defect, with photos");
+  await phone.tap("Back");
+  await phone.tapText(/^D-0001/);
+  await phone.setOffline(true);
+  await phone.tap("Start work");
+  await phone.tapText("Offline. Saved on this phone.");
+  await phone.expectText("1 waiting to send");
+  await phone.expectNoText("Work started");
+  await phone.capture("sync-contractor");
 });
