@@ -11,14 +11,15 @@ import { map } from "./map";
 import { sharing } from "./sharing";
 import { storage } from "./storage";
 
-// As on a phone: no focus ring inside a text box, a white switch thumb, and a covered page keeps
-// its layout and scroll position.
+// As on a phone: no focus ring inside a text box, a white switch thumb, a covered page keeps
+// its layout and scroll position, and focusing a text box does not scroll its sheet's container.
 document.head.insertAdjacentHTML(
   "beforeend",
   `<style>
     input, textarea { outline: none }
     div:has(+ input[role=switch]) { background-color: white !important }
     [aria-hidden=true][style*="display: none"] { display: flex !important; visibility: hidden }
+    div:has([role=dialog]) { overflow: clip !important }
   </style>`,
 );
 

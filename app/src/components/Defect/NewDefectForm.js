@@ -73,9 +73,7 @@ export default function NewDefectForm({
       submitLabel="Save defect"
       disabledReason={disabledReason}
       secondaryAction={
-        isFromInspection
-          ? undefined
-          : { label: "Save and add another", onPress: () => form.submit(true) }
+        isFromInspection ? undefined : { label: "Save and new", onPress: () => form.submit(true) }
       }
       guardsDiscard={false}
     >

@@ -44,6 +44,7 @@ const WORDING_BY_KIND = {
   template: () => ({
     title: "Two people edited this template",
     explanation: "The later save is the current version. The other is kept as an earlier version.",
+    replacedLabel: "Earlier",
   }),
   completed: ({ itemName, hasItem }) => ({
     title: hasItem

@@ -86,7 +86,7 @@ describe("DefectForm", () => {
     ]);
   });
 
-  test("keeps the location and clears the title after Save and add another", async () => {
+  test("keeps the location and clears the title after Save and new", async () => {
     await renderWithDefects(DefectForm, [], {
       params: {
         defaults: {
@@ -97,7 +97,7 @@ describe("DefectForm", () => {
       },
     });
 
-    await pressButton("Save and add another");
+    await pressButton("Save and new");
 
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
     expect(screen.getByLabelText("Location")).toHaveDisplayValue("Unit 3, ensuite");

@@ -1,5 +1,6 @@
 import { hasPermission } from "@stringline/domain/permissions";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import InspectionRow from "../../components/Project/InspectionRow";
 import Screen from "../../components/Screen/Screen";
 import StackHeader from "../../components/Screen/StackHeader";
@@ -54,6 +55,7 @@ export default function InspectionList({ navigation, route }) {
             {canSchedule && <Button label="Schedule an inspection" onPress={handleSchedule} />}
           </EmptyState>
         }
+        contentContainerStyle={styles.list}
         getItemType={(row) => row.type}
         renderItem={({ item }) => <InspectionRow row={item} />}
         onEndReached={olderRecords.loadMore}
@@ -64,3 +66,7 @@ export default function InspectionList({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingTop: 0 },
+});

@@ -87,7 +87,7 @@ export function formatCalendarDate(calendarDate, pattern = "d MMM yyyy") {
 export function createInstant(calendarDate, time, timeZone) {
   const [year, month, day] = calendarDate.split("-").map(Number);
   const [hours, minutes] = time.split(":").map(Number);
-  return new Date(
-    new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime(),
-  ).toISOString();
+  const fields = [year, month - 1, day, hours, minutes];
+  const date = isDeviceZone(timeZone) ? new Date(...fields) : new TZDate(...fields, timeZone);
+  return new Date(date.getTime()).toISOString();
 }
