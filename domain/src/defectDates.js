@@ -20,32 +20,32 @@ function getLocalTime(now) {
   return { date: shifted.toISOString().slice(0, 10), hour: now.getHours() };
 }
 
+function getZonedTime(now, timeZone) {
+  const parts = new Intl.DateTimeFormat("en-AU", {
+    timeZone,
+    year: "numeric",
+    month: "2-digit",
+    day: "2-digit",
+    hour: "2-digit",
+    hourCycle: "h23",
+  }).formatToParts(now);
+  const { year, month, day, hour } = Object.fromEntries(
+    parts.map(({ type, value }) => [type, value.padStart(2, "0")]),
+  );
+  return { date: `${year}-${month}-${day}`, hour: Number(hour) };
+}
+
 /**
- * Returns `{ date, hour }` in `timeZone`, or without one in the runtime's own zone. Intl is slow on a
- * phone, so only the former uses it, memoised per quarter hour.
+ * Returns `{ date, hour }` in `timeZone`, or without one in the runtime's own zone. Memoised per
+ * quarter hour, because a list calls it for every defect and Intl is slow on a phone.
  */
 export function getSiteTime(now, timeZone) {
-  if (!timeZone) return getLocalTime(now);
   const quarterHour = Math.floor(now.getTime() / QUARTER_HOUR_MS);
   if (siteTimesByZone.get(timeZone)?.quarterHour !== quarterHour) {
-    const parts = new Intl.DateTimeFormat("en-AU", {
-      timeZone,
-      year: "numeric",
-      month: "2-digit",
-      day: "2-digit",
-      hour: "2-digit",
-      hourCycle: "h23",
-    }).formatToParts(now);
-    const { year, month, day, hour } = Object.fromEntries(
-      parts.map(({ type, value }) => [type, value.padStart(2, "0")]),
-    );
-    siteTimesByZone.set(timeZone, {
-      quarterHour,
-      date: `${year}-${month}-${day}`,
-      hour: Number(hour),
-    });
+    const time = timeZone ? getZonedTime(now, timeZone) : getLocalTime(now);
+    siteTimesByZone.set(timeZone, { quarterHour, time });
   }
-  return siteTimesByZone.get(timeZone);
+  return siteTimesByZone.get(timeZone).time;
 }
 
 export function addCalendarDays(calendarDate, dayCount) {
