@@ -1,3 +1,5 @@
+import { decodeRecord, encodeRecord } from "./recordEncoding";
+
 const KEY_PREFIX = "record/";
 
 export function getRecordKey({ entity, id }) {
@@ -21,7 +23,7 @@ export class RecordCache {
 
   async #readEntity(entity) {
     try {
-      const records = await this.storage.readAll(`${KEY_PREFIX}${entity}/`);
+      const records = await this.storage.readAll(`${KEY_PREFIX}${entity}/`, decodeRecord);
       this.#recordsByEntity.set(entity, new Map(records.map((record) => [record.id, record])));
       this.onChange([{ entity }]);
     } catch (error) {
@@ -55,6 +57,7 @@ export class RecordCache {
     if (entries.length === 0) return;
     await this.storage.writeAll(
       entries.filter((entry) => !entry.deleted).map((entry) => [getRecordKey(entry), entry.data]),
+      encodeRecord,
     );
     await this.storage.remove(entries.filter((entry) => entry.deleted).map(getRecordKey));
     // A load that began before these writes may not have seen them.

@@ -19,9 +19,9 @@ export class ScopedStorage {
   }
 
   /** Returns the value of each key that starts with `keyPrefix`. */
-  async readAll(keyPrefix) {
+  async readAll(keyPrefix, decode = JSON.parse) {
     const texts = await this.#values.read(await this.listKeys(keyPrefix));
-    return texts.filter(Boolean).map((text) => JSON.parse(text));
+    return texts.filter(Boolean).map((text) => decode(text));
   }
 
   listKeys(keyPrefix) {
@@ -29,10 +29,10 @@ export class ScopedStorage {
   }
 
   /** Writes `entries`, each `[key, value]`, in one storage call. */
-  async writeAll(entries) {
+  async writeAll(entries, encode = JSON.stringify) {
     if (entries.length === 0) return;
     await guardStorageWrite(() =>
-      this.#values.write(entries.map(([key, value]) => [key, JSON.stringify(value ?? null)])),
+      this.#values.write(entries.map(([key, value]) => [key, encode(value ?? null)])),
     );
   }
 

@@ -1,16 +1,17 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
 import { useWorkspace, useWorkspaceValue } from "../context/WorkspaceContext";
 
 /** Reads the cached records of `entity` into memory. Returns true once they are there. */
 export function useEntityLoad(entity) {
   const workspace = useWorkspace();
   const isLoaded = useWorkspaceValue(({ cache }) => cache.isLoaded(entity));
-  useQuery({
-    queryKey: [workspace.orgId, "cache", entity],
-    queryFn: () => workspace.cache.load(entity).then(() => true),
-    enabled: !isLoaded,
-    throwOnError: true,
-  });
+  // Not a query: every card calls this, and each would create a query observer.
+  const [loadError, setLoadError] = useState(null);
+  useEffect(() => {
+    if (!isLoaded) workspace.cache.load(entity).catch(setLoadError);
+  }, [workspace, entity, isLoaded]);
+  if (loadError) throw loadError;
   return isLoaded;
 }
 

@@ -1,8 +1,8 @@
-import { groupBy, indexBy } from "@stringline/domain/collections";
+import { groupBy } from "@stringline/domain/collections";
 import { OFFLINE_WINDOW_DAYS } from "@stringline/domain/limits";
 import { getScheduledEnd, isUnfinished } from "@stringline/domain/scheduling";
 import { useEffect, useMemo } from "react";
-import { getCalendarDate } from "../utils/Date/dates";
+import { getCalendarDate, mapSiteZones } from "../utils/Date/dates";
 import { sortByStart } from "../utils/Schedule/scheduleRows";
 import { addCalendarDays } from "../utils/Schedule/weeks";
 import { useOlderRecords, useRecords } from "./useRecords";
@@ -36,9 +36,9 @@ export function useScheduleVisits({ weekDates, now, matchesFilters }) {
   useOlderRecords("inspection", { limit: 1 }, { enabled: !isLoading && inspections.length === 0 });
 
   const { visitsByDate, hiddenByDate } = useMemo(() => {
-    const sitesById = indexBy(sites);
+    const zonesBySiteId = mapSiteZones(sites);
     const getSiteDate = ({ scheduledStart, siteId }) =>
-      getCalendarDate(scheduledStart, sitesById.get(siteId)?.timeZone);
+      getCalendarDate(scheduledStart, zonesBySiteId.get(siteId));
     return {
       visitsByDate: groupBy(inspections.filter(matchesFilters), getSiteDate),
       hiddenByDate: groupBy(

@@ -21,6 +21,7 @@ const SIGNED_OUT_STATE = {
 export class Session {
   state = { ...SIGNED_OUT_STATE, status: "restoring" };
   #token = null;
+  #deviceId = null;
   #listeners = new Set();
   #transitionTail = Promise.resolve();
 
@@ -63,24 +64,24 @@ export class Session {
     return deviceId;
   }
 
-  async #createWorkspace(user, orgId) {
+  #createWorkspace(user, orgId) {
     return new Workspace({
       user,
       orgId,
-      deviceId: await this.#readDeviceId(),
+      deviceId: this.#deviceId,
       client: this.createClient(orgId),
       gateways: this.gateways,
     });
   }
 
-  async openWorkspace(user, orgId) {
-    return (await this.#createWorkspace(user, orgId)).open();
+  openWorkspace(user, orgId) {
+    return this.#createWorkspace(user, orgId).open();
   }
 
   /** Reads no record of an organisation that is not on screen. */
   async #prepareWorkspace(user, orgId, isCurrent = false) {
     const existing = this.state.workspaces.get(orgId);
-    const workspace = existing ?? (await this.#createWorkspace(user, orgId));
+    const workspace = existing ?? this.#createWorkspace(user, orgId);
     await Promise.all([
       !existing && workspace.loadQueues(),
       isCurrent && workspace.loadLaunchRecords(),
@@ -121,15 +122,18 @@ export class Session {
 
   async #enter({ user, memberships, currentOrgId }) {
     const previousWorkspaces = this.state.workspaces;
-    const workspaces = new Map();
-    for (const { orgId } of memberships)
-      workspaces.set(orgId, await this.#prepareWorkspace(user, orgId, orgId === currentOrgId));
+    const [formerOrganisations, ...currentWorkspaces] = await Promise.all([
+      this.#listFormerOrganisations(user, memberships),
+      ...memberships.map(({ orgId }) =>
+        this.#prepareWorkspace(user, orgId, orgId === currentOrgId),
+      ),
+    ]);
+    const workspaces = indexBy(currentWorkspaces, (workspace) => workspace.orgId);
     const account = {
       user,
       memberships,
       currentOrgId: workspaces.has(currentOrgId) ? currentOrgId : null,
     };
-    const formerOrganisations = await this.#listFormerOrganisations(user, memberships);
     this.#setState({
       status: "signedIn",
       hasExpired: false,
@@ -161,10 +165,12 @@ export class Session {
 
   /** Opens the stored session without the network. */
   async restore() {
-    const [token, account] = await Promise.all([
+    const [token, account, deviceId] = await Promise.all([
       this.gateways.tokenStore.readToken(),
       this.storage.read("account"),
+      this.#readDeviceId(),
     ]);
+    this.#deviceId = deviceId;
     if (!token || !account) return this.#setState(SIGNED_OUT_STATE);
     this.#token = token;
     return this.#update(() => account);
@@ -174,6 +180,7 @@ export class Session {
   async begin({ token, user }, orgId) {
     const memberships = await fetchMemberships(this.createClient(undefined, token));
     await this.gateways.tokenStore.saveToken(token);
+    this.#deviceId ??= await this.#readDeviceId();
     this.#token = token;
     const soleOrgId = memberships.length === 1 ? memberships[0].orgId : null;
     await this.#update(() => ({ user, memberships, currentOrgId: orgId ?? soleOrgId }));

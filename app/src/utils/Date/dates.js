@@ -13,10 +13,14 @@ const offsetsByDay = new Map();
 let deviceZone = null;
 
 /** The zone's name is slow to read, so it is read again only when the device's offsets change. */
-function isDeviceZone(timeZone) {
+function readDeviceZone() {
   const offsets = SEASON_DATES.map((instantMs) => new Date(instantMs).getTimezoneOffset()).join();
   if (deviceZone?.offsets !== offsets) deviceZone = { offsets, name: getDeviceTimeZone() };
-  return timeZone === deviceZone.name;
+  return deviceZone.name;
+}
+
+function isDeviceZone(timeZone) {
+  return timeZone === readDeviceZone();
 }
 
 /**
@@ -25,6 +29,14 @@ function isDeviceZone(timeZone) {
  */
 export function omitDeviceZone(timeZone) {
   return isDeviceZone(timeZone) ? undefined : timeZone;
+}
+
+/** Returns each site's zone by its id, as omitDeviceZone gives it. */
+export function mapSiteZones(sites) {
+  const deviceTimeZone = readDeviceZone();
+  return new Map(
+    sites.map(({ id, timeZone }) => [id, timeZone === deviceTimeZone ? undefined : timeZone]),
+  );
 }
 
 function getOffsetAtDayStart(timeZone, dayIndex) {

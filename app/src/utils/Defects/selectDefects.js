@@ -2,7 +2,7 @@ import { compareValues, indexBy } from "@stringline/domain/collections";
 import { isDefectOverdue } from "@stringline/domain/defectDates";
 import { SEVERITIES } from "@stringline/domain/enums";
 import { createSearchText } from "@stringline/domain/search";
-import { omitDeviceZone } from "../Date/dates";
+import { mapSiteZones } from "../Date/dates";
 import { createWordMatcher } from "../Search/matchesSearch";
 import { formatDefectReference } from "./defectText";
 
@@ -71,7 +71,7 @@ export function createSearchTextCache(sites, memberships) {
 
 /** Returns whether each of `defects` is overdue at `now`. */
 export function listOverdueFlags(defects, sites, now) {
-  const zonesBySiteId = new Map(sites.map(({ id, timeZone }) => [id, omitDeviceZone(timeZone)]));
+  const zonesBySiteId = mapSiteZones(sites);
   return defects.map((defect) => isDefectOverdue(defect, now, zonesBySiteId.get(defect.siteId)));
 }
 
