@@ -85,11 +85,23 @@ test("failure case 20: CSV has a BOM and a tab before a formula-like title", asy
 test("exports each defect once, in number order, across pages", async () => {
   const author = await createOwner(server);
   const { siteId } = await createSite(author);
-  const payload = { siteId, title: "Chipped tile", severity: "low", priority: "P3", trade: "Tiler" };
-  const expectedNumbers = Array.from({ length: 300 }, (value, index) => formatDefectNumber(index + 1));
-  await author.applyOps(expectedNumbers.map(() => author.createOp("defect", randomUUID(), payload)));
+  const payload = {
+    siteId,
+    title: "Chipped tile",
+    severity: "low",
+    priority: "P3",
+    trade: "Tiler",
+  };
+  const expectedNumbers = Array.from({ length: 300 }, (value, index) =>
+    formatDefectNumber(index + 1),
+  );
+  await author.applyOps(
+    expectedNumbers.map(() => author.createOp("defect", randomUUID(), payload)),
+  );
   const { text } = await author.get("/defects/export?format=csv&search=tile").expect(200);
-  expect(parse(text, { bom: true, columns: true }).map((row) => row.Number)).toEqual(expectedNumbers);
+  expect(parse(text, { bom: true, columns: true }).map((row) => row.Number)).toEqual(
+    expectedNumbers,
+  );
 });
 
 test("exports only the defects that match the filters", async () => {

@@ -8,7 +8,10 @@ import { readSheet } from "read-excel-file/node";
 import { describe, expect, test } from "vitest";
 import { createSpreadsheetStream } from "../../src/services/spreadsheets/createSpreadsheetStream.js";
 
-const COLUMNS = [{ header: "Title", width: 20 }, { header: "Note", width: 20 }];
+const COLUMNS = [
+  { header: "Title", width: 20 },
+  { header: "Note", width: 20 },
+];
 const READERS = { csv: (content) => parse(content, { bom: true }), xlsx: readSheet };
 
 function createStream(format, rowPages, columns = COLUMNS) {
@@ -34,7 +37,7 @@ function createEndlessSource() {
 }
 
 async function waitUntilPaused(source) {
-  for (let previousCount; source.pageCount === 0 || previousCount !== source.pageCount; ) {
+  for (let previousCount; source.pageCount === 0 || previousCount !== source.pageCount;) {
     previousCount = source.pageCount;
     await setTimeout(100);
   }
@@ -42,7 +45,11 @@ async function waitUntilPaused(source) {
 
 describe.each(["csv", "xlsx"])("a stream of %s", (format) => {
   test("holds the rows of every page, with markup as text", async () => {
-    const rows = [['<b> & "c"', "Nguyễn 🚧"], ["Two\nlines", "]]>"], ["Third", "m²"]];
+    const rows = [
+      ['<b> & "c"', "Nguyễn 🚧"],
+      ["Two\nlines", "]]>"],
+      ["Third", "m²"],
+    ];
     const content = await buffer(createStream(format, [rows.slice(0, 2), rows.slice(2)]));
     expect(await READERS[format](content)).toEqual([["Title", "Note"], ...rows]);
   });

@@ -6,7 +6,8 @@ async function appendEntries(archive, entries) {
   const controller = new AbortController();
   archive.once("close", () => controller.abort());
   for await (const { content, ...options } of entries) {
-    const source = content instanceof Readable ? content : Readable.from(content, { objectMode: false });
+    const source =
+      content instanceof Readable ? content : Readable.from(content, { objectMode: false });
     source.on("error", (error) => archive.destroy(error));
     try {
       archive.append(source, options);

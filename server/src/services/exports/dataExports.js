@@ -56,7 +56,10 @@ async function* generateRecordsJson(context, entity, condition) {
 }
 
 function createRecordsEntry(context, { directory = "", entity, condition = true }) {
-  return { name: `${directory}records/${entity}.json`, content: generateRecordsJson(context, entity, condition) };
+  return {
+    name: `${directory}records/${entity}.json`,
+    content: generateRecordsJson(context, entity, condition),
+  };
 }
 
 function createJsonEntry(name, value) {
@@ -85,7 +88,8 @@ async function* generateFileEntries(context, { directory = "", condition = true 
       const path = context.mediaStore.getPath(media);
       const name = `${directory}files/${media.id}.${getExtension(media.contentType)}`;
       // Photos and PDFs are compressed already.
-      if (await isFileReadable(context, path)) yield { name, content: createReadStream(path), store: true };
+      if (await isFileReadable(context, path))
+        yield { name, content: createReadStream(path), store: true };
     }
   }
 }
@@ -99,8 +103,12 @@ function listVisibleEntities(membership) {
 async function* generateOrganisationEntries(context) {
   const { membership } = context;
   yield README_ENTRY;
-  for (const entity of listVisibleEntities(membership)) yield createRecordsEntry(context, { entity });
-  yield createJsonEntry("records/builtInTemplate.json", listBuiltInFeedEntries(membership).map(({ data }) => data));
+  for (const entity of listVisibleEntities(membership))
+    yield createRecordsEntry(context, { entity });
+  yield createJsonEntry(
+    "records/builtInTemplate.json",
+    listBuiltInFeedEntries(membership).map(({ data }) => data),
+  );
   yield* generateFileEntries(context);
 }
 
@@ -112,7 +120,10 @@ async function* generateMemberEntries(context) {
     const condition = { sql: PERSONAL_CONDITIONS[entity] ?? CREATED_BY_USER, parameters };
     yield createRecordsEntry(context, { directory, entity, condition });
   }
-  yield* generateFileEntries(context, { directory, condition: { sql: CREATED_BY_USER, parameters } });
+  yield* generateFileEntries(context, {
+    directory,
+    condition: { sql: CREATED_BY_USER, parameters },
+  });
 }
 
 async function* generatePersonalEntries(context) {
@@ -126,7 +137,10 @@ async function* generatePersonalEntries(context) {
     sessions: sessions.map(({ createdAt, expiresAt }) => ({ createdAt, expiresAt })),
   });
   for (const membership of memberships.filter(({ removedAt }) => !removedAt))
-    yield* generateMemberEntries({ ...(await createSystemContext(context, membership.orgId)), membership });
+    yield* generateMemberEntries({
+      ...(await createSystemContext(context, membership.orgId)),
+      membership,
+    });
 }
 
 /** Returns a ZIP stream of the organisation's records and files. */

@@ -24,5 +24,7 @@ async function* generateCsv({ columns, rowPages }) {
  * string or null per column, and a date is a calendar date.
  */
 export function createSpreadsheetStream(format, table) {
-  return format === "csv" ? Readable.from(generateCsv(table), { objectMode: false }) : createXlsxStream(table);
+  return format === "csv"
+    ? Readable.from(generateCsv(table), { objectMode: false })
+    : createXlsxStream(table);
 }

@@ -76,13 +76,19 @@ function formatRow(values, rowNumber, styles) {
 
 async function* generateSheet({ columns, rowPages }) {
   const widths = columns.map(
-    ({ width }, index) => `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`,
+    ({ width }, index) =>
+      `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`,
   );
   const styles = columns.map(({ isDate }) => (isDate ? "date" : "text"));
   let rowNumber = 1;
   yield `${DECLARATION}<worksheet xmlns="${MAIN_NAMESPACE}">${FROZEN_HEADER}<cols>${widths.join("")}</cols><sheetData>`;
-  yield formatRow(columns.map(({ header }) => header), rowNumber, columns.map(() => "header"));
-  for await (const rows of rowPages) yield rows.map((row) => formatRow(row, (rowNumber += 1), styles)).join("");
+  yield formatRow(
+    columns.map(({ header }) => header),
+    rowNumber,
+    columns.map(() => "header"),
+  );
+  for await (const rows of rowPages)
+    yield rows.map((row) => formatRow(row, (rowNumber += 1), styles)).join("");
   yield "</sheetData></worksheet>";
 }
 
@@ -91,7 +97,10 @@ export function createXlsxStream(table) {
   const xmlByName = {
     "[Content_Types].xml": CONTENT_TYPES,
     "_rels/.rels": formatRelationships({ officeDocument: "xl/workbook.xml" }),
-    "xl/_rels/workbook.xml.rels": formatRelationships({ worksheet: "worksheets/sheet1.xml", styles: "styles.xml" }),
+    "xl/_rels/workbook.xml.rels": formatRelationships({
+      worksheet: "worksheets/sheet1.xml",
+      styles: "styles.xml",
+    }),
     "xl/workbook.xml": `<workbook xmlns="${MAIN_NAMESPACE}" xmlns:r="${RELATIONSHIP_NAMESPACE}"><bookViews><workbookView/></bookViews><sheets><sheet name="${escapeText(table.sheetName)}" sheetId="1" r:id="rId1"/></sheets></workbook>`,
     "xl/styles.xml": STYLES,
   };

@@ -10,5 +10,9 @@ export function exportTemplate(template, format) {
       return CHECKLIST_COLUMNS.map(({ field }) => values[field] || null);
     }),
   );
-  return createSpreadsheetStream(format, { sheetName: "Checklist", columns: CHECKLIST_COLUMNS, rowPages: [rows] });
+  return createSpreadsheetStream(format, {
+    sheetName: "Checklist",
+    columns: CHECKLIST_COLUMNS,
+    rowPages: [rows],
+  });
 }
