@@ -211,7 +211,7 @@ test("a first defect adds its project, site and contractor from the form", async
   await phone.fill("Name", "Holly Tran");
   await phone.tap("Send invite");
   await phone.waitForSheetToClose();
-  await phone.tap("Save and new");
+  await phone.tap("Save and add another");
   await expect(phone.page.getByLabel("Title", { exact: true })).toHaveValue("");
   await phone.fill("Title", "Nogging missing");
   await phone.tap("Save defect");

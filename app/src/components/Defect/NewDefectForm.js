@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { createDefectOwnerRef } from "@stringline/domain/ownerRef";
 import { createDefectSchema } from "@stringline/domain/schemas/defect";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { z } from "zod";
 import { useGateways } from "../../context/GatewayContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
@@ -73,7 +74,13 @@ export default function NewDefectForm({
       submitLabel="Save defect"
       disabledReason={disabledReason}
       secondaryAction={
-        isFromInspection ? undefined : { label: "Save and new", onPress: () => form.submit(true) }
+        isFromInspection
+          ? undefined
+          : {
+              label: "Save and add another",
+              style: styles.wideButton,
+              onPress: () => form.submit(true),
+            }
       }
       guardsDiscard={false}
     >
@@ -88,3 +95,7 @@ export default function NewDefectForm({
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  wideButton: { flex: 1.4 },
+});

@@ -13,7 +13,7 @@ export default function DefectForm({ navigation, route }) {
   const { defectId, defaults, copiedPhotos, draftPhotos } = route.params ?? {};
   const query = useRecord("defect", defectId);
   const disabledReason = useIsReadOnly() ? "Read-only until the plan is renewed." : undefined;
-  // "Save and new" mounts a new form, which resets its state and scroll position.
+  // "Save and add another" mounts a new form, which resets its state and scroll position.
   const [{ savedCount, ...newDefectProps }, setNewDefect] = useState({
     savedCount: 0,
     defaults,

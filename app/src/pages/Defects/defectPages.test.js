@@ -86,7 +86,7 @@ describe("DefectForm", () => {
     ]);
   });
 
-  test("keeps the location and clears the title after Save and new", async () => {
+  test("keeps the location and clears the title after Save and add another", async () => {
     await renderWithDefects(DefectForm, [], {
       params: {
         defaults: {
@@ -97,7 +97,7 @@ describe("DefectForm", () => {
       },
     });
 
-    await pressButton("Save and new");
+    await pressButton("Save and add another");
 
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
     expect(screen.getByLabelText("Location")).toHaveDisplayValue("Unit 3, ensuite");
