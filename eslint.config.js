@@ -64,6 +64,19 @@ module.exports = [
     },
   },
   {
+    files: ["server/src/**/*.js"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "MemberExpression[object.property.name='manager'][property.name=/^(save|remove|transaction)$/]",
+          message: "TypeORM would commit the write queue's transaction, which it did not start.",
+        },
+      ],
+    },
+  },
+  {
     files: ["server/**", "e2e/**", "benchmarks/**", "**/*.mjs", "**/*.config.js", "app/plugins/**"],
     languageOptions: { globals: globals.node },
   },

@@ -113,6 +113,14 @@ test("a query sees the records of earlier batches in its group", async () => {
   expect(found).toMatchObject({ name: "Estate" });
 });
 
+test("a write that fails at the head of the queue changes nothing", async () => {
+  const readCounter = () =>
+    systemContext.dataSource.manager.findOneBy("syncCounter", { orgId: owner.orgId });
+  const counter = await readCounter();
+  await expect(createWrite(() => JSON.parse(""))()).rejects.toThrow(SyntaxError);
+  expect(await readCounter()).toEqual(counter);
+});
+
 test.for([
   ["throws", () => JSON.parse("")],
   ["breaks a constraint", (batch) => batch.create("project", { id: randomUUID(), name: null })],

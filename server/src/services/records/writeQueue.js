@@ -1,3 +1,4 @@
+import { getStatement, runPreparedStatement } from "../../database/statements.js";
 import { WriteTransaction } from "./WriteTransaction.js";
 
 // An organisation's writes run one at a time, under the lock on its counter row. Those that wait do
@@ -7,10 +8,18 @@ const MAX_GROUP_SIZE = 32;
 
 const queuesByOrgId = new Map();
 
+/** TypeORM's transaction methods would each cost a round trip. */
+function runCommand({ manager }, command) {
+  return runPreparedStatement(
+    manager,
+    getStatement(command, () => command),
+  );
+}
+
 /** Removes and returns the first write of `queue`, with the repeatable ones that may join it. */
 function takeGroup(queue) {
   let groupSize = 1;
-  while (groupSize < MAX_GROUP_SIZE && queue[0]?.isRepeatable && queue[groupSize]?.isRepeatable)
+  while (groupSize < MAX_GROUP_SIZE && queue[0].isRepeatable && queue[groupSize]?.isRepeatable)
     groupSize += 1;
   return queue.splice(0, groupSize);
 }
@@ -23,7 +32,7 @@ async function commitGroup(queryRunner, writes) {
   for (const { context, stageChanges } of writes)
     results.push(await transaction.runBatch(context, stageChanges));
   // The commit follows the writes without a round trip. It acts as a rollback if one of them fails.
-  await Promise.all([transaction.save(), queryRunner.query("COMMIT AND CHAIN")]);
+  await Promise.all([transaction.save(), runCommand(queryRunner, "COMMIT AND CHAIN")]);
   writes.forEach((write, index) => write.resolve(results[index]));
 }
 
@@ -32,15 +41,19 @@ async function commitGroups(queue) {
   let writes = takeGroup(queue);
   const queryRunner = writes[0].context.dataSource.createQueryRunner();
   try {
-    await queryRunner.startTransaction();
-    for (; writes.length > 0; writes = takeGroup(queue)) await commitGroup(queryRunner, writes);
+    await queryRunner.connect();
+    await Promise.all([runCommand(queryRunner, "BEGIN"), commitGroup(queryRunner, writes)]);
+    while (queue.length > 0) {
+      writes = takeGroup(queue);
+      await commitGroup(queryRunner, writes);
+    }
   } catch (error) {
     // The writes of a failed group run again one by one, so that only the faulty one fails.
     if (writes.length === 1) writes[0].reject(error);
     else queue.unshift(...writes.map((write) => ({ ...write, isRepeatable: false })));
   }
-  // The rollback fails if the connection has ended.
-  await Promise.allSettled([queryRunner.rollbackTransaction()]);
+  // Ends the failed or the empty transaction. It fails if the connection has ended.
+  await Promise.allSettled([runCommand(queryRunner, "ROLLBACK")]);
   await queryRunner.release();
 }
 
