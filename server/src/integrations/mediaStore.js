@@ -6,9 +6,10 @@ import { pipeline } from "node:stream/promises";
 
 const WRITE_BUFFER_BYTES = 1024 * 1024;
 
-async function syncDirectory(path) {
-  await using directory = await open(path, "r");
-  await directory.sync();
+/** Flushes a file's bytes, or a directory's entries, to disk. */
+async function flushPath(path) {
+  await using handle = await open(path, "r");
+  await handle.sync();
 }
 
 /**
@@ -34,7 +35,6 @@ export function createMediaStore(mediaDirectory) {
       const path = join(temporaryDirectory, randomUUID());
       const hash = createHash("sha256");
       const destination = createWriteStream(path, {
-        flush: true,
         highWaterMark: WRITE_BUFFER_BYTES,
       });
       async function* hashChunks(chunks) {
@@ -52,12 +52,19 @@ export function createMediaStore(mediaDirectory) {
       return { path, sha256: hash.digest("hex"), sizeBytes: destination.bytesWritten };
     },
 
-    /** Moves a temporary file to the path of `media`, `{ orgId, id, sha256 }`. */
-    async commitFile(temporaryPath, media) {
+    /**
+     * Durably moves a temporary file to the path of `media`, `{ orgId, id, sha256 }`. If the promise
+     * `validation` rejects, which it may do while the file is being flushed, the file is not moved.
+     */
+    async commitFile(temporaryPath, media, validation) {
       const path = getPath(media);
-      await mkdir(dirname(path), { recursive: true });
+      await Promise.all([
+        validation,
+        flushPath(temporaryPath),
+        mkdir(dirname(path), { recursive: true }),
+      ]);
       await rename(temporaryPath, path);
-      await syncDirectory(dirname(path));
+      await flushPath(dirname(path));
     },
   };
 }

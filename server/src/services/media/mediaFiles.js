@@ -107,9 +107,13 @@ export async function saveUpload(context, { id, kind, sha256 }, file) {
       "checksum_mismatch",
       `sha256 of the received file is ${file.sha256}, not ${sha256}`,
     );
-  const contentType = await validateFile(kind, file);
-  await context.mediaStore.commitFile(file.path, { orgId: context.organisation.id, id, sha256 });
-  const properties = { kind, sha256, contentType, sizeBytes: file.sizeBytes };
+  const validation = validateFile(kind, file);
+  await context.mediaStore.commitFile(
+    file.path,
+    { orgId: context.organisation.id, id, sha256 },
+    validation,
+  );
+  const properties = { kind, sha256, contentType: await validation, sizeBytes: file.sizeBytes };
   await runWriteBatch(context, (batch) => recordUpload(batch, id, properties), {
     lookups: [{ entity: "media", property: "id", values: [id] }],
     isRepeatable: true,

@@ -73,7 +73,7 @@ async function recordIssue(batch, report, { id, sha256, sizeBytes }) {
     batch.update("report", original.id, { supersededByReportId: report.id });
 }
 
-/** Returns a temporary file of the media store that, unlike a preview, is hashed and flushed. */
+/** Returns a temporary file of the media store that, unlike a preview, is hashed. */
 async function renderFinalFile(context, report, content) {
   const { path } = await renderReport(context, report, content, { isFinal: true });
   try {
