@@ -4,6 +4,9 @@ import { getStatement, runPreparedStatement } from "./statements.js";
 // A lookup is `{ entity, property, values }`: one organisation's records of `entity` whose `property`
 // is one of `values`. With `source`, `{ entity, property }`, `values` are ids of source records, and
 // the lookup is by that property of theirs.
+//
+// Each parameter is in a subquery, which hides its value from the planner. PostgreSQL would otherwise
+// plan every execution anew for a short array or a small organisation, at five times its cost.
 
 function quoteProperty(metadata, propertyName) {
   return quoteName(metadata.findColumnWithPropertyName(propertyName));
@@ -35,12 +38,11 @@ export function createRecordExpression({ columns }, alias) {
 function createSearch(metadata, expression, property, array) {
   return `SELECT found.value FROM unnest(${array}) element(value), LATERAL (
     SELECT ${expression} AS value FROM "${metadata.tableName}" record
-    WHERE ${quoteProperty(metadata, getOrgProperty(metadata.name))} = $1
+    WHERE ${quoteProperty(metadata, getOrgProperty(metadata.name))} = (SELECT $1::uuid)
       AND ${quoteProperty(metadata, property)} = element.value
     OFFSET 0) found`;
 }
 
-/** A subquery hides the parameter from the planner, which then reuses one plan for every length. */
 function createArrayParameter(metadata, property, position) {
   const { type } = metadata.findColumnWithPropertyName(property);
   return `(SELECT $${position}::${type}[])`;
