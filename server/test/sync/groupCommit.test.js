@@ -145,3 +145,14 @@ test.for([
     expect((await listComments()).map(({ comment }) => comment)).toEqual(["Before", "After"]);
   },
 );
+
+test("a batch with a record that cannot be sent writes none of its records", async () => {
+  const write = createWrite(async (batch) => {
+    await batch.load("defect", [world.defectId]);
+    batch.update("defect", world.defectId, { title: "Partial" });
+    batch.create("project", { id: randomUUID(), name: 1n });
+  });
+  await expect(write()).rejects.toThrow(TypeError);
+  await createWrite(() => undefined)();
+  expect((await readStored("defect", world.defectId)).title).not.toBe("Partial");
+});

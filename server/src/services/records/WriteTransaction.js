@@ -85,8 +85,11 @@ export class WriteTransaction extends RecordSet {
     this.#sentWrites.push(Promise.allSettled(writes));
   }
 
-  /** Writes every finished batch, or throws the first failure. */
-  async save() {
+  /**
+   * Writes every finished batch, and rejects with the first failure. It is not async, so that a write
+   * which cannot be sent throws before the caller sends its commit.
+   */
+  save() {
     this.sendWrites();
     const { sequenceNumbers } = this.counter;
     if (sequenceNumbers !== this.#storedSequenceNumbers)
@@ -96,6 +99,10 @@ export class WriteTransaction extends RecordSet {
           sequenceNumbers,
         ]),
       ]);
+    return this.#waitForWrites();
+  }
+
+  async #waitForWrites() {
     const outcomes = (await Promise.all(this.#sentWrites)).flat();
     const failure = outcomes.find(({ status }) => status === "rejected");
     if (failure) throw failure.reason;
