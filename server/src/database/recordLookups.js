@@ -24,9 +24,9 @@ function createValueExpression(alias, column) {
  * transformers in columns.js. The driver reads one JSON value faster than a row of many columns.
  */
 export function createRecordExpression({ columns }, alias) {
-  const values = columns
-    .filter(({ isSelect }) => isSelect)
-    .map((column) => `${createValueExpression(alias, column)} AS "${column.propertyName}"`);
+  const values = columns.map(
+    (column) => `${createValueExpression(alias, column)} AS "${column.propertyName}"`,
+  );
   return `(SELECT row_to_json(properties) FROM (SELECT ${values}) properties)`;
 }
 

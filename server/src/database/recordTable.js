@@ -16,14 +16,13 @@ export function quoteName({ databaseName }) {
 }
 
 function createUpsertStatement({ tableName, columns, primaryColumns }) {
-  const writableColumns = columns.filter(({ generatedType }) => !generatedType);
-  const recordShape = writableColumns.map(
+  const recordShape = columns.map(
     ({ propertyName, type, isArray }) => `"${propertyName}" ${type}${isArray ? "[]" : ""}`,
   );
-  const assignments = writableColumns
+  const assignments = columns
     .filter(({ isPrimary }) => !isPrimary)
     .map((column) => `${quoteName(column)} = excluded.${quoteName(column)}`);
-  return `INSERT INTO "${tableName}" (${writableColumns.map(quoteName)})
+  return `INSERT INTO "${tableName}" (${columns.map(quoteName)})
     SELECT * FROM json_to_recordset($1) AS record(${recordShape})
     ON CONFLICT (${primaryColumns.map(quoteName)}) DO UPDATE SET ${assignments}`;
 }
@@ -52,8 +51,6 @@ export function setChangeSequence(manager, entity, orgId, ids, changeSequence) {
 export function createNullRecord(manager, entity) {
   const { columns } = manager.dataSource.getMetadata(entity);
   return Object.fromEntries(
-    columns
-      .filter(({ isNullable, isSelect }) => isNullable && isSelect)
-      .map(({ propertyName }) => [propertyName, null]),
+    columns.filter(({ isNullable }) => isNullable).map(({ propertyName }) => [propertyName, null]),
   );
 }
